@@ -1,0 +1,4 @@
+// SKELETON(outbox)
+export function createPhotoFunctions() {
+  return {};
+}
