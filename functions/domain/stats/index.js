@@ -1,0 +1,2 @@
+export * from './active-classrooms.js';
+export * from './stat-values.js';
