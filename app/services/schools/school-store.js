@@ -1,0 +1,142 @@
+import { isInAreas } from '../../utils/assignment.js';
+
+const MANIFEST_NAME = 'manifest';
+const INITIAL_PROGRESS = { schoolCursor: null, activityCursor: null, refreshedAtMs: null };
+
+const getSchoolsName = (upazilaId) => `${upazilaId}.schools`;
+const getVisitsName = (upazilaId) => `${upazilaId}.visits`;
+
+function groupByField(items, fieldName) {
+  const groups = new Map();
+  for (const item of items) {
+    if (!groups.has(item[fieldName])) groups.set(item[fieldName], []);
+    groups.get(item[fieldName]).push(item);
+  }
+  return groups;
+}
+
+/** Tells whether two arrays hold the same objects in the same order. */
+export function hasSameItems(first, second) {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+/**
+ * Holds one user's schools in memory and in two files an upazila: its schools, and the findings of
+ * their last visits. Findings can be long, so they are read only when a school is opened. The
+ * manifest lists the files and each assigned area's download progress.
+ */
+export function createSchoolStore(cacheFiles) {
+  const schoolsById = new Map();
+  const progressByAreaId = new Map();
+  const savedSchoolsByUpazilaId = new Map();
+  const visitedUpazilaIds = new Set();
+
+  /** Keeps the newer copy of each school: an interrupted save can leave one in two files. */
+  function putSchools(schools) {
+    for (const school of schools) {
+      const isOutdated = school.updatedAtMs < schoolsById.get(school.id)?.updatedAtMs;
+      if (!isOutdated) schoolsById.set(school.id, school);
+    }
+  }
+
+  function removeSchools(predicate) {
+    for (const school of schoolsById.values()) {
+      if (predicate(school)) schoolsById.delete(school.id);
+    }
+  }
+
+  function listSchools(areaIds) {
+    return [...schoolsById.values()].filter((school) => isInAreas(school, areaIds));
+  }
+
+  function getProgress(areaId) {
+    return progressByAreaId.get(areaId) ?? INITIAL_PROGRESS;
+  }
+
+  function updateProgress(areaId, changes) {
+    progressByAreaId.set(areaId, { ...getProgress(areaId), ...changes });
+  }
+
+  /** Drops the schools and the progress of every area but `areaIds`. */
+  function retainAreas(areaIds) {
+    removeSchools((school) => !isInAreas(school, areaIds));
+    for (const areaId of progressByAreaId.keys()) {
+      if (!areaIds.includes(areaId)) progressByAreaId.delete(areaId);
+    }
+  }
+
+  async function load() {
+    const manifest = await cacheFiles.read(MANIFEST_NAME);
+    if (!manifest) return;
+
+    manifest.progress.forEach(([areaId, progress]) => progressByAreaId.set(areaId, progress));
+    manifest.visitedUpazilaIds.forEach((upazilaId) => visitedUpazilaIds.add(upazilaId));
+    await Promise.all(manifest.upazilaIds.map(loadUpazila));
+  }
+
+  async function loadUpazila(upazilaId) {
+    const schools = await cacheFiles.read(getSchoolsName(upazilaId));
+    // Without cursors, the next refresh downloads what the lost file held.
+    if (!schools) progressByAreaId.clear();
+    savedSchoolsByUpazilaId.set(upazilaId, schools ?? []);
+    putSchools(schools ?? []);
+  }
+
+  /** Writes the upazilas that changed. The manifest is last, so no cursor is ahead of its data. */
+  async function save() {
+    const schoolsByUpazilaId = groupByField(schoolsById.values(), 'areaId');
+    for (const [upazilaId, schools] of schoolsByUpazilaId) {
+      if (hasSameItems(schools, savedSchoolsByUpazilaId.get(upazilaId) ?? [])) continue;
+      await cacheFiles.write(getSchoolsName(upazilaId), schools);
+      savedSchoolsByUpazilaId.set(upazilaId, schools);
+    }
+    for (const upazilaId of savedSchoolsByUpazilaId.keys()) {
+      if (!schoolsByUpazilaId.has(upazilaId)) await removeUpazilaFiles(upazilaId);
+    }
+    await cacheFiles.write(MANIFEST_NAME, {
+      upazilaIds: [...savedSchoolsByUpazilaId.keys()],
+      visitedUpazilaIds: [...visitedUpazilaIds],
+      progress: [...progressByAreaId],
+    });
+  }
+
+  async function removeUpazilaFiles(upazilaId) {
+    await cacheFiles.remove(getVisitsName(upazilaId));
+    await cacheFiles.remove(getSchoolsName(upazilaId));
+    visitedUpazilaIds.delete(upazilaId);
+    savedSchoolsByUpazilaId.delete(upazilaId);
+  }
+
+  /** Resolves to an upazila's last visits, keyed by school id. A lost file resets the cursors. */
+  async function readLastVisits(upazilaId) {
+    const visitsBySchoolId = await cacheFiles.read(getVisitsName(upazilaId));
+    if (!visitsBySchoolId && visitedUpazilaIds.has(upazilaId)) {
+      visitedUpazilaIds.delete(upazilaId);
+      progressByAreaId.forEach((_, areaId) => updateProgress(areaId, { activityCursor: null }));
+    }
+    return visitsBySchoolId ?? {};
+  }
+
+  async function saveLastVisits(activities) {
+    const visitedActivities = activities.filter((activity) => activity.lastVisit);
+    for (const [upazilaId, group] of groupByField(visitedActivities, 'upazilaId')) {
+      const visitsBySchoolId = await readLastVisits(upazilaId);
+      for (const { id, lastVisit } of group) visitsBySchoolId[id] = lastVisit;
+      await cacheFiles.write(getVisitsName(upazilaId), visitsBySchoolId);
+      visitedUpazilaIds.add(upazilaId);
+    }
+  }
+
+  return {
+    load,
+    save,
+    listSchools,
+    putSchools,
+    removeSchools,
+    retainAreas,
+    getProgress,
+    updateProgress,
+    readLastVisits,
+    saveLastVisits,
+  };
+}
