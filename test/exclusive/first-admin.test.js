@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { beforeEach, describe, it } from 'node:test';
+
+import { buildLoginEmail } from '@pathchitra/functions/domain';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+
+import { setUserActive, updateUserAccount } from '../../functions/src/accounts/user-accounts.js';
+import { collectOutcomes, runCreateAdmin } from '../support/administration.js';
+import { createClient } from '../support/client.js';
+import { createAreaTree, createUser } from '../support/factories.js';
+import { clearProject, serverContext } from '../support/server.js';
+
+const ARGS = ['--name', 'Nasrin Akter', '--username', 'Nasrin'];
+
+async function fetchRoleAfterSignIn(password) {
+  const email = buildLoginEmail({ username: 'nasrin' });
+  const { user } = await signInWithEmailAndPassword(createClient().auth, email, password);
+  return (await user.getIdTokenResult()).claims.role;
+}
+
+describe('create-admin', () => {
+  beforeEach(clearProject);
+
+  it('names the option that is missing', async () => {
+    await assert.rejects(runCreateAdmin(ARGS.slice(2), 'first-password'), {
+      stderr: /^--name is required/,
+    });
+  });
+
+  it('rejects a short password', async () => {
+    await assert.rejects(runCreateAdmin(ARGS, 'short'), { stderr: /at least 8 characters/ });
+  });
+
+  it("does not replace an existing admin's password", async () => {
+    const { password } = await createUser({ role: 'admin', username: 'nasrin' });
+    await assert.rejects(runCreateAdmin(ARGS, 'second-password'), { stderr: /already exists/ });
+    assert.equal(await fetchRoleAfterSignIn(password), 'admin');
+  });
+
+  it('completes an admin whose Auth account was never written', async () => {
+    const { id } = await createUser({ role: 'admin', username: 'nasrin' });
+    await serverContext.auth.deleteUser(id);
+    await runCreateAdmin(ARGS, 'first-password');
+    assert.equal(await fetchRoleAfterSignIn('first-password'), 'admin');
+  });
+});
+
+describe('the last active admin', () => {
+  const deactivate = (user) =>
+    setUserActive(serverContext, user, { userId: user.id, active: false });
+
+  let admin;
+  beforeEach(async () => {
+    await clearProject();
+    admin = await createUser({ role: 'admin' });
+    await createUser({ role: 'admin', active: false });
+  });
+
+  it('cannot be deactivated', async () => {
+    await assert.rejects(deactivate(admin), { code: 'last_admin' });
+  });
+
+  it('cannot be given another role', async () => {
+    const { division } = await createAreaTree();
+    const fields = { userId: admin.id, role: 'reviewer', areaIds: [division.id] };
+    await assert.rejects(updateUserAccount(serverContext, admin, fields), { code: 'last_admin' });
+  });
+
+  it('remains when two admins are deactivated at the same time', async () => {
+    const secondAdmin = await createUser({ role: 'admin' });
+    const outcomes = await collectOutcomes([deactivate(admin), deactivate(secondAdmin)]);
+    assert.deepEqual(outcomes, ['last_admin', 'success']);
+  });
+});
