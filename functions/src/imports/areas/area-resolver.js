@@ -1,0 +1,84 @@
+import { isBangla } from '../name-key.js';
+import { buildAreaKey, formatUpazilaName } from './area-names.js';
+
+function buildGroupKey({ type, district, name }) {
+  return `${district?.id ?? type}/${buildAreaKey(name, district)}`;
+}
+
+// Stands for an upazila until the import writes; a preview stores nothing.
+function buildPendingUpazila(query) {
+  const { district, name, nameBn } = query;
+  const id = buildGroupKey(query);
+  const banglaName = isBangla(name) ? name : nameBn;
+  return {
+    id,
+    isPending: true,
+    name: formatUpazilaName(name, district),
+    nameBn: banglaName ? formatUpazilaName(banglaName, district) : null,
+    parentId: district.id,
+    areaPath: [...district.areaPath, id],
+  };
+}
+
+/**
+ * Resolves the area names of one list by the index and the admin's `areaChoices`, never by
+ * similarity, and groups the names that the index lacks. A query may also have the area's `nameBn`.
+ */
+export function createAreaResolver(areaIndex, areaChoices) {
+  const groupsByKey = new Map();
+  const targetNamesByKey = new Map(
+    areaChoices.map(({ type, parentId, name, targetName }) => [
+      buildGroupKey({ type, district: areaIndex.getArea(parentId), name }),
+      targetName,
+    ]),
+  );
+
+  function findArea(query) {
+    const area = areaIndex.findArea(query);
+    return area ?? (query.nameBn ? areaIndex.findArea({ ...query, name: query.nameBn }) : null);
+  }
+
+  function isChosenAsNew(query) {
+    const targetName = targetNamesByKey.get(buildGroupKey(query));
+    if (!targetName || query.type !== 'upazila') return false;
+    return buildGroupKey({ ...query, name: targetName }) === buildGroupKey(query);
+  }
+
+  function findChosenArea(query) {
+    const targetName = targetNamesByKey.get(buildGroupKey(query));
+    if (!targetName) return null;
+    const targetQuery = { ...query, name: targetName };
+    const storedArea = areaIndex.findArea(targetQuery);
+    return storedArea ?? (isChosenAsNew(targetQuery) ? buildPendingUpazila(targetQuery) : null);
+  }
+
+  function getGroup(query) {
+    const key = buildGroupKey(query);
+    if (!groupsByKey.has(key)) {
+      const target = findChosenArea(query);
+      groupsByKey.set(key, { ...query, target, rowCount: 0, registeredAreaIds: [] });
+    }
+    return groupsByKey.get(key);
+  }
+
+  return {
+    findArea,
+    getArea: areaIndex.getArea,
+
+    /**
+     * Returns the stored or chosen area for a row that needs one, or null. `registeredAreaId` is
+     * where the row's school is now, if it exists.
+     */
+    resolveArea(query, registeredAreaId) {
+      const area = findArea(query);
+      if (area) return area;
+      const group = getGroup(query);
+      group.rowCount += 1;
+      if (registeredAreaId) group.registeredAreaIds.push(registeredAreaId);
+      return group.target;
+    },
+
+    /** Lists the names that `resolveArea` could not match, each with its chosen `target` or null. */
+    listGroups: () => [...groupsByKey.values()],
+  };
+}

@@ -1,0 +1,84 @@
+import { CodedError, splitIntoWords } from '../../../domain/index.js';
+
+// Words that lists add to a header freely: "EIIN No.", "Name of the District", "জেলার নাম".
+const FILLER_WORDS = new Set(splitIntoWords('of the in no num number নং নম্বর নাম্বার'));
+
+// Sorting makes "Name of Institute" and "INSTITUTE_NAME" one header.
+function buildHeaderKey(header) {
+  const words = splitIntoWords(header).filter((word) => !FILLER_WORDS.has(word));
+  return words.sort().join('');
+}
+
+// "eiinNo" is also read as two words, and "জেলা (District)" also without its remark.
+function listHeaderKeys(text) {
+  const spellings = [text, text.replace(/([a-z])([A-Z])/g, '$1 $2')];
+  return [...spellings, text.replace(/\(.*\)/s, '')].map(buildHeaderKey);
+}
+
+/**
+ * Returns the functions that recognise a header row. `columns` maps each column's name to
+ * `{ headers, isRequired }`. Where a row has several headers of a column, the first listed wins.
+ */
+export function createHeaderMatcher(columns) {
+  const keysByColumn = Object.entries(columns).map(([column, { headers }]) => [
+    column,
+    headers.flatMap((header) => [buildHeaderKey(header), splitIntoWords(header).join('')]),
+  ]);
+  const knownKeys = new Set(keysByColumn.flatMap(([, keys]) => keys));
+  const requiredColumns = Object.keys(columns).filter((column) => columns[column].isRequired);
+
+  function findKnownKey(text) {
+    return listHeaderKeys(text).find((key) => knownKeys.has(key));
+  }
+
+  function locateColumns(texts) {
+    const cellKeys = texts.map(findKnownKey);
+    const indexByColumn = new Map();
+    for (const [column, keys] of keysByColumn) {
+      const key = keys.find((candidate) => cellKeys.includes(candidate));
+      if (!key) continue;
+      indexByColumn.set(column, cellKeys.indexOf(key));
+      cellKeys[cellKeys.indexOf(key)] = undefined;
+    }
+    return indexByColumn;
+  }
+
+  function checkRepeatedHeaders(texts, indexByColumn) {
+    const cellKeys = texts.map(findKnownKey);
+    for (const index of indexByColumn.values()) {
+      if (cellKeys.lastIndexOf(cellKeys[index]) === index) continue;
+      const header = texts[index].trim();
+      throw new CodedError('import_repeated_column', `Header "${header}" occurs twice.`, {
+        header,
+      });
+    }
+  }
+
+  const countHeaders = (texts) => locateColumns(texts).size;
+
+  return {
+    countHeaders,
+
+    /** Returns a Map of each column's cell index, or null unless `texts` is a complete header. */
+    matchHeader(texts) {
+      const indexByColumn = locateColumns(texts);
+      if (!requiredColumns.every((column) => indexByColumn.has(column))) return null;
+      checkRepeatedHeaders(texts, indexByColumn);
+      return indexByColumn;
+    },
+
+    /** Returns the error that names a column missing from the most header-like of `rows`. */
+    createMissingColumnError(rows) {
+      const [bestMatch] = rows
+        .map(({ texts }) => locateColumns(texts))
+        .sort((first, second) => second.size - first.size);
+      const column = requiredColumns.find((candidate) => !bestMatch.has(candidate));
+      const headers = columns[column].headers.join(', ');
+      return new CodedError(
+        'import_missing_column',
+        `Column "${column}" is missing. Accepted headers: ${headers}.`,
+        { column, headers },
+      );
+    },
+  };
+}
