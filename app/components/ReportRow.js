@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../hooks/useFormatter.js';
+import { useOpenReport } from '../hooks/useOpenReport.js';
+import { useReportTitle } from '../hooks/useReportTitle.js';
+import BadgePills from './BadgePills.js';
+import ListRow from './ListRow.js';
+import ReportPhoto from './ReportPhoto.js';
+import StatusPill from './StatusPill.js';
+
+/** A received report in a list; it opens the report. `showsSchool` suits lists of many schools. */
+function ReportRow({ report, showsSchool = false, showsAuthor = false }) {
+  const { t } = useTranslation();
+  const { formatRelativeDateTime, getName } = useFormatter();
+  const getReportTitle = useReportTitle();
+  const openReport = useOpenReport();
+
+  const [title, ...subtitleLines] = [
+    showsSchool && getName(report.schoolSnapshot),
+    getReportTitle(report),
+    showsAuthor && report.authorName,
+    formatRelativeDateTime(report.capturedAtMs),
+  ].filter(Boolean);
+
+  return (
+    <ListRow
+      leading={<ReportPhoto photoKey={report.photoKey} size="thumbnail" />}
+      title={title}
+      subtitle={subtitleLines.join('\n')}
+      note={report.status === 'flagged' && t('capture.flagReason', { reason: report.flagReason })}
+      noteColor="danger"
+      trailing={<StatusPill status={report.status} />}
+      onPress={() => openReport(report)}
+    >
+      <BadgePills report={report} />
+    </ListRow>
+  );
+}
+
+export default memo(ReportRow);

@@ -1,0 +1,2 @@
+export * from './location-fixes.js';
+export * from './photo-format.js';

@@ -1,0 +1,2 @@
+export * from './grades.js';
+export * from './subjects.js';
