@@ -39,15 +39,14 @@ export function planWithAreaOptions(list, options, values) {
   // A district's upazila names can be compared only after the district itself is mapped.
   for (const types of [['division', 'district'], ['upazila']]) {
     const openAreas = plan.summary.unmatchedAreas.filter(
-      ({ type, isResolved }) => types.includes(type) && !isResolved,
+      ({ type, isAnswered }) => types.includes(type) && !isAnswered,
     );
     const bulkChoices = [
       ...(values['create-areas'] ? chooseNewAreas(openAreas) : []),
       ...(values['accept-suggestions'] ? chooseSuggestedAreas(openAreas) : []),
     ];
     if (bulkChoices.length === 0) continue;
-    // Later choices win, so a mistyped --map-area stays unmatched and is not created.
-    areaChoices = [...bulkChoices, ...areaChoices];
+    areaChoices = [...areaChoices, ...bulkChoices];
     plan = planImport(list, { ...options, areaChoices });
   }
   return plan;

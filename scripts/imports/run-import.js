@@ -27,7 +27,7 @@ function listOpenQuestions({ defaultedCounts, unmatchedAreas }, defaults, values
       ([field, count]) =>
         `New schools without ${field}: ${count}. Give ${DEFAULT_OPTION_NAMES[field]}.`,
     );
-  const openAreas = unmatchedAreas.filter(({ isResolved }) => !isResolved);
+  const openAreas = unmatchedAreas.filter(({ targetName }) => !targetName);
   if (openAreas.length === 0 || values['skip-unmatched']) return questions;
   return [
     ...openAreas.map(formatUnmatchedArea),

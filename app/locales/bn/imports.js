@@ -45,8 +45,8 @@ export default {
     leaveOut: 'এই সারিগুলো বাদ দিন',
     suggestion: 'এটি কি {{name}}?',
   },
-  continue: 'এগিয়ে যান',
   preview: {
+    edit: { file: 'ফাইল', defaults: 'বাকি তথ্য', areas: 'এলাকা' },
     existing: { schools: 'আগে থেকে নিবন্ধিত প্রতিষ্ঠান', users: 'আগে থেকে নিবন্ধিত ব্যবহারকারী' },
     skip: 'বাদ দিন',
     update: 'হালনাগাদ করুন',
@@ -58,7 +58,6 @@ export default {
     start_one: '{{count}}টি সারি ইমপোর্ট করুন',
     start_other: '{{count}}টি সারি ইমপোর্ট করুন',
     nothingToImport: 'এই ফাইলে ইমপোর্ট করার মতো কিছু নেই।',
-    filter: '{{status}} · {{count}}',
   },
   progress: {
     title: 'ইমপোর্ট চলছে…',
@@ -68,11 +67,17 @@ export default {
     interruptedMessage: 'শেষ হওয়া সারিগুলো সংরক্ষিত আছে। আবার চালালে কিছুই দুবার যোগ হবে না।',
     resume: 'ইমপোর্ট চালিয়ে যান',
   },
+  leave: {
+    title: 'ইমপোর্ট ছেড়ে যাবেন?',
+    message: 'এখনো কিছু সংরক্ষিত হয়নি, আর আপনার দেওয়া উত্তরগুলো মুছে যাবে।',
+    startedMessage: 'শেষ হওয়া সারিগুলো সংরক্ষিত থাকবে। বাকিগুলো যোগ করতে একই ফাইল আবার ইমপোর্ট করুন।',
+    stay: 'এখানেই থাকুন',
+    leave: 'ছেড়ে যান',
+  },
   result: {
     title: 'ইমপোর্ট সম্পন্ন হয়েছে',
     message: '{{newCount}}টি যোগ হয়েছে, {{changedCount}}টি হালনাগাদ হয়েছে',
     usersHint: 'নতুন ব্যবহারকারীরা এসএমএসে কোড নিয়ে সাইন ইন করবেন।',
-    done: 'ঠিক আছে',
   },
   status: {
     new: 'নতুন',

@@ -44,8 +44,8 @@ export default {
     leaveOut: 'Leave these rows out',
     suggestion: 'Did you mean {{name}}?',
   },
-  continue: 'Continue',
   preview: {
+    edit: { file: 'File', defaults: 'Defaults', areas: 'Areas' },
     existing: { schools: 'Schools already registered', users: 'Users already registered' },
     skip: 'Skip',
     update: 'Update',
@@ -57,7 +57,6 @@ export default {
     start_one: 'Import {{count}} row',
     start_other: 'Import {{count}} rows',
     nothingToImport: 'This file has nothing to import.',
-    filter: '{{status}} · {{count}}',
   },
   progress: {
     title: 'Importing…',
@@ -67,11 +66,17 @@ export default {
     interruptedMessage: 'The finished rows are saved. Continuing adds nothing twice.',
     resume: 'Continue import',
   },
+  leave: {
+    title: 'Leave this import?',
+    message: 'Nothing is saved yet, and your answers will be lost.',
+    startedMessage: 'The finished rows stay saved. Import the same file again to add the rest.',
+    stay: 'Stay',
+    leave: 'Leave',
+  },
   result: {
     title: 'Import finished',
     message: '{{newCount}} added, {{changedCount}} updated',
-    usersHint: 'New users sign in with "Get a code by SMS".',
-    done: 'Done',
+    usersHint: 'New users first sign in with a code sent by SMS.',
   },
   status: {
     new: 'New',

@@ -1,7 +1,7 @@
 /**
  * Returns the admin's choice that an unmatched name means the area called `targetName` under the
- * same parent. A name that targets itself is created. Choices hold names rather than ids, so that
- * one can target an upazila which the same import creates.
+ * same parent. A name that targets itself is created, and null leaves its rows out. Choices hold
+ * names rather than ids, so that one can target an upazila which the same import creates.
  */
 export function buildAreaChoice({ type, parentId, name }, targetName) {
   return { type, parentId, name, targetName };

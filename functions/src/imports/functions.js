@@ -22,7 +22,7 @@ const areaChoiceSchema = z.object({
   type: z.enum(AREA_TYPES),
   parentId: idSchema.nullable(),
   name: requiredText(NAME_LIMITS.area),
-  targetName: requiredText(NAME_LIMITS.area),
+  targetName: requiredText(NAME_LIMITS.area).nullable(),
 });
 
 const requestSchema = z.object({

@@ -44,19 +44,16 @@ export function createAreaResolver(areaIndex, areaChoices) {
     return buildGroupKey({ ...query, name: targetName }) === buildGroupKey(query);
   }
 
-  function findChosenArea(query) {
-    const targetName = targetNamesByKey.get(buildGroupKey(query));
-    if (!targetName) return null;
-    const targetQuery = { ...query, name: targetName };
-    const storedArea = areaIndex.findArea(targetQuery);
-    return storedArea ?? (isChosenAsNew(targetQuery) ? buildPendingUpazila(targetQuery) : null);
+  function findTarget(query) {
+    return areaIndex.findArea(query) ?? (isChosenAsNew(query) ? buildPendingUpazila(query) : null);
   }
 
   function getGroup(query) {
     const key = buildGroupKey(query);
     if (!groupsByKey.has(key)) {
-      const target = findChosenArea(query);
-      groupsByKey.set(key, { ...query, target, rowCount: 0, registeredAreaIds: [] });
+      const targetName = targetNamesByKey.get(key);
+      const target = targetName ? findTarget({ ...query, name: targetName }) : null;
+      groupsByKey.set(key, { ...query, targetName, target, rowCount: 0, registeredAreaIds: [] });
     }
     return groupsByKey.get(key);
   }

@@ -18,7 +18,7 @@ export function describeUnmatchedAreas(groups, areaIndex) {
   const newNamesByParentId = new Map();
 
   return groups.map((group) => {
-    const { type, district, name, rowCount, registeredAreaIds, target } = group;
+    const { type, district, name, rowCount, registeredAreaIds, target, targetName } = group;
     const parentId = district?.id ?? null;
     const candidates = areaIndex.listCandidates(group);
     const storedNames = candidates.map((area) => describeNames(listAreaNames(area), district));
@@ -37,7 +37,8 @@ export function describeUnmatchedAreas(groups, areaIndex) {
       name,
       rowCount,
       suggestedName,
-      isResolved: target !== null,
+      isAnswered: targetName !== undefined,
+      targetName: target ? targetName : null,
       candidates: candidates.map((area) => ({ name: area.name, nameBn: area.nameBn })),
     };
   });

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../../components/Card.js';
+import Chip from '../../../components/Chip.js';
+import ChipRow from '../../../components/ChipRow.js';
+import OptionSheet from '../../../components/OptionSheet.js';
+import SelectField from '../../../components/SelectField.js';
+import { useFormatter } from '../../../hooks/useFormatter.js';
+
+/** The choice for one unmatched name. `newNames` are the district's other names to be created. */
+export default function ImportAreaCard({ area, newNames, onChoose }) {
+  const { t } = useTranslation();
+  const { getName } = useFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { type, parent, name, rowCount, candidates, suggestedName, targetName } = area;
+  const title = parent ? t('imports.areas.name', { name, parent: getName(parent) }) : name;
+
+  const areaOptions = [...candidates, ...newNames.map((newName) => ({ name: newName }))]
+    .map((candidate) => ({
+      value: candidate.name,
+      label: getName(candidate),
+      icon: 'map-marker-outline',
+    }))
+    .sort((first, second) => (first.label < second.label ? -1 : 1));
+  const options = [
+    type === 'upazila' && { value: name, label: t('imports.areas.create'), icon: 'plus' },
+    ...areaOptions,
+  ].filter(Boolean);
+  const findOption = (value) => options.find((option) => option.value === value);
+
+  return (
+    <Card>
+      <SelectField
+        label={title}
+        hint={`${t(`imports.column.${type}`)} · ${t('imports.file.rowCount', { count: rowCount })}`}
+        icon={findOption(targetName)?.icon}
+        text={findOption(targetName)?.label}
+        placeholder={t('imports.areas.choose')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {!targetName && findOption(suggestedName) && (
+        <ChipRow>
+          <Chip
+            icon="lightbulb-on-outline"
+            label={t('imports.areas.suggestion', { name: findOption(suggestedName).label })}
+            onPress={() => onChoose(suggestedName)}
+          />
+        </ChipRow>
+      )}
+      <OptionSheet
+        isVisible={isSheetOpen}
+        title={title}
+        options={[...options, { value: null, label: t('imports.areas.leaveOut'), icon: 'close' }]}
+        value={targetName}
+        onChange={onChoose}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Card>
+  );
+}

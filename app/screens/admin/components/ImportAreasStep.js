@@ -1,0 +1,104 @@
+import {
+  buildAreaChoice,
+  chooseNewAreas,
+  chooseSuggestedAreas,
+} from '@pathchitra/functions/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button.js';
+import Notice from '../../../components/Notice.js';
+import QueryList from '../../../components/QueryList.js';
+import ImportAreaCard from './ImportAreaCard.js';
+import ImportFrame from './ImportFrame.js';
+import ImportQuestionFooter from './ImportQuestionFooter.js';
+
+const BULK_ACTIONS = [
+  { labelKey: 'imports.areas.createAll', icon: 'plus', chooseAreas: chooseNewAreas },
+  {
+    labelKey: 'imports.areas.useSuggestions',
+    icon: 'check-all',
+    chooseAreas: chooseSuggestedAreas,
+  },
+];
+
+function getAreaKey({ type, parentId, name }) {
+  return `${parentId ?? type}/${name}`;
+}
+
+/** Lets the admin map or create each area name that the import did not recognise. */
+export default function ImportAreasStep({ list, onAnswer }) {
+  const { t } = useTranslation();
+  const [choicesByKey, setChoicesByKey] = useState({});
+  const areas = list.preview.unmatchedAreas.map((area) => ({
+    ...area,
+    ...choicesByKey[getAreaKey(area)],
+  }));
+  const openAreas = areas.filter(({ targetName }) => !targetName);
+  const newAreas = areas.filter(({ name, targetName }) => name === targetName);
+
+  function addChoices(choices) {
+    const entries = choices.map((choice) => [getAreaKey(choice), choice]);
+    setChoicesByKey({ ...choicesByKey, ...Object.fromEntries(entries) });
+  }
+
+  function submitChoices() {
+    onAnswer({ areaChoices: areas.map((area) => buildAreaChoice(area, area.targetName)) });
+  }
+
+  function renderBulkAction({ labelKey, icon, chooseAreas }) {
+    const choices = chooseAreas(openAreas);
+    if (choices.length === 0) return null;
+    const label = t(labelKey, { count: choices.length });
+    return (
+      <Button
+        key={labelKey}
+        variant="secondary"
+        size="small"
+        icon={icon}
+        label={label}
+        onPress={() => addChoices(choices)}
+      />
+    );
+  }
+
+  function renderArea({ item: area }) {
+    const newSiblings = newAreas.filter(
+      (other) => other !== area && other.parentId === area.parentId,
+    );
+    return (
+      <ImportAreaCard
+        area={area}
+        newNames={newSiblings.map(({ name }) => name)}
+        onChoose={(targetName) => addChoices([buildAreaChoice(area, targetName)])}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <Notice
+        icon="map-marker-question-outline"
+        title={t('imports.areas.title', { count: areas.length })}
+        message={t('imports.areas.message')}
+      />
+      {BULK_ACTIONS.map(renderBulkAction)}
+    </>
+  );
+
+  return (
+    <ImportFrame
+      subject={list.subject}
+      step="areas"
+      isScrollable={false}
+      footer={<ImportQuestionFooter list={list} onContinue={submitChoices} />}
+    >
+      <QueryList
+        query={{ data: areas }}
+        header={header}
+        keyExtractor={getAreaKey}
+        renderItem={renderArea}
+      />
+    </ImportFrame>
+  );
+}

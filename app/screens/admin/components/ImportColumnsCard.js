@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText.js';
+import Card from '../../../components/Card.js';
+import Field from '../../../components/Field.js';
+import Pill from '../../../components/Pill.js';
+import { SPACING } from '../../../constants/theme.js';
+
+const COLUMNS = {
+  schools: {
+    requiredColumns: ['eiin', 'name', 'district', 'upazila'],
+    optionalColumns: ['nameBn', 'type', 'level', 'mmcCount', 'lat', 'lng'],
+  },
+  users: {
+    requiredColumns: ['name', 'phone'],
+    optionalColumns: ['eiin', 'role', 'username', 'division', 'district', 'upazila'],
+  },
+};
+
+/** The columns of a list. Each label is also a header that the import accepts. */
+export default function ImportColumnsCard({ subject }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {Object.entries(COLUMNS[subject]).map(([group, columns]) => (
+        <Field key={group} label={t(`imports.file.${group}`)}>
+          <View style={styles.pills}>
+            {columns.map((column) => (
+              <Pill
+                key={column}
+                tone={group === 'requiredColumns' ? 'brand' : 'neutral'}
+                label={t(`imports.column.${column}`)}
+              />
+            ))}
+          </View>
+        </Field>
+      ))}
+      <AppText variant="small" color="textSecondary">
+        {t(`imports.file.hint.${subject}`)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

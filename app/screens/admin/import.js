@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Dialog from '../../components/Dialog.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useImportPreview } from '../../hooks/useImportPreview.js';
+import { useImportRun } from '../../hooks/useImportRun.js';
+import ImportAreasStep from './components/ImportAreasStep.js';
+import ImportDefaultsStep from './components/ImportDefaultsStep.js';
+import ImportFileStep from './components/ImportFileStep.js';
+import ImportPreviewStep from './components/ImportPreviewStep.js';
+import ImportProgressStep from './components/ImportProgressStep.js';
+import ImportResultStep from './components/ImportResultStep.js';
+
+function findUnansweredStep({ preview, options }) {
+  const needsDefault = Object.entries(preview.defaultedCounts).some(
+    ([field, count]) => count > 0 && !options.defaults[field],
+  );
+  if (needsDefault) return 'defaults';
+  return preview.unmatchedAreas.every(({ isAnswered }) => isAnswered) ? null : 'areas';
+}
+
+/** Imports a list of schools or users: file, open questions, preview, progress and result. */
+export default function ImportScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { subject } = route.params;
+  const list = useImportPreview(subject);
+  const { progress, runImport } = useImportRun(list);
+  const [reopenedStep, setReopenedStep] = useState(null);
+
+  const isFinished = progress !== null && progress.writtenEntries.length === progress.totalCount;
+  const { defaults, areaChoices } = list.options;
+  const hasAnswers = areaChoices.length > 0 || Object.keys(defaults).length > 0;
+  const questionStep = list.preview && (reopenedStep ?? findUnansweredStep(list));
+  const guard = useDiscardGuard(Boolean(progress || hasAnswers || questionStep) && !isFinished);
+
+  async function answerQuestion(changes) {
+    if (await list.changeOptions(changes)) setReopenedStep(null);
+  }
+
+  function renderStep() {
+    if (isFinished) {
+      return (
+        <ImportResultStep
+          list={list}
+          writtenEntries={progress.writtenEntries}
+          onDone={navigation.goBack}
+        />
+      );
+    }
+    if (progress)
+      return <ImportProgressStep subject={subject} progress={progress} onResume={runImport} />;
+    if (!list.preview) return <ImportFileStep list={list} />;
+    if (questionStep === 'defaults')
+      return <ImportDefaultsStep list={list} onAnswer={answerQuestion} />;
+    if (questionStep === 'areas') return <ImportAreasStep list={list} onAnswer={answerQuestion} />;
+    return <ImportPreviewStep list={list} onReopenStep={setReopenedStep} onImport={runImport} />;
+  }
+
+  return (
+    <>
+      {renderStep()}
+      <Dialog
+        isVisible={guard.isAsking}
+        tone="warning"
+        title={t('imports.leave.title')}
+        message={t(progress ? 'imports.leave.startedMessage' : 'imports.leave.message')}
+        actions={[
+          { label: t('imports.leave.stay'), onPress: guard.keepEditing },
+          { label: t('imports.leave.leave'), variant: 'danger', onPress: guard.discardChanges },
+        ]}
+        onClose={guard.keepEditing}
+      />
+    </>
+  );
+}
