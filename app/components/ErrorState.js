@@ -1,0 +1,26 @@
+import { isConnectionError } from '@pathchitra/functions/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useErrorMessage } from '../hooks/useErrorMessage.js';
+import EmptyState from './EmptyState.js';
+
+/** Stands for content that could not be loaded, with the cause and Retry. */
+export default function ErrorState({ error, isRetrying, onRetry }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = isConnectionError(error.code);
+  useAnnouncement(getErrorMessage(error));
+
+  return (
+    <EmptyState
+      drawing={isOffline ? 'offline' : 'error'}
+      title={isOffline ? t('query.offlineTitle') : t('query.failedTitle')}
+      message={getErrorMessage(error)}
+      actionLabel={t('common.retry')}
+      actionIcon="refresh"
+      isActionLoading={isRetrying}
+      onAction={onRetry}
+    />
+  );
+}

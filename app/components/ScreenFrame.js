@@ -1,0 +1,47 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+
+import { BottomInsetContext } from '../contexts/BottomInsetContext.js';
+import { useScrollProps } from '../hooks/useScrollProps.js';
+import { useTheme } from '../hooks/useTheme.js';
+import OfflineBanner from './OfflineBanner.js';
+
+function ScrollingContent({ scrollRef, onRefresh, isRefreshing, children }) {
+  const scrollProps = useScrollProps({ onRefresh, isRefreshing });
+  return (
+    <ScrollView ref={scrollRef} {...scrollProps}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** What Screen and TabScreen share: a header, content and a footer that stay above the keyboard. */
+export default function ScreenFrame({
+  header,
+  footer,
+  bottomInset,
+  isScrollable = true,
+  ...content
+}) {
+  const { colors } = useTheme();
+
+  // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      {header}
+      <OfflineBanner />
+      <BottomInsetContext value={bottomInset}>
+        <View style={styles.fill}>
+          {isScrollable ? <ScrollingContent {...content} /> : content.children}
+        </View>
+      </BottomInsetContext>
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

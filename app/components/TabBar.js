@@ -1,0 +1,43 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ITEM_GAP, RADIUS, SPACING } from '../constants/theme.js';
+import { useTheme } from '../hooks/useTheme.js';
+import TabBarItem from './TabBarItem.js';
+
+/** The floating tab bar. Each tab's options hold its `icon` and, optionally, `badgeCount`. */
+export default function TabBar({ state, descriptors, navigation, insets }) {
+  const { colors } = useTheme();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const surfaceStyle = {
+    backgroundColor: colors.card,
+    borderColor: colors.divider,
+    boxShadow: `0 4px 20px ${colors.shadow}`,
+  };
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+      style={[styles.anchor, { paddingBottom: insets.bottom + ITEM_GAP }]}
+    >
+      <View role="tablist" style={[styles.bar, surfaceStyle]}>
+        {state.routes.map(({ key, name }, index) => (
+          <TabBarItem
+            key={key}
+            name={name}
+            icon={descriptors[key].options.icon}
+            badgeCount={descriptors[key].options.badgeCount}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: SPACING.md, right: SPACING.md, bottom: 0 },
+  bar: { flexDirection: 'row', borderRadius: RADIUS.xl, borderWidth: 1 },
+});

@@ -1,0 +1,10 @@
+export { default as accounts } from './accounts.js';
+export { default as admin } from './admin.js';
+export { default as base } from './base.js';
+export { default as capture } from './capture.js';
+export { default as dashboard } from './dashboard.js';
+export { default as imports } from './imports.js';
+export { default as officer } from './officer.js';
+export { default as outbox } from './outbox.js';
+export { default as reports } from './reports.js';
+export { default as review } from './review.js';

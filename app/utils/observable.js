@@ -1,0 +1,17 @@
+/** Returns a state holder in the form that React's `useSyncExternalStore` reads. */
+export function createObservable(initialState) {
+  const listeners = new Set();
+  let state = initialState;
+
+  return {
+    getState: () => state,
+    setState(nextState) {
+      state = nextState;
+      listeners.forEach((listener) => listener(state));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
