@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useSavedQuery } from './useSavedQuery.js';
+import { useServices } from './useServices.js';
+
+/**
+ * Like `useSavedQuery`, for a listener: `subscribe(services, onData, onError)` returns its
+ * unsubscribe function. A null `key` subscribes to nothing. A listener can go stale while the app
+ * is in the background, so it is ended there and started again on return.
+ */
+export function useLiveQuery(key, subscribe, options) {
+  const services = useServices();
+  const cacheKey = key && JSON.stringify(key);
+  const [result, setResult] = useState({});
+  const [isAppActive, setIsAppActive] = useState(true);
+  const [restartCount, setRestartCount] = useState(0);
+
+  const startListener = useEffectEvent(() => {
+    const handleData = (currentData) =>
+      setResult({ cacheKey, currentData, fulfilledTimeStamp: services.clock.now() });
+    const handleError = (error) =>
+      setResult((last) => (last.cacheKey === cacheKey ? { ...last, error } : { cacheKey, error }));
+    return subscribe(services, handleData, handleError);
+  });
+
+  useEffect(() => services.appState.subscribe(setIsAppActive), [services]);
+  useEffect(
+    () => (cacheKey && isAppActive ? startListener() : undefined),
+    [cacheKey, isAppActive, restartCount],
+  );
+
+  const currentResult = result.cacheKey === cacheKey ? result : {};
+  const refetch = () => setRestartCount((count) => count + 1);
+  return useSavedQuery(key, { ...currentResult, refetch }, options);
+}

@@ -1,0 +1,38 @@
+import { FORMAT_VERSION } from '@pathchitra/functions/domain';
+
+import { createObservable } from '../utils/observable.js';
+
+const STORAGE_KEY = `preferences:v${FORMAT_VERSION}`;
+
+/**
+ * Returns the phone's language and theme. They apply before sign-in, so they belong to no user.
+ * A storage failure leaves the defaults, or the current choice, in effect until the app closes.
+ */
+export function createPreferences({ storage, systemLanguage }) {
+  const defaults = { language: systemLanguage === 'bn' ? 'bn' : 'en', themeMode: 'system' };
+  const { getState, setState, subscribe } = createObservable(defaults);
+  let choices = {};
+
+  function applyChoices(changes) {
+    choices = { ...choices, ...changes };
+    setState({ ...defaults, ...choices });
+  }
+
+  async function load() {
+    const storedChoices = storage.getItem(STORAGE_KEY).then(JSON.parse);
+    applyChoices(await storedChoices.catch(() => null));
+  }
+
+  async function saveChoices(changes) {
+    applyChoices(changes);
+    await storage.setItem(STORAGE_KEY, JSON.stringify(choices)).catch(() => {});
+  }
+
+  return {
+    getState,
+    subscribe,
+    load,
+    setLanguage: (language) => saveChoices({ language }),
+    setThemeMode: (themeMode) => saveChoices({ themeMode }),
+  };
+}
