@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** Returns a photo storage that keeps each object as a file in `directory`. */
+export function createDirectoryPhotoStorage(directory) {
+  const getFilePath = (key) => path.join(directory, encodeURIComponent(key));
+
+  return {
+    // A bucket replaces an object atomically; the rename does the same for a file.
+    async put(key, bytes) {
+      const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
+      await mkdir(directory, { recursive: true });
+      await writeFile(temporaryPath, bytes);
+      await rename(temporaryPath, getFilePath(key));
+    },
+
+    async get(key) {
+      try {
+        return await readFile(getFilePath(key));
+      } catch (error) {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+      }
+    },
+
+    remove: (key) => rm(getFilePath(key), { force: true }),
+  };
+}

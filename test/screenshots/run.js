@@ -1,0 +1,28 @@
+// `npm run screenshots [-- SCENE…]` plays the files of scenes/ on the seed data.
+import { mkdir } from 'node:fs/promises';
+
+import { closeBrowser, consoleProblems, openApp, signIn } from '../support/chromium.js';
+import { listRequestedModules } from '../support/modules.js';
+import { ensureEmulators, ensureWebBundle, runWithServers } from '../support/servers.js';
+import { captureContactSheet, OUTPUT_DIRECTORY } from './contact-sheet.js';
+import { failService, stallService } from './service-faults.js';
+
+await runWithServers(async () => {
+  const scenes = await listRequestedModules(new URL('scenes/', import.meta.url), '.js');
+  if (await ensureEmulators()) {
+    const { seedProject } = await import('../../dev/seed/index.js');
+    await seedProject();
+  }
+  await ensureWebBundle();
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+
+  for (const { url } of scenes) {
+    const { default: playScene } = await import(url);
+    try {
+      await playScene({ openApp, signIn, capture: captureContactSheet, failService, stallService });
+    } finally {
+      await closeBrowser();
+      new Set(consoleProblems.splice(0)).forEach((problem) => console.warn(`Console: ${problem}`));
+    }
+  }
+});
