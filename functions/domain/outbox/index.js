@@ -1,2 +1,3 @@
+export * from './connection-errors.js';
 export * from './photos.js';
 export * from './retry-schedule.js';

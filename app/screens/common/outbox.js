@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button.js';
+import TabScreen from '../../components/TabScreen.js';
+import { useOutbox } from '../../hooks/useOutbox.js';
+import { useOutboxRetry } from '../../hooks/useOutboxRetry.js';
+import DeleteDraftDialog from './components/DeleteDraftDialog.js';
+import OutboxList from './components/OutboxList.js';
+
+/** The reports that are still on the phone. */
+export default function Outbox() {
+  const { t } = useTranslation();
+  const { counts, loadStatus, isSending } = useOutbox();
+  const retrySending = useOutboxRetry();
+  const [deletionId, setDeletionId] = useState(null);
+
+  const hasWaitingItems = counts.waiting > 0;
+  const summary = hasWaitingItems
+    ? t('outbox.waiting', { count: counts.waiting })
+    : t('outbox.nothingWaiting');
+  const retryButton = (
+    <Button
+      label={isSending ? t('outbox.sending') : t('common.retry')}
+      icon="refresh"
+      isLoading={isSending}
+      onPress={retrySending}
+    />
+  );
+
+  return (
+    <TabScreen
+      title={t('outbox.title')}
+      subtitle={loadStatus === 'loaded' ? summary : null}
+      footer={hasWaitingItems ? retryButton : null}
+      isScrollable={false}
+    >
+      <OutboxList onRefresh={retrySending} onDelete={setDeletionId} />
+      <DeleteDraftDialog itemId={deletionId} onClose={() => setDeletionId(null)} />
+    </TabScreen>
+  );
+}

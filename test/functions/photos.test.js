@@ -1,0 +1,213 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { before, describe, it } from 'node:test';
+
+import { formatDateKey, getPhotoKey, HOUR_MS, PHOTO_LIMITS } from '@pathchitra/functions/domain';
+import sharp from 'sharp';
+
+import { setUserActive } from '../../functions/src/accounts/user-accounts.js';
+import { removePhoto, storePhoto } from '../../functions/src/photos/store-photo.js';
+import '../support/client.js';
+import { createAreaTree, createSchool, createUser } from '../support/factories.js';
+import { createJpeg } from '../support/jpeg.js';
+import { defineMediaStoreContract } from '../support/media-store-contract.js';
+import { openOutbox } from '../support/outbox.js';
+import { createSampleDraft, SAMPLE_CLASS_FIELDS } from '../support/outbox-fakes/sample-report.js';
+import { serverContext } from '../support/server.js';
+
+const [areas, otherAreas] = await Promise.all([createAreaTree(), createAreaTree()]);
+const school = await createSchool(areas.upazila);
+const teacher = await createUser({ role: 'teacher', schoolId: school.id });
+const { mediaStore, device, outbox } = await openOutbox(teacher);
+let draftCount = 0;
+
+async function uploadPhoto(bytes, photoKey = getPhotoKey(teacher.id, randomUUID())) {
+  await device.files.writeBytes('photo.jpg', bytes);
+  await mediaStore.put(photoKey, 'photo.jpg');
+  return photoKey;
+}
+
+async function downloadImage(photoKey, size) {
+  return sharp(await mediaStore.get(photoKey, size));
+}
+
+/** Returns a report with a 640 px photo, which `sendReport` takes through the whole send path. */
+async function prepareReport() {
+  const capturedAtMs = Date.now() - 3 * HOUR_MS * ++draftCount;
+  const { id } = await createSampleDraft(outbox, { school, capturedAtMs });
+  const sendReport = () => outbox.submitDraft(id, SAMPLE_CLASS_FIELDS).then(outbox.sendNow);
+  return {
+    upload: { uid: teacher.id, reportId: id },
+    photoKey: getPhotoKey(teacher.id, id),
+    sendReport,
+  };
+}
+
+describe('the MediaStore on the photos function', () => {
+  defineMediaStoreContract(() => ({ mediaStore, files: device.files, uid: teacher.id }));
+});
+
+describe('an upload', () => {
+  const invalidUploads = [
+    ['is empty', 'invalid_photo', async () => new Uint8Array(0)],
+    ['is truncated', 'invalid_photo', async () => (await createJpeg()).subarray(0, -500)],
+    [
+      'is a PNG',
+      'invalid_photo',
+      async () =>
+        sharp(await createJpeg())
+          .png()
+          .toBuffer(),
+    ],
+    ['has too many pixels', 'photo_too_large', () => createJpeg({ width: 2400, height: 1800 })],
+    [
+      'has too many bytes',
+      'photo_too_large',
+      async () => Buffer.concat([await createJpeg()], PHOTO_LIMITS.maxBytes + 1),
+    ],
+  ];
+  for (const [description, code, createBytes] of invalidUploads) {
+    it(`is rejected when it ${description}`, async () => {
+      await assert.rejects(uploadPhoto(await createBytes()), { code });
+    });
+  }
+
+  it('is rejected under the key of another user', async () => {
+    await assert.rejects(uploadPhoto(await createJpeg(), 'another-user/report-1'), {
+      code: 'forbidden',
+    });
+  });
+
+  it('is rejected under a malformed key', async () => {
+    await assert.rejects(uploadPhoto(await createJpeg(), `${teacher.id}/a/b`), {
+      code: 'invalid_input',
+    });
+  });
+
+  it('is accepted up to the daily quota and no further', async () => {
+    const context = { ...serverContext, clock: { now: () => 0 } };
+    const quotaReference = context.db.doc(`photoQuotas/${teacher.id}_${formatDateKey(0)}`);
+    await quotaReference.set({ uploadCount: PHOTO_LIMITS.maxDailyUploads - 1 });
+    const bytes = await createJpeg();
+    const storeNewPhoto = () =>
+      storePhoto(context, { uid: teacher.id, reportId: randomUUID(), bytes });
+    await storeNewPhoto();
+    await assert.rejects(storeNewPhoto(), { code: 'rate_limited' });
+  });
+
+  // Quarters in reading order; the stored top-left quarter is the black one.
+  const orientations = [
+    { orientation: 3, expectedQuarterIndex: 3, isPortrait: false },
+    { orientation: 6, expectedQuarterIndex: 1, isPortrait: true },
+    { orientation: 8, expectedQuarterIndex: 2, isPortrait: true },
+  ];
+  for (const { orientation, expectedQuarterIndex, isPortrait } of orientations) {
+    it(`with EXIF orientation ${orientation} gives an upright photo and thumbnail`, async () => {
+      const photoKey = await uploadPhoto(await createJpeg({ orientation }));
+      for (const size of ['full', 'thumbnail']) {
+        const image = await downloadImage(photoKey, size);
+        const { width, height } = await image.metadata();
+        const quarters = await image.resize(2, 2, { fit: 'fill' }).greyscale().raw().toBuffer();
+        const blackQuarterIndex = quarters.indexOf(Math.min(...quarters));
+        assert.deepEqual([blackQuarterIndex, height > width], [expectedQuarterIndex, isPortrait]);
+      }
+    });
+  }
+
+  it('loses its metadata', async () => {
+    const photoKey = await uploadPhoto(await createJpeg({ orientation: 1 }));
+    assert.equal((await (await downloadImage(photoKey)).metadata()).exif, undefined);
+  });
+
+  it('gets a 320 px thumbnail', async () => {
+    const thumbnail = await downloadImage(await uploadPhoto(await createJpeg()), 'thumbnail');
+    assert.equal((await thumbnail.metadata()).width, 320);
+  });
+});
+
+describe("a received report's photo", () => {
+  let report;
+  before(async () => {
+    report = await prepareReport();
+    await report.sendReport();
+  });
+
+  const getStoredWidth = async ({ photoKey }) =>
+    (await (await downloadImage(photoKey)).metadata()).width;
+
+  /** Returns a context whose storage `method` waits until the report has been received. */
+  function createRacingContext(method, { sendReport }) {
+    const { photoStorage } = serverContext;
+    let receipt;
+    async function callAfterReceipt(...parameters) {
+      await (receipt ??= sendReport());
+      return photoStorage[method](...parameters);
+    }
+    return { ...serverContext, photoStorage: { ...photoStorage, [method]: callAfterReceipt } };
+  }
+
+  it('is not replaced by a later upload', async () => {
+    await uploadPhoto(await createJpeg({ width: 100 }), report.photoKey);
+    assert.equal(await getStoredWidth(report), 640);
+  });
+
+  it('cannot be removed', async () => {
+    await assert.rejects(mediaStore.remove(report.photoKey), { code: 'photo_locked' });
+  });
+
+  it('is not replaced by an upload that began before the receipt', async () => {
+    const racingReport = await prepareReport();
+    const bytes = await createJpeg({ width: 100 });
+    await storePhoto(createRacingContext('put', racingReport), { ...racingReport.upload, bytes });
+    assert.equal(await getStoredWidth(racingReport), 640);
+  });
+
+  it('is not removed by a removal that began before the receipt', async () => {
+    const racingReport = await prepareReport();
+    await uploadPhoto(await createJpeg(), racingReport.photoKey);
+    await removePhoto(createRacingContext('remove', racingReport), racingReport.upload);
+    assert.equal(await getStoredWidth(racingReport), 640);
+  });
+
+  for (const role of ['officer', 'reviewer']) {
+    it(`is served to the ${role} of its area`, async () => {
+      const reader = await openOutbox(await createUser({ role, areaIds: [areas.district.id] }));
+      assert.deepEqual(
+        await reader.mediaStore.get(report.photoKey),
+        await mediaStore.get(report.photoKey),
+      );
+    });
+  }
+
+  const outsiders = {
+    'a colleague': { role: 'teacher', schoolId: school.id },
+    'an officer of another area': { role: 'officer', areaIds: [otherAreas.upazila.id] },
+    'a reviewer of another area': { role: 'reviewer', areaIds: [otherAreas.division.id] },
+    'an admin': { role: 'admin' },
+  };
+  for (const [description, fields] of Object.entries(outsiders)) {
+    it(`is refused to ${description}`, async () => {
+      const reader = await openOutbox(await createUser(fields));
+      await assert.rejects(reader.mediaStore.get(report.photoKey, 'thumbnail'), {
+        code: 'forbidden',
+      });
+    });
+  }
+
+  it('is refused to a reviewer as soon as the account is deactivated', async () => {
+    const reviewer = await createUser({ role: 'reviewer', areaIds: [areas.district.id] });
+    const reader = await openOutbox(reviewer);
+    await reader.mediaStore.get(report.photoKey);
+    await setUserActive(serverContext, null, { userId: reviewer.id, active: false });
+    await assert.rejects(reader.mediaStore.get(report.photoKey), { code: 'account_deactivated' });
+  });
+
+  for (const [description, headers] of [
+    ['no', {}],
+    ['a malformed', { Authorization: 'Bearer token' }],
+  ]) {
+    it(`is refused to a request with ${description} ID token`, async () => {
+      assert.equal((await fetch(mediaStore.urlFor(report.photoKey), { headers })).status, 401);
+    });
+  }
+});

@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+import { it, mock } from 'node:test';
+
+import { DAY_MS, HOUR_MS } from '@pathchitra/functions/domain';
+import fc from 'fast-check';
+
+import { parseItem } from '../../../app/services/outbox/item-format.js';
+import { SAMPLE_CLASS_FIELDS } from '../../support/outbox-fakes/sample-report.js';
+import {
+  createSimulatedPhone,
+  FAULTS,
+  START_MS,
+} from '../../support/outbox-fakes/simulated-phone.js';
+
+const UIDS = ['teacher-a', 'teacher-b'];
+const REQUEST_STEPS = ['putPhoto', 'writeDocuments', 'submitReport'];
+const STORAGE_STEPS = ['getAllKeys', 'multiGet', 'getItem', 'setItem', 'removeItem'];
+const FILE_STEPS = ['copyFromUri', 'readBytes', 'remove'];
+
+const buildAction = (type, parameters = {}) =>
+  fc.record({ type: fc.constant(type), ...parameters });
+
+const actionArbitrary = fc.oneof(
+  // Capture times are 4 minutes apart, so that neighbours violate the duplicate limit.
+  { weight: 5, arbitrary: buildAction('submit', { captureIndex: fc.nat(40) }) },
+  buildAction('resubmitDraft'),
+  buildAction('restart'),
+  buildAction('retry'),
+  buildAction('setOnline', { isOnline: fc.boolean() }),
+  buildAction('switchUser', { uid: fc.constantFrom(...UIDS, undefined) }),
+  buildAction('advanceTime', { durationMs: fc.constantFrom(30_000, 120_000, HOUR_MS) }),
+  buildAction('setClock', { epochMs: fc.constantFrom(0, START_MS - DAY_MS, START_MS + DAY_MS) }),
+  {
+    weight: 2,
+    arbitrary: buildAction('injectFault', {
+      stepName: fc.constantFrom(...REQUEST_STEPS),
+      faultName: fc.constantFrom('hang', 'hangAfterEffect', 'loseReply'),
+    }),
+  },
+  {
+    weight: 2,
+    // A storage step that hangs until the next restart is a kill at that step.
+    arbitrary: buildAction('injectFault', {
+      stepName: fc.constantFrom(...STORAGE_STEPS, ...FILE_STEPS),
+      faultName: fc.constantFrom('failStorage', 'hang', 'hangAfterEffect'),
+    }),
+  },
+);
+
+/** Reports are identified by their topic, which survives a change of uuid. */
+function createScenario() {
+  const phone = createSimulatedPhone();
+  const confirmedReports = new Map();
+  let reportCount = 0;
+
+  // Not awaited: a submit never settles when its process is killed.
+  function trackSubmit(submitPromise) {
+    const uid = phone.getUid();
+    submitPromise.then(
+      (item) => confirmedReports.set(item.fields.topic, uid),
+      (error) =>
+        assert.match(error.code, /^(storage_failed|duplicate_report|daily_limit_reached)$/),
+    );
+  }
+
+  const createFields = () => ({
+    ...SAMPLE_CLASS_FIELDS,
+    topic: `${phone.getUid()} ${++reportCount}`,
+  });
+
+  const actions = {
+    submit({ captureIndex }) {
+      if (!phone.getUid()) return;
+      const capturedAtMs = START_MS + captureIndex * 240_000;
+      trackSubmit(phone.submitReport({ capturedAtMs, fields: createFields() }));
+    },
+    resubmitDraft() {
+      const draft = phone.getUid() && phone.getItems().find((item) => item.status === 'draft');
+      if (!draft) return;
+      trackSubmit(phone.getOutbox().submitDraft(draft.id, { ...createFields(), ...draft.fields }));
+    },
+    retry() {
+      phone.getApp().outbox.sendForCurrentUser();
+    },
+    restart: () => phone.restartApp(),
+    setOnline: ({ isOnline }) => phone.setOnline(isOnline),
+    switchUser: ({ uid }) => phone.switchUser(uid),
+    advanceTime: ({ durationMs }) => phone.advanceTime(durationMs),
+    setClock: ({ epochMs }) => phone.setClock(epochMs),
+    injectFault: ({ stepName, faultName }) => phone.injectFault(stepName, FAULTS[faultName], 1),
+  };
+
+  return { phone, confirmedReports, actions };
+}
+
+function listStoredItems(phone, uid) {
+  return [...phone.storageValues]
+    .filter(([key]) => key.startsWith(`outbox:v1:${uid}:item:`))
+    .map(([, text]) => parseItem(text));
+}
+
+function assertReportsAreSafe({ phone, confirmedReports }) {
+  const { receivedReports, photos } = phone.server;
+  for (const { uid, reportId, data } of receivedReports) {
+    assert.ok(data.topic.startsWith(uid), `"${data.topic}" is stored under ${uid}`);
+    assert.ok(photos.has(`${uid}/${reportId}`), `"${data.topic}" has no photo on the server`);
+  }
+  for (const [topic, uid] of confirmedReports) {
+    const receivedCount = receivedReports.filter(({ data }) => data.topic === topic).length;
+    const isOnPhone = listStoredItems(phone, uid).some(
+      (item) => item.fields.topic === topic && phone.fileTable.has(`document/${item.photoPath}`),
+    );
+    assert.ok(receivedCount <= 1, `"${topic}" is stored ${receivedCount} times`);
+    assert.ok(receivedCount === 1 || isOnPhone, `"${topic}" is lost`);
+  }
+}
+
+async function assertQueuesDrain({ phone }) {
+  phone.clearFaults();
+  phone.killApp();
+  await phone.setOnline(true);
+  for (const uid of UIDS) {
+    await phone.switchUser(uid);
+    assert.deepEqual(
+      listStoredItems(phone, uid).filter((item) => item.status !== 'draft'),
+      [],
+    );
+  }
+}
+
+it('keeps every confirmed report, once and under its author, through random faults', async () => {
+  let confirmedCount = 0;
+  const actionsArbitrary = fc.array(actionArbitrary, { minLength: 10, maxLength: 40, size: 'max' });
+  const property = fc
+    .asyncProperty(actionsArbitrary, async (actionList) => {
+      const scenario = createScenario();
+      await scenario.phone.openApp();
+      for (const action of actionList) {
+        await scenario.actions[action.type](action);
+        await scenario.phone.flushPromises();
+        assertReportsAreSafe(scenario);
+      }
+      await assertQueuesDrain(scenario);
+      assertReportsAreSafe(scenario);
+      confirmedCount += scenario.confirmedReports.size;
+    })
+    .beforeEach(() => mock.timers.enable({ apis: ['setTimeout'] }))
+    .afterEach(() => mock.timers.reset());
+
+  await fc.assert(property, { seed: 20270110, numRuns: 1000 });
+  assert.ok(confirmedCount > 2000, `Only ${confirmedCount} reports were confirmed`);
+});
