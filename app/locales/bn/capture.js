@@ -19,7 +19,6 @@ export default {
     title: 'ক্যামেরা ও লোকেশনের অনুমতি দিন',
     message:
       'প্রতিবেদনে সরাসরি তোলা ছবি, সময় ও স্থান থাকে। পাঠচিত্র শুধু ছবি তোলার সময়ই এগুলো ব্যবহার করে।',
-    openSettings: 'সেটিংস খুলুন',
     askAgain: 'আবার চেষ্টা করুন',
     camera: {
       title: 'ক্যামেরা',
@@ -61,23 +60,19 @@ export default {
   },
   preview: {
     title: 'ছবিটি দেখে নিন',
-    photo: 'আপনার তোলা ছবি',
     time: 'তোলার সময়',
     coordinates: 'অবস্থান',
     retake: 'আবার তুলুন',
-    continue: 'এগিয়ে যান',
     discardTitle: 'ছবিটি বাদ দেবেন?',
     discardMessage: 'পরের ধাপে না যাওয়া পর্যন্ত ছবিটি সংরক্ষিত হয় না।',
     keepPhoto: 'ছবি রাখুন',
     discardPhoto: 'ছবি বাদ দিন',
   },
   home: {
-    eiin: 'ইআইআইএন {{eiin}}',
     report: 'চলমান ক্লাসের প্রতিবেদন',
     sentThisMonth: 'এ মাসে পাঠানো',
     waiting: 'পাঠানোর অপেক্ষায়',
     myReports: 'আমার প্রতিবেদন',
-    seeAll: 'সব দেখুন',
     moreInOutbox_one: 'আউটবক্সে আরও {{count}}টি',
     moreInOutbox_other: 'আউটবক্সে আরও {{count}}টি',
     flagged: 'আপত্তি: {{title}}',
@@ -99,11 +94,9 @@ export default {
     contentType: 'কনটেন্টের ধরন',
     note: 'মন্তব্য (ঐচ্ছিক)',
     notePlaceholder: 'পর্যালোচককে কিছু জানানোর থাকলে লিখুন',
-    submit: 'জমা দিন',
     incomplete: 'এখনো বাকি: {{fields}}',
   },
   archive: {
-    title: 'আর্কাইভ',
     ownReports: 'আমার প্রতিবেদন',
     ownVisits: 'আমার পরিদর্শন',
     ownArea: 'আমার এলাকা',

@@ -19,7 +19,6 @@ export default {
     title: 'Allow camera and location',
     message:
       'A report is a live photo with its time and place. Pathchitra uses them only while you take it.',
-    openSettings: 'Open settings',
     askAgain: 'Try again',
     camera: {
       title: 'Camera',
@@ -63,23 +62,19 @@ export default {
   },
   preview: {
     title: 'Check the photo',
-    photo: 'The photo that you took',
     time: 'Captured',
     coordinates: 'Location',
     retake: 'Retake',
-    continue: 'Continue',
     discardTitle: 'Discard this photo?',
     discardMessage: 'It is not saved until you continue.',
     keepPhoto: 'Keep photo',
     discardPhoto: 'Discard photo',
   },
   home: {
-    eiin: 'EIIN {{eiin}}',
     report: 'Report ongoing class',
     sentThisMonth: 'Sent this month',
     waiting: 'Waiting to send',
     myReports: 'My reports',
-    seeAll: 'See all',
     moreInOutbox_one: '{{count}} more in the outbox',
     moreInOutbox_other: '{{count}} more in the outbox',
     flagged: 'Flagged: {{title}}',
@@ -102,11 +97,9 @@ export default {
     contentType: 'Content type',
     note: 'Note (optional)',
     notePlaceholder: 'Anything the reviewer should know',
-    submit: 'Submit',
     incomplete: 'Still needed: {{fields}}',
   },
   archive: {
-    title: 'Archive',
     ownReports: 'My reports',
     ownVisits: 'My visits',
     ownArea: 'My area',

@@ -56,15 +56,19 @@ const SUBJECTS_BY_ID = new Map(
 );
 
 /**
- * Lists the national curriculum's subjects for a grade, with "Other" last.
- * @param {string} grade '1' to '12'. Any other value has no subjects.
+ * Lists the national curriculum's subjects that any of `grades` has, with "Other" last.
+ * @param {string[]} grades '1' to '12'. Any other value has no subjects.
  * @returns {{ id: string, name: string, nameBn: string }[]}
  */
-export function listSubjects(grade) {
-  const gradeNumber = Number(grade);
-  return SUBJECT_ROWS.filter(
-    ([, , , firstGrade, lastGrade]) => firstGrade <= gradeNumber && gradeNumber <= lastGrade,
+export function listSubjectsOfGrades(grades) {
+  return SUBJECT_ROWS.filter(([, , , firstGrade, lastGrade]) =>
+    grades.map(Number).some((grade) => firstGrade <= grade && grade <= lastGrade),
   ).map(([id]) => getSubject(id));
+}
+
+/** Lists the subjects of one grade. */
+export function listSubjects(grade) {
+  return listSubjectsOfGrades([grade]);
 }
 
 /** @returns {{ id: string, name: string, nameBn: string } | null} `null` for an unknown `id`. */

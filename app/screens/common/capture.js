@@ -1,0 +1,93 @@
+import { buildCapture, formatStampText } from '@pathchitra/functions/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Dialog from '../../components/Dialog.js';
+import { useCaptureLocation } from '../../hooks/useCaptureLocation.js';
+import { useCapturePermissions } from '../../hooks/useCapturePermissions.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useIsAppActive } from '../../hooks/useIsAppActive.js';
+import { useStampedPhoto } from '../../hooks/useStampedPhoto.js';
+import { useUserOutbox } from '../../hooks/useUserOutbox.js';
+import PermissionExplainer from './components/PermissionExplainer.js';
+import PhotoPreview from './components/PhotoPreview.js';
+import StampView from './components/StampView.js';
+import Viewfinder from './components/Viewfinder.js';
+
+const FORM_ROUTES = { class: 'ClassDetails', visit: 'VisitReport' };
+
+/** Takes the photo of a class or a visit, saves it as a draft, and gives way to that draft's form. */
+export default function Capture({ navigation, route }) {
+  const { kind, school } = route.params;
+  const { t } = useTranslation();
+  const { createDraft } = useUserOutbox();
+  const permissions = useCapturePermissions();
+  const isFocused = useIsFocused();
+  const isActive = useIsAppActive() && isFocused && permissions.areGranted;
+  const { photo, stampJob, isBusy, error, takePhoto, retryStamp, savePhoto, discardPhoto } =
+    useStampedPhoto();
+  const location = useCaptureLocation({
+    isEnabled: isActive,
+    capturedAtMs: photo?.capturedAtMs ?? null,
+  });
+  const guard = useDiscardGuard(photo !== null);
+  const statusProps = { location, isBusy, error };
+
+  if (!photo && permissions.states && !permissions.areGranted) {
+    return (
+      <PermissionExplainer states={permissions.states} onRequest={permissions.requestPermissions} />
+    );
+  }
+  if (!photo) {
+    // The key resets the shutter, which must wait for a camera that is opened again.
+    return (
+      <Viewfinder
+        key={String(isActive)}
+        kind={kind}
+        isActive={isActive}
+        onShutter={takePhoto}
+        {...statusProps}
+      />
+    );
+  }
+
+  const capture = buildCapture(photo.capturedAtMs, location.fix);
+
+  async function saveDraft(photoUri) {
+    const draft = await createDraft({ kind, photoUri, school, capture });
+    guard.allowLeaving();
+    navigation.replace(FORM_ROUTES[kind], { itemId: draft.id });
+  }
+
+  return (
+    <>
+      {stampJob && (
+        <StampView text={formatStampText({ ...capture, eiin: school.eiin })} {...stampJob} />
+      )}
+      <PhotoPreview
+        photo={photo}
+        capture={capture}
+        school={school}
+        onRetake={discardPhoto}
+        onRetryStamp={retryStamp}
+        onSave={() => savePhoto(saveDraft)}
+        {...statusProps}
+      />
+      <Dialog
+        isVisible={guard.isAsking}
+        tone="warning"
+        title={t('capture.preview.discardTitle')}
+        message={t('capture.preview.discardMessage')}
+        actions={[
+          { label: t('capture.preview.keepPhoto'), onPress: guard.keepEditing },
+          {
+            label: t('capture.preview.discardPhoto'),
+            variant: 'danger',
+            onPress: guard.discardChanges,
+          },
+        ]}
+        onClose={guard.keepEditing}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+/** Opens the camera from the teacher's Home. */
+export async function openCamera(page) {
+  await page.getByRole('button', { name: 'Report ongoing class' }).click();
+}
+
+/** Presses the shutter and waits until the preview has its stamped photo. */
+export async function pressShutter(page) {
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await page.getByRole('button', { name: 'Retake', disabled: false }).waitFor();
+}
+
+/** On the open camera, takes a photo and continues to the report's form. */
+export async function takePhoto(page) {
+  await pressShutter(page);
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+/** Fills in Class details and presses Submit. `grade` and `subject` are the options' labels. */
+export async function submitClassDetails(
+  page,
+  { topic = 'Fractions', grade = 'Class 8', subject = 'Mathematics' } = {},
+) {
+  await page.getByRole('combobox', { name: 'Class' }).selectOption({ label: grade });
+  await page.getByRole('combobox', { name: 'Subject' }).selectOption({ label: subject });
+  await page.getByRole('textbox', { name: 'Topic' }).fill(topic);
+  await page.getByRole('radio', { name: 'Slides' }).click();
+  await page.getByRole('button', { name: 'Submit' }).click();
+}
+
+/** From the teacher's Home, photographs and submits a class. It ends on pressing Submit. */
+export async function reportClass(page, details) {
+  await openCamera(page);
+  await takePhoto(page);
+  await submitClassDetails(page, details);
+}
