@@ -1,3 +1,5 @@
+import pMap from 'p-map';
+
 import {
   CodedError,
   getPeriodKey,
@@ -19,6 +21,8 @@ import {
 import { getContributionId, includeReports } from './contributions.js';
 import { rollUpScopes } from './roll-up.js';
 
+const MAP_OPTIONS = { concurrency: 8 };
+
 /**
  * Recomputes an area's statistics for `monthKey` (`YYYY-MM`) from its reports, and the totals of
  * the areas above it. Each step is a transaction, so reports may keep arriving meanwhile.
@@ -32,15 +36,14 @@ export async function rebuildStats({ db }, { areaId, monthKey }) {
   for (const upazila of upazilas) {
     for (const schoolId of await listSchoolIds(db, upazila.id, range)) schoolIds.add(schoolId);
   }
-  const results = [];
-  for (const schoolId of schoolIds) results.push(await rebuildSchool(db, schoolId, range));
+  const results = await pMap(schoolIds, (id) => rebuildSchool(db, id, range), MAP_OPTIONS);
 
   // A school that moved also contributes to an upazila outside the area.
   const scopes = listDistinctScopes([
     ...upazilas.flatMap(({ areaPath }) => range.periods.map((period) => ({ ...period, areaPath }))),
     ...results.flatMap((result) => result.scopes),
   ]);
-  for (const scope of scopes) await rebuildUpazila(db, scope);
+  await pMap(scopes, (scope) => rebuildUpazila(db, scope), MAP_OPTIONS);
   await rollUpScopes(db, scopes);
 
   const reportCounts = results.map((result) => result.reportCount).filter((count) => count > 0);

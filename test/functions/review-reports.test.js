@@ -1,0 +1,193 @@
+import assert from 'node:assert/strict';
+import { before, describe, it } from 'node:test';
+
+import { adoptVisitLocation } from '../../functions/src/reports/adopt-visit-location.js';
+import { reviewReports } from '../../functions/src/reports/review-reports.js';
+import { createSchool, createUser, fetchStoredRecord } from '../support/factories.js';
+import { createSchoolWithTeacher, fetchStatValues } from '../support/reporting-school.js';
+import {
+  fetchReport,
+  parseLocalTime,
+  reviewReport,
+  sendClassReport,
+  sendVisitReport,
+} from '../support/reports.js';
+import { serverContext } from '../support/server.js';
+
+let setup;
+let reviewer;
+let otherReviewer;
+
+before(async () => {
+  setup = await createSchoolWithTeacher();
+  const areaIds = [setup.district.id];
+  setup.officer = await createUser({ role: 'officer', areaIds });
+  reviewer = await createUser({ role: 'reviewer', areaIds });
+  otherReviewer = await createUser({ role: 'reviewer', areaIds, name: 'Nasrin Sultana' });
+});
+
+function sendAt(localTime, fields) {
+  const capturedAtMs = parseLocalTime(localTime);
+  return sendClassReport({ ...setup, capturedAtMs, receivedAtMs: capturedAtMs, fields });
+}
+
+/** Decides reports as a reviewer who saw them unreviewed. */
+function decide(reports, decision, caller = reviewer) {
+  const targets = reports.map(({ kind, reportId }) => ({ kind, reportId, expectedReviewCount: 0 }));
+  return reviewReports(serverContext, caller, { reports: targets, ...decision });
+}
+
+describe('refusing a review', () => {
+  let report;
+  before(async () => {
+    report = await sendAt('2027-01-03 10:00');
+  });
+
+  for (const [description, reason] of [
+    ['no reason', undefined],
+    ['a reason of three spaces', '   '],
+    ['a reason of 301 characters', 'r'.repeat(301)],
+  ]) {
+    it(`rejects a flag with ${description}`, async () => {
+      await assert.rejects(decide([report], { status: 'flagged', reason }), {
+        code: 'invalid_flag_reason',
+      });
+    });
+  }
+
+  it('forbids a reviewer of another area', async () => {
+    const outsider = { ...reviewer, areaIds: ['elsewhere'] };
+    await assert.rejects(decide([report], { status: 'accepted' }, outsider), { code: 'forbidden' });
+  });
+
+  it('decides none of a batch that names an unknown report', async () => {
+    const batch = [report, { kind: 'class', reportId: 'unknown' }];
+    await assert.rejects(decide(batch, { status: 'accepted' }), { code: 'not_found' });
+    assert.equal((await fetchReport(report)).status, 'sent');
+  });
+});
+
+describe('reviewing', () => {
+  it('stores a flag with its trimmed reason', async () => {
+    const report = await sendAt('2027-01-04 10:00');
+    const { status, flagReason, reviewerId } = await reviewReport({
+      reviewer,
+      report,
+      status: 'flagged',
+      reason: ' Empty room ',
+    });
+    assert.deepEqual([status, flagReason, reviewerId], ['flagged', 'Empty room', reviewer.id]);
+  });
+
+  it('takes a flagged report out of the active count but not out of the total', async () => {
+    await sendAt('2027-01-05 10:00', { grade: '6' });
+    await sendAt('2027-01-05 11:00', { grade: '7' });
+    const report = await sendAt('2027-01-05 12:00', { grade: '8' });
+
+    await reviewReport({ reviewer, report, status: 'flagged' });
+
+    const { activeMmc, classReports, flaggedClassReports } = await fetchStatValues(
+      setup.upazila,
+      '2027-01-05',
+    );
+    assert.deepEqual([activeMmc, classReports, flaggedClassReports], [2, 3, 1]);
+  });
+
+  it('keeps every decision when a flagged report is accepted', async () => {
+    const report = await sendAt('2027-01-06 10:00');
+    await reviewReport({ reviewer, report, status: 'flagged', reason: 'Blurred' });
+
+    const { flagReason, reviewHistory } = await reviewReport({
+      reviewer: otherReviewer,
+      report,
+      status: 'accepted',
+    });
+
+    assert.equal(flagReason, null);
+    assert.deepEqual(
+      reviewHistory.map(({ status, reason, reviewerName }) => [status, reason, reviewerName]),
+      [
+        ['flagged', 'Blurred', reviewer.name],
+        ['accepted', null, 'Nasrin Sultana'],
+      ],
+    );
+  });
+
+  it('accepts a batch except the report that another reviewer decided first', async () => {
+    const reports = [await sendAt('2027-01-07 10:00'), await sendVisitReport(setup)];
+    await decide([reports[0]], { status: 'flagged', reason: 'Blurred' }, otherReviewer);
+
+    const { results } = await decide(reports, { status: 'accepted' });
+
+    assert.deepEqual(results, [
+      {
+        reportId: reports[0].id,
+        outcome: 'conflict',
+        status: 'flagged',
+        reviewerName: 'Nasrin Sultana',
+      },
+      {
+        reportId: reports[1].id,
+        outcome: 'reviewed',
+        status: 'accepted',
+        reviewerName: reviewer.name,
+      },
+    ]);
+    const storedReports = await Promise.all(reports.map(fetchReport));
+    assert.deepEqual(
+      storedReports.map(({ status }) => status),
+      ['flagged', 'accepted'],
+    );
+  });
+
+  it('records a repeated request once and reports success', async () => {
+    const report = await sendAt('2027-01-08 10:00');
+    await decide([report], { status: 'accepted' });
+
+    const { results } = await decide([report], { status: 'accepted' });
+
+    assert.equal(results[0].outcome, 'reviewed');
+    assert.equal((await fetchReport(report)).reviewHistory.length, 1);
+  });
+});
+
+describe('taking a school’s position from a visit', () => {
+  const POSITION = { lat: 23.9, lng: 90.3 };
+
+  async function visitUnlocatedSchool(capture) {
+    const school = await createSchool(setup.upazila, { lat: null, lng: null });
+    return sendVisitReport({ ...setup, school, capture: { ...POSITION, ...capture } });
+  }
+
+  it('refuses a visit with a location badge', async () => {
+    const visit = await visitUnlocatedSchool({ accuracyM: 250 });
+    await assert.rejects(adoptVisitLocation(serverContext, reviewer, visit), {
+      code: 'visit_position_unreliable',
+    });
+  });
+
+  it('never replaces a position', async () => {
+    const visit = await sendVisitReport({ ...setup, capture: { lat: setup.school.lat + 0.001 } });
+    await assert.rejects(adoptVisitLocation(serverContext, reviewer, visit), {
+      code: 'school_position_exists',
+    });
+  });
+
+  it('stores the position, with one audit entry however often it is asked', async () => {
+    const visit = await visitUnlocatedSchool();
+
+    await adoptVisitLocation(serverContext, reviewer, visit);
+    await adoptVisitLocation(serverContext, reviewer, visit);
+
+    const { lat, lng } = await fetchStoredRecord('schools', visit.schoolId);
+    assert.deepEqual({ lat, lng }, POSITION);
+    const entries = await serverContext.db
+      .collection('auditLog')
+      .where('actorId', '==', reviewer.id)
+      .get();
+    assert.deepEqual(
+      entries.docs.map((entry) => entry.get('subjectId')),
+      [visit.schoolId],
+    );
+  });
+});

@@ -1,0 +1,272 @@
+import assert from 'node:assert/strict';
+import { before, describe, it } from 'node:test';
+
+import { buildReportDocuments, DAY_MS } from '@pathchitra/functions/domain';
+
+import { createContextAt, writeDocuments } from '../../dev/seed/send-report.js';
+import { updateUserAccount } from '../../functions/src/accounts/user-accounts.js';
+import { submitReport } from '../../functions/src/reports/submit-report.js';
+import { setSchoolClosed } from '../../functions/src/schools/schools.js';
+import { createSchool, createUser, fetchStoredRecord } from '../support/factories.js';
+import { createSchoolWithTeacher } from '../support/reporting-school.js';
+import { buildReport, parseLocalTime, sendClassReport } from '../support/reports.js';
+import { serverContext } from '../support/server.js';
+
+const RECEIVED_AT_MS = parseLocalTime('2027-01-14 12:00');
+const CHANGE_CONTEXT = createContextAt(parseLocalTime('2027-01-12 12:00'));
+
+function sendAt(setup, localTime, options) {
+  return sendClassReport({
+    ...setup,
+    capturedAtMs: parseLocalTime(localTime),
+    receivedAtMs: RECEIVED_AT_MS,
+    ...options,
+  });
+}
+
+describe('refusing a class report', () => {
+  let setup;
+  before(async () => {
+    setup = await createSchoolWithTeacher();
+  });
+
+  async function writeReport(changes) {
+    const report = buildReport({ kind: 'class', author: setup.teacher, school: setup.school });
+    const [{ path, data }] = buildReportDocuments(report);
+    await writeDocuments([{ path, data: { ...data, ...changes } }]);
+    return report.reportId;
+  }
+
+  const submit = (reportId, teacher = setup.teacher) =>
+    submitReport(serverContext, teacher, { kind: 'class', reportId, deviceSentAtMs: Date.now() });
+
+  for (const [description, field, value] of [
+    ['an unknown format', 'formatVersion', 99],
+    ['a path as the school id', 'schoolId', 'a/b'],
+    ['grade 13', 'grade', '13'],
+    ['an unknown subject', 'subject', 'astrology'],
+    ['a blank topic', 'topic', '  '],
+    ['a topic that is too long with its padding', 'topic', 'Tenses'.padEnd(121)],
+    ['an unknown content type', 'contentType', 'radio'],
+    ['a note of 301 characters', 'note', 'n'.repeat(301)],
+    ['a capture time that is a number', 'capturedAt', RECEIVED_AT_MS],
+    ['a latitude of 91', 'lat', 91],
+    ['a longitude of NaN', 'lng', NaN],
+    ['a position without an accuracy', 'accuracyM', null],
+    ['a mock flag that is text', 'mockLocation', 'false'],
+  ]) {
+    it(`rejects ${description} and names the field`, async () => {
+      const reportId = await writeReport({ [field]: value });
+      await assert.rejects(submit(reportId), {
+        code: 'invalid_report',
+        details: { fields: [field] },
+      });
+    });
+  }
+
+  it('asks again for a document that is not written', async () => {
+    await assert.rejects(submit('unwritten'), { code: 'report_missing' });
+  });
+
+  it('asks again for a photo that is not uploaded', async () => {
+    await assert.rejects(submit(await writeReport()), { code: 'photo_missing' });
+  });
+
+  it('forbids a colleague to submit it', async () => {
+    const colleague = await createUser({ role: 'teacher', schoolId: setup.school.id });
+    await assert.rejects(submit(await writeReport(), colleague), { code: 'forbidden' });
+  });
+
+  it('rejects another school', async () => {
+    const school = await createSchool(setup.upazila);
+    await assert.rejects(sendClassReport({ ...setup, school }), { code: 'wrong_school' });
+  });
+
+  it('rejects a school that does not exist', async () => {
+    const school = { ...setup.school, id: 'unknown' };
+    await assert.rejects(sendClassReport({ ...setup, school }), { code: 'report_school_unknown' });
+  });
+});
+
+describe('receiving a class report', () => {
+  let setup;
+  let report;
+  before(async () => {
+    setup = await createSchoolWithTeacher();
+    report = await sendAt(setup, '2027-01-14 00:30', {
+      capture: { lat: setup.school.lat + 0.018 },
+    });
+  });
+
+  it('stores the server’s time, the author and the school', () => {
+    const { status, receivedAtMs, authorName, photoKey, areaPath, schoolSnapshot } = report;
+    const { teacher, school } = setup;
+    assert.deepEqual(
+      [status, receivedAtMs, authorName, photoKey, areaPath, schoolSnapshot.eiin],
+      [
+        'sent',
+        RECEIVED_AT_MS,
+        teacher.name,
+        `${teacher.id}/${report.id}`,
+        school.areaPath,
+        school.eiin,
+      ],
+    );
+  });
+
+  it('dates it in Bangladesh time', () => {
+    assert.equal(report.dateKey, '2027-01-14');
+  });
+
+  it('badges a capture 2 km from the school', () => {
+    assert.deepEqual(
+      [report.distanceFromSchoolM, report.badges, report.hasBadge.away_from_school],
+      [2002, ['away_from_school'], true],
+    );
+  });
+
+  it('keeps lastReportAt when an older report arrives', async () => {
+    await sendAt(setup, '2027-01-13 10:00');
+    const activity = await fetchStoredRecord('schoolActivity', setup.school.id);
+    assert.equal(activity.lastReportAtMs, report.capturedAtMs);
+  });
+
+  it('measures no distance to a school with no position', async () => {
+    const unlocated = await createSchoolWithTeacher({ lat: null, lng: null });
+    const { distanceFromSchoolM, badges } = await sendClassReport(unlocated);
+    assert.deepEqual([distanceFromSchoolM, badges], [null, []]);
+  });
+
+  it('badges a report with no fix', async () => {
+    const capture = { lat: null, lng: null, accuracyM: null };
+    const { distanceFromSchoolM, badges } = await sendAt(setup, '2027-01-13 11:00', { capture });
+    assert.deepEqual([distanceFromSchoolM, badges], [null, ['no_location']]);
+  });
+});
+
+describe('a phone whose clock is one day fast', () => {
+  const phoneTimeMs = RECEIVED_AT_MS + DAY_MS;
+  let setup;
+  let report;
+  before(async () => {
+    setup = await createSchoolWithTeacher();
+    report = await sendAt(setup, '2027-01-15 12:00', { deviceSentAtMs: phoneTimeMs });
+  });
+
+  it('gets a badge and is counted on the day of receipt, with its capture time unchanged', () => {
+    assert.deepEqual(
+      [report.badges, report.dateKey, report.capturedAtMs],
+      [['late_clock'], '2027-01-14', phoneTimeMs],
+    );
+  });
+
+  it('still has its duplicate rejected on a later day', async () => {
+    const duplicate = sendAt(setup, '2027-01-15 12:02', { receivedAtMs: phoneTimeMs + DAY_MS });
+    await assert.rejects(duplicate, { code: 'duplicate_report' });
+  });
+});
+
+describe('a teacher’s limits', () => {
+  let setup;
+  before(async () => {
+    setup = await createSchoolWithTeacher();
+    await sendAt(setup, '2027-01-10 10:00:00');
+    await sendAt(setup, '2027-01-10 23:58');
+  });
+
+  for (const [description, localTime] of [
+    ['299 s after a received one', '2027-01-10 10:04:59'],
+    ['2 minutes before a received one', '2027-01-10 09:58'],
+    ['at 00:01 after one at 23:58', '2027-01-11 00:01'],
+  ]) {
+    it(`rejects a report captured ${description}`, async () => {
+      await assert.rejects(sendAt(setup, localTime), { code: 'duplicate_report' });
+    });
+  }
+
+  it('stores a report 5 minutes after a received one, whatever was rejected between them', async () => {
+    await assert.rejects(sendAt(setup, '2027-01-10 10:03'));
+    assert.equal((await sendAt(setup, '2027-01-10 10:05:00')).status, 'sent');
+  });
+
+  it('stores a colleague’s report of the same minute', async () => {
+    const teacher = await createUser({ role: 'teacher', schoolId: setup.school.id });
+    assert.equal((await sendAt({ ...setup, teacher }, '2027-01-10 10:00')).status, 'sent');
+  });
+
+  it('stores ten of eleven reports of one day that are sent at once', async () => {
+    const sends = Array.from({ length: 11 }, (_, index) =>
+      sendAt(setup, `2027-01-13 ${10 + index}:00`),
+    );
+    const errorCodes = (await Promise.allSettled(sends)).flatMap(
+      ({ reason }) => reason?.code ?? [],
+    );
+    assert.deepEqual(errorCodes, ['daily_limit_reached']);
+  });
+
+  it('stores one of two duplicates that are sent at once', async () => {
+    const sends = [sendAt(setup, '2027-01-12 10:00'), sendAt(setup, '2027-01-12 10:01')];
+    const errorCodes = (await Promise.allSettled(sends)).flatMap(
+      ({ reason }) => reason?.code ?? [],
+    );
+    assert.deepEqual(errorCodes, ['duplicate_report']);
+  });
+});
+
+describe('a teacher who moved on the 12th, sending on the 14th', () => {
+  let oldSchoolSetup;
+  let newSchoolSetup;
+  before(async () => {
+    const {
+      upazila,
+      school,
+      teacher: { id: userId },
+    } = await createSchoolWithTeacher();
+    const newSchool = await createSchool(upazila);
+    const teacher = await updateUserAccount(CHANGE_CONTEXT, null, {
+      userId,
+      schoolId: newSchool.id,
+    });
+    oldSchoolSetup = { teacher, school };
+    newSchoolSetup = { teacher, school: newSchool };
+  });
+
+  it('has a capture of the 10th stored under the old school', async () => {
+    const report = await sendAt(oldSchoolSetup, '2027-01-10 10:00');
+    assert.equal(report.schoolSnapshot.eiin, oldSchoolSetup.school.eiin);
+  });
+
+  it('has a capture of the 11th at the new school stored, as it is valid at receipt', async () => {
+    assert.equal((await sendAt(newSchoolSetup, '2027-01-11 10:00')).status, 'sent');
+  });
+
+  it('cannot report for the old school on the 13th', async () => {
+    await assert.rejects(sendAt(oldSchoolSetup, '2027-01-13 10:00'), { code: 'wrong_school' });
+  });
+
+  it('cannot reach the old school with a clock that is years slow', async () => {
+    await assert.rejects(sendAt(oldSchoolSetup, '2020-01-01 10:00'), { code: 'wrong_school' });
+  });
+
+  it('has a duplicate found across the two schools', async () => {
+    await sendAt(oldSchoolSetup, '2027-01-12 11:58');
+    const duplicate = sendAt(newSchoolSetup, '2027-01-12 12:01');
+    await assert.rejects(duplicate, { code: 'duplicate_report' });
+  });
+});
+
+describe('a school that closed on the 12th', () => {
+  let setup;
+  before(async () => {
+    setup = await createSchoolWithTeacher();
+    await setSchoolClosed(CHANGE_CONTEXT, null, { schoolId: setup.school.id, isClosed: true });
+  });
+
+  it('receives a report captured before it closed', async () => {
+    assert.equal((await sendAt(setup, '2027-01-11 10:00')).status, 'sent');
+  });
+
+  it('rejects a report captured after it closed', async () => {
+    await assert.rejects(sendAt(setup, '2027-01-13 10:00'), { code: 'report_school_closed' });
+  });
+});

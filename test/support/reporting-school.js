@@ -1,0 +1,17 @@
+import { STATS_COLLECTIONS, sumStats } from '@pathchitra/functions/domain';
+
+import { createAreaTree, createSchool, createUser, fetchStoredRecord } from './factories.js';
+
+/** Creates a school with one teacher in a new division. Returns all five records. */
+export async function createSchoolWithTeacher(schoolOverrides) {
+  const areas = await createAreaTree();
+  const school = await createSchool(areas.upazila, schoolOverrides);
+  const teacher = await createUser({ role: 'teacher', schoolId: school.id });
+  return { ...areas, school, teacher };
+}
+
+/** Returns an area's stored statistics for a period, summed over the school levels. */
+export async function fetchStatValues(area, periodKey, periodType = 'day') {
+  const record = await fetchStoredRecord(STATS_COLLECTIONS[periodType], `${area.id}_${periodKey}`);
+  return sumStats(record ? [record] : []);
+}
