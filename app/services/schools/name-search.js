@@ -2,6 +2,7 @@ import { splitIntoWords } from '@pathchitra/functions/domain';
 
 import { createWordMatcher } from './word-matcher.js';
 
+const INDEX_BATCH_SIZE = 100;
 const MAX_QUERY_WORD_COUNT = 10;
 
 // A result matches at least these fractions of the query's weight and of the best result's.
@@ -14,21 +15,37 @@ function listWords(text) {
 }
 
 /**
- * Indexes the English and Bangla names of `schools`. The returned function lists the schools that
- * match a query, best first; of two equal matches the shorter name is the closer one.
+ * Returns the search of the English and Bangla names of `schools`. `searchNames` lists the matches
+ * of a query, best first; of two equal matches the shorter name is the closer one. `buildIndex`
+ * prepares it in batches that leave the screen responsive; an earlier search indexes the rest.
  *
  * Words match in any order, as a prefix or with typing errors. A word weighs more the fewer names
  * contain it, so "Shapla High School" finds "Shapla Secondary School" and not every high school.
  */
 export function createNameSearch(schools) {
   const schoolIndexesByWord = new Map();
-  schools.forEach((school, schoolIndex) => {
-    for (const word of listWords(`${school.name} / ${school.nameBn ?? ''}`)) {
-      if (!schoolIndexesByWord.has(word)) schoolIndexesByWord.set(word, []);
-      schoolIndexesByWord.get(word).push(schoolIndex);
+  const { addWord, matchWord } = createWordMatcher();
+  let indexedCount = 0;
+
+  function indexSchools(count) {
+    for (const { name, nameBn } of schools.slice(indexedCount, indexedCount + count)) {
+      for (const word of listWords(`${name} / ${nameBn ?? ''}`)) {
+        if (!schoolIndexesByWord.has(word)) {
+          schoolIndexesByWord.set(word, []);
+          addWord(word);
+        }
+        schoolIndexesByWord.get(word).push(indexedCount);
+      }
+      indexedCount += 1;
     }
-  });
-  const matchWord = createWordMatcher([...schoolIndexesByWord.keys()]);
+  }
+
+  async function buildIndex() {
+    while (indexedCount < schools.length) {
+      await new Promise((resolve) => setTimeout(resolve));
+      indexSchools(INDEX_BATCH_SIZE);
+    }
+  }
 
   function matchSchools(queryWord) {
     const similarities = new Float32Array(schools.length);
@@ -42,7 +59,8 @@ export function createNameSearch(schools) {
     return { schoolIndexes, similarities };
   }
 
-  return function searchNames(queryText) {
+  function searchNames(queryText) {
+    indexSchools(schools.length);
     const scores = new Float64Array(schools.length);
     const matchedWeights = new Float64Array(schools.length);
     const matchedIndexes = [];
@@ -71,5 +89,7 @@ export function createNameSearch(schools) {
           schools[first].name.length - schools[second].name.length,
       )
       .map((index) => schools[index]);
-  };
+  }
+
+  return { buildIndex, searchNames };
 }

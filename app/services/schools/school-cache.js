@@ -1,3 +1,4 @@
+import { createObservable } from '../../utils/observable.js';
 import { createMutex } from '../outbox/mutex.js';
 import { ignoreError } from '../outbox/storage-operation.js';
 import { refreshAreaSchools, refreshAreaVisits } from './area-refresh.js';
@@ -31,32 +32,35 @@ function createUserSchoolCache({ uid, schoolsService, files, clock }) {
   const cacheFiles = createCacheFiles({ files, uid });
   const store = createSchoolStore(cacheFiles);
   const runExclusively = createMutex();
-  const listeners = new Set();
-  let state = {
+  const { getState, setState, subscribe } = createObservable({
     schools: [],
     recentSchoolIds: [],
     refreshedAtMs: null,
     isRefreshing: false,
     error: null,
-  };
+  });
   let areaIds = [];
   let loadPromise = null;
   let pendingRefresh = null;
-  let searchNames = null;
+  let nameSearch = createNameSearch([]);
+  let schoolsByEiin = new Map();
 
   function publishState(changes) {
+    const state = getState();
     const schools = store.listSchools(areaIds);
     const hasChangedSchools = !hasSameItems(schools, state.schools);
-    if (hasChangedSchools) searchNames = null;
+    if (hasChangedSchools) {
+      nameSearch = createNameSearch(schools);
+      schoolsByEiin = new Map(schools.map((school) => [school.eiin, school]));
+    }
     const refreshTimes = areaIds.map((areaId) => store.getProgress(areaId).refreshedAtMs);
     const isComplete = refreshTimes.length > 0 && !refreshTimes.includes(null);
-    state = {
+    setState({
       ...state,
       schools: hasChangedSchools ? schools : state.schools,
       refreshedAtMs: isComplete ? Math.min(...refreshTimes) : null,
       ...changes,
-    };
-    listeners.forEach((listener) => listener());
+    });
   }
 
   async function loadFiles() {
@@ -114,41 +118,38 @@ function createUserSchoolCache({ uid, schoolsService, files, clock }) {
   /** Resolves to the saved school whose number is exactly `eiin`, or to null. */
   async function findByEiin(eiin) {
     await ensureLoaded();
-    return state.schools.find((school) => school.eiin === eiin) ?? null;
+    return schoolsByEiin.get(eiin) ?? null;
   }
 
-  /** Lists the saved schools that match a Bangla or English name, best first. */
-  function searchByName(queryText) {
-    searchNames ??= createNameSearch(state.schools);
-    return searchNames(queryText);
-  }
-
-  /** Resolves to the saved findings of the last visit to `school`, or to null. */
-  async function readLastVisit(school) {
+  /** Resolves to the findings of the last visit to `school`. Current saved ones need no request. */
+  async function loadLastVisit(school) {
     await ensureLoaded();
-    return (await store.readLastVisits(school.areaId))[school.id] ?? null;
+    const savedVisit = (await store.readLastVisits(school.areaId))[school.id];
+    if (savedVisit?.capturedAtMs >= school.lastVisitAtMs) return savedVisit;
+    try {
+      return await schoolsService.fetchLastVisit(school.id);
+    } catch (error) {
+      if (savedVisit) return savedVisit;
+      throw error;
+    }
   }
 
   async function addRecentSchool(schoolId) {
     await ensureLoaded();
-    const schoolIds = [...new Set([schoolId, ...state.recentSchoolIds])];
+    const schoolIds = [...new Set([schoolId, ...getState().recentSchoolIds])];
     publishState({ recentSchoolIds: schoolIds.slice(0, MAX_RECENT_SCHOOL_COUNT) });
-    await cacheFiles.write(RECENT_SCHOOLS_NAME, state.recentSchoolIds).catch(ignoreError);
-  }
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
+    await cacheFiles.write(RECENT_SCHOOLS_NAME, getState().recentSchoolIds).catch(ignoreError);
   }
 
   return {
-    getState: () => state,
+    getState,
     subscribe,
     open,
     refresh,
     findByEiin,
-    searchByName,
-    readLastVisit,
+    buildNameIndex: () => nameSearch.buildIndex(),
+    searchByName: (queryText) => nameSearch.searchNames(queryText),
+    loadLastVisit,
     addRecentSchool,
   };
 }

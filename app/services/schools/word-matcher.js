@@ -20,20 +20,23 @@ function listBigrams(word) {
 }
 
 /**
- * Indexes a vocabulary of distinct normalised words. The returned function maps a query word to
- * the vocabulary words that it may mean, each with a similarity above 0 and up to 1.
+ * Returns a vocabulary. `addWord` takes each distinct normalised word once. `matchWord` maps a
+ * query word to the words that it may mean, each with a similarity above 0 and up to 1.
  *
  * Fuse compares a pattern with every entry that it is given, which is too slow on a cheap phone
  * for a division's vocabulary. A bigram index selects the few words worth comparing.
  */
-export function createWordMatcher(words) {
+export function createWordMatcher() {
+  const words = [];
   const wordIndexesByBigram = new Map();
-  words.forEach((word, wordIndex) => {
+
+  function addWord(word) {
     for (const bigram of listBigrams(word)) {
       if (!wordIndexesByBigram.has(bigram)) wordIndexesByBigram.set(bigram, []);
-      wordIndexesByBigram.get(bigram).push(wordIndex);
+      wordIndexesByBigram.get(bigram).push(words.length);
     }
-  });
+    words.push(word);
+  }
 
   function listWordsWithPrefix(prefix) {
     const wordIndexes = wordIndexesByBigram.get(` ${prefix[0]}`) ?? [];
@@ -58,7 +61,7 @@ export function createWordMatcher(words) {
       .map((index) => words[index]);
   }
 
-  return function matchWord(queryWord) {
+  function matchWord(queryWord) {
     const similarityByWord = new Map();
     // In a short word or a number, one different character makes another word.
     if (queryWord.length >= MIN_FUZZY_WORD_LENGTH && !/\d/.test(queryWord)) {
@@ -73,5 +76,7 @@ export function createWordMatcher(words) {
       similarityByWord.set(word, word === queryWord ? 1 : PREFIX_SIMILARITY);
     }
     return similarityByWord;
-  };
+  }
+
+  return { addWord, matchWord };
 }

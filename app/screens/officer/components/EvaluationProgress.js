@@ -1,0 +1,53 @@
+import { calculateEvaluationAverage, EVALUATION_CRITERIA } from '@pathchitra/functions/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText.js';
+import IconButton from '../../../components/IconButton.js';
+import ProgressBar from '../../../components/ProgressBar.js';
+import { SPACING } from '../../../constants/theme.js';
+import { useFormatter } from '../../../hooks/useFormatter.js';
+
+// The footer does not scroll, so it must leave room for the form at large text sizes.
+const MAX_TEXT_SCALE = 1.3;
+
+/** The evaluation's footer: the running average, the way to a missing score, and `children`. */
+export default function EvaluationProgress({ control, onShowMissingScore, children }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const scores = useWatch({ control, name: 'scores' });
+  const totalCount = EVALUATION_CRITERIA.length;
+  const ratedCount = EVALUATION_CRITERIA.filter((criterion) => scores[criterion]).length;
+  const average = ratedCount > 0 ? formatNumber(calculateEvaluationAverage(scores), 1) : '–';
+
+  return (
+    <>
+      <ProgressBar fraction={ratedCount / totalCount} />
+      <View style={styles.row}>
+        <View accessible aria-live="polite">
+          <AppText variant="heading" weight="bold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {t('officer.evaluation.average', { average })}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {t('officer.evaluation.ratedCount', { ratedCount, totalCount })}
+          </AppText>
+        </View>
+        {ratedCount < totalCount && (
+          <IconButton
+            icon="page-next-outline"
+            fill="tintedCard"
+            label={t('officer.evaluation.goToMissing')}
+            onPress={onShowMissingScore}
+          />
+        )}
+        <View style={styles.action}>{children}</View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+});

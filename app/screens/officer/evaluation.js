@@ -1,0 +1,124 @@
+import {
+  createVisitFieldsSchema,
+  EVALUATION_CRITERIA,
+  evaluationFieldsSchema,
+  TEXT_LIMITS,
+} from '@pathchitra/functions/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button.js';
+import ErrorNotice from '../../components/ErrorNotice.js';
+import FormField from '../../components/FormField.js';
+import Screen from '../../components/Screen.js';
+import { ITEM_GAP } from '../../constants/theme.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useSubmitDraft } from '../../hooks/useSubmitDraft.js';
+import EvaluationProgress from './components/EvaluationProgress.js';
+import MissingDraft from './components/MissingDraft.js';
+import ScoreField from './components/ScoreField.js';
+
+const TEXT_FIELD_NAMES = ['strengths', 'suggestions', 'comment'];
+
+const DEFAULT_VALUES = {
+  scores: Object.fromEntries(EVALUATION_CRITERIA.map((criterion) => [criterion, null])),
+  strengths: '',
+  suggestions: '',
+  comment: '',
+};
+
+/** The evaluation of the class that a visit observed. It submits the whole visit. */
+export default function Evaluation({ route }) {
+  const { itemId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getName } = useFormatter();
+  const { submit, isSubmitting, error } = useSubmitDraft(itemId);
+  const { item, form } = useDraftForm({
+    itemId,
+    schema: evaluationFieldsSchema,
+    defaultValues: DEFAULT_VALUES,
+    fieldName: 'evaluation',
+  });
+  const { control, getValues, handleSubmit } = form;
+  const scrollRef = useRef(null);
+  const criteriaRef = useRef(null);
+  const criterionViewsRef = useRef({});
+
+  if (!item) return <MissingDraft title={t('officer.evaluation.title')} />;
+
+  function showFirstMissingScore() {
+    const criterion = EVALUATION_CRITERIA.find((name) => !getValues(`scores.${name}`));
+    Keyboard.dismiss();
+    criterionViewsRef.current[criterion]?.measureLayout(criteriaRef.current, (x, y) =>
+      scrollRef.current.scrollTo({ y }),
+    );
+  }
+
+  // The draft holds the previous step as it was typed, so it is parsed here.
+  function submitVisit(evaluation) {
+    const { success, data } = createVisitFieldsSchema(item.school.mmcCount).safeParse(item.fields);
+    if (success) submit({ ...data, evaluation });
+    else navigation.popTo('VisitReport', { itemId });
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <EvaluationProgress control={control} onShowMissingScore={showFirstMissingScore}>
+        <Button
+          icon="send"
+          label={t('common.submit')}
+          isLoading={isSubmitting}
+          onPress={() => handleSubmit(submitVisit, showFirstMissingScore)()}
+        />
+      </EvaluationProgress>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('officer.evaluation.title')}
+      subtitle={getName(item.school)}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      <View ref={criteriaRef} collapsable={false} style={styles.criteria}>
+        {EVALUATION_CRITERIA.map((criterion) => (
+          <View
+            key={criterion}
+            collapsable={false}
+            ref={(view) => {
+              criterionViewsRef.current[criterion] = view;
+            }}
+          >
+            <FormField
+              control={control}
+              name={`scores.${criterion}`}
+              as={ScoreField}
+              criterion={criterion}
+            />
+          </View>
+        ))}
+      </View>
+      {TEXT_FIELD_NAMES.map((name) => (
+        <FormField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`officer.evaluation.${name}`)}
+          placeholder={t(`officer.evaluation.${name}Placeholder`)}
+          maxLength={TEXT_LIMITS.evaluationText}
+          multiline
+        />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  criteria: { gap: ITEM_GAP },
+});
