@@ -73,7 +73,12 @@ export function createAuthClient({ auth, callFunction }) {
   async function changePassword({ currentPassword, newPassword }) {
     const authUser = await getAuthUser();
     const credential = EmailAuthProvider.credential(authUser.email, currentPassword);
-    await runAuthRequest(reauthenticateWithCredential(authUser, credential));
+    try {
+      await runAuthRequest(reauthenticateWithCredential(authUser, credential));
+    } catch (error) {
+      if (error.code !== 'invalid_credentials') throw error;
+      throw new CodedError('incorrect_password', 'currentPassword is incorrect.');
+    }
     await setPassword(newPassword);
   }
 

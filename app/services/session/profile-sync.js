@@ -30,7 +30,7 @@ export function createProfileSync({ authClient, profileSource, appState }) {
     let latestProfile;
     let retryTimer;
 
-    // The server writes the document before the claims, so the first refresh can come too early.
+    // The document and the claims are separate writes, so a refresh can come too early, or fail.
     async function deliverProfile(profile, retryDelayMs) {
       const isReady = await ensureCurrentClaims(profile).then(
         () => true,

@@ -1,29 +1,19 @@
+import { createObservable } from '../../utils/observable.js';
+
 function getStatus(user) {
   if (!user) return 'signedOut';
   return user.active ? 'signedIn' : 'deactivated';
 }
 
-/**
- * Returns the observable `{ status, user, needsSignIn }`. The object keeps its identity until a
- * value changes, as `useSyncExternalStore` requires.
- */
+/** Returns the observable `{ status, user, needsSignIn }`, which notifies only of real changes. */
 export function createSessionState() {
-  const listeners = new Set();
-  let state = { status: 'starting', user: null, needsSignIn: false };
+  const initialState = { status: 'starting', user: null, needsSignIn: false };
+  const { getState, setState, subscribe } = createObservable(initialState);
 
   function publishUser(user, { needsSignIn = false } = {}) {
     const nextState = { status: getStatus(user), user, needsSignIn };
-    if (JSON.stringify(nextState) === JSON.stringify(state)) return;
-    state = nextState;
-    for (const listener of [...listeners]) listener(state);
+    if (JSON.stringify(nextState) !== JSON.stringify(getState())) setState(nextState);
   }
 
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  }
-
-  return { getState: () => state, subscribe, publishUser };
+  return { getState, subscribe, publishUser };
 }

@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+
+import { isConnectionError } from '../utils/errors.js';
+import { useNoInternetDialog } from './useNoInternetDialog.js';
+
+/**
+ * Runs a user's `action` that needs the server, one call at a time. A connection failure opens
+ * the no-internet dialog, whose Retry repeats the call; any other failure becomes `error`.
+ */
+export function useOnlineAction(action) {
+  const showNoInternetDialog = useNoInternetDialog();
+  const isLocked = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+  const [error, setError] = useState(null);
+
+  async function run(input) {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setIsRunning(true);
+    setError(null);
+    try {
+      await action(input);
+    } catch (actionError) {
+      if (isConnectionError(actionError)) showNoInternetDialog({ onRetry: () => run(input) });
+      else setError(actionError);
+    } finally {
+      isLocked.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning, error, clearError: () => setError(null) };
+}

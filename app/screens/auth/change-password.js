@@ -1,0 +1,59 @@
+import { currentPasswordSchema, passwordSchema, z } from '@pathchitra/functions/domain';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button.js';
+import ErrorNotice from '../../components/ErrorNotice.js';
+import FormField from '../../components/FormField.js';
+import Notice from '../../components/Notice.js';
+import PasswordField from '../../components/PasswordField.js';
+import Screen from '../../components/Screen.js';
+import { useAccountForm } from '../../hooks/useAccountForm.js';
+import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { useServices } from '../../hooks/useServices.js';
+import { showToast } from '../../utils/toast.js';
+import NewPasswordField from './components/NewPasswordField.js';
+
+const schema = z.object({ currentPassword: currentPasswordSchema, newPassword: passwordSchema });
+
+/** Replaces the signed-in user's password, after checking the current one or an SMS code. */
+export default function ChangePassword({ navigation }) {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const { name, phone } = useCurrentUser();
+  const { form, getFieldProps, submit, isSubmitting, error } = useAccountForm({
+    schema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    fieldsByErrorCode: { incorrect_password: 'currentPassword', weak_password: 'newPassword' },
+    async onSubmit(passwords) {
+      await account.changePassword(passwords);
+      showToast(t('accounts.password.saved'));
+      navigation.goBack();
+    },
+  });
+
+  const footer = (
+    <Button label={t('accounts.password.save')} isLoading={isSubmitting} onPress={submit} />
+  );
+  return (
+    <Screen title={t('accounts.password.change')} subtitle={name} footer={footer}>
+      <FormField
+        {...getFieldProps('currentPassword')}
+        as={PasswordField}
+        label={t('accounts.password.current')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormField {...getFieldProps('newPassword')} as={NewPasswordField} onSubmitEditing={submit} />
+      <ErrorNotice error={error} />
+      {phone && (
+        <Notice
+          icon="message-text-outline"
+          title={t('accounts.password.forgotTitle')}
+          message={t('accounts.password.forgotMessage')}
+          onPress={() => navigation.navigate('CodeSignIn', { phone, resetsPassword: true })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { LOGIN_CODE_LENGTH, loginCodeSchema, z } from '@pathchitra/functions/domain';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button.js';
+import ErrorNotice from '../../../components/ErrorNotice.js';
+import FormField from '../../../components/FormField.js';
+import Screen from '../../../components/Screen.js';
+import TextLink from '../../../components/TextLink.js';
+import { useAccountForm } from '../../../hooks/useAccountForm.js';
+import { useCountdown } from '../../../hooks/useCountdown.js';
+import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useOnlineAction } from '../../../hooks/useOnlineAction.js';
+import CodeField from './CodeField.js';
+import StepIntro from './StepIntro.js';
+
+const schema = z.object({ code: loginCodeSchema });
+
+/** Takes the code and checks it once it is complete. `flow` is the result of useCodeSignIn. */
+export default function CodeStep({ title, flow }) {
+  const { t } = useTranslation();
+  const { formatPhone } = useFormatter();
+  const resendSeconds = useCountdown(flow.resendAtMs);
+  const resend = useOnlineAction(() => flow.requestCode(flow.phone));
+  const { getFieldProps, submit, isSubmitting, error, clearError } = useAccountForm({
+    schema,
+    defaultValues: { code: '' },
+    fieldsByErrorCode: { login_code_incorrect: 'code', login_code_expired: 'code' },
+    onSubmit: ({ code }) => flow.verifyCode(code),
+  });
+
+  function handleCodeChange(code) {
+    clearError();
+    if (code.length === LOGIN_CODE_LENGTH) submit();
+  }
+
+  const footer = <Button label={t('common.continue')} isLoading={isSubmitting} onPress={submit} />;
+  return (
+    <Screen title={title} footer={footer}>
+      <StepIntro
+        icon="message-text-lock-outline"
+        title={t('accounts.code.codeTitle')}
+        message={t('accounts.code.codeMessage', { phone: formatPhone(flow.phone) })}
+      />
+      <FormField
+        {...getFieldProps('code')}
+        as={CodeField}
+        label={t('accounts.code.code')}
+        autoFocus
+        onChange={handleCodeChange}
+      />
+      <ErrorNotice error={error ?? resend.error} />
+      <Button
+        label={
+          resendSeconds > 0
+            ? t('accounts.code.resendIn', { count: resendSeconds })
+            : t('accounts.code.resend')
+        }
+        icon="refresh"
+        size="small"
+        variant="secondary"
+        disabled={resendSeconds > 0}
+        isLoading={resend.isRunning}
+        onPress={resend.run}
+      />
+      <TextLink label={t('accounts.code.changePhone')} onPress={flow.editPhone} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { passwordSchema, z } from '@pathchitra/functions/domain';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button.js';
+import ErrorNotice from '../../../components/ErrorNotice.js';
+import FormField from '../../../components/FormField.js';
+import Screen from '../../../components/Screen.js';
+import { useAccountForm } from '../../../hooks/useAccountForm.js';
+import { useOnlineAction } from '../../../hooks/useOnlineAction.js';
+import NewPasswordField from './NewPasswordField.js';
+import StepIntro from './StepIntro.js';
+
+const schema = z.object({ newPassword: passwordSchema });
+
+/** Offers to set a password after a verified code. `flow` is the result of useCodeSignIn. */
+export default function PasswordStep({ title, flow }) {
+  const { t } = useTranslation();
+  const skip = useOnlineAction(flow.signIn);
+  const { getFieldProps, submit, isSubmitting, error } = useAccountForm({
+    schema,
+    defaultValues: { newPassword: '' },
+    fieldsByErrorCode: { weak_password: 'newPassword' },
+    onSubmit: flow.signIn,
+  });
+
+  const footer = (
+    <Button
+      label={t('accounts.password.save')}
+      disabled={skip.isRunning}
+      isLoading={isSubmitting}
+      onPress={submit}
+    />
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <StepIntro
+        icon="lock-plus-outline"
+        title={t('accounts.password.setTitle')}
+        message={t('accounts.password.setMessage')}
+      />
+      <FormField {...getFieldProps('newPassword')} as={NewPasswordField} onSubmitEditing={submit} />
+      <ErrorNotice error={error ?? skip.error} />
+      <Button
+        label={t('accounts.password.skip')}
+        size="small"
+        variant="text"
+        disabled={isSubmitting}
+        isLoading={skip.isRunning}
+        onPress={skip.run}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { normalizePhoneNumber, passwordSignInSchema } from '@pathchitra/functions/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../../components/Button.js';
+import ErrorNotice from '../../../components/ErrorNotice.js';
+import FormField from '../../../components/FormField.js';
+import PasswordField from '../../../components/PasswordField.js';
+import TextLink from '../../../components/TextLink.js';
+import { ITEM_GAP } from '../../../constants/theme.js';
+import { useAccountForm } from '../../../hooks/useAccountForm.js';
+import { useServices } from '../../../hooks/useServices.js';
+
+/** The password form and the ways to an SMS code. `user` fills in the identifier. */
+export default function SignInForm({ user, onSignedIn }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { session } = useServices();
+  const { form, getFieldProps, submit, isSubmitting, error } = useAccountForm({
+    schema: passwordSignInSchema,
+    defaultValues: { identifier: user?.username ?? user?.phone ?? '', password: '' },
+    fieldsByErrorCode: { invalid_credentials: 'password' },
+    async onSubmit(credentials) {
+      await session.signInWithPassword(credentials);
+      onSignedIn?.();
+    },
+  });
+
+  function openCodeSignIn({ resetsPassword }) {
+    const phone = normalizePhoneNumber(form.getValues('identifier')) ?? user?.phone;
+    navigation.navigate('CodeSignIn', { phone, resetsPassword });
+  }
+
+  return (
+    <View style={styles.form}>
+      <FormField
+        {...getFieldProps('identifier')}
+        label={t('accounts.signIn.identifier')}
+        icon="account-outline"
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <View>
+        <FormField
+          {...getFieldProps('password')}
+          as={PasswordField}
+          label={t('accounts.signIn.password')}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+        <TextLink
+          label={t('accounts.signIn.forgotPassword')}
+          onPress={() => openCodeSignIn({ resetsPassword: true })}
+          style={styles.forgotLink}
+        />
+      </View>
+      <ErrorNotice error={error} />
+      <Button label={t('accounts.signIn.title')} isLoading={isSubmitting} onPress={submit} />
+      <Button
+        label={t('accounts.signIn.useCode')}
+        icon="message-text-outline"
+        variant="secondary"
+        onPress={() => openCodeSignIn({ resetsPassword: false })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: ITEM_GAP },
+  // The link's touch target already separates it from the button.
+  forgotLink: { alignSelf: 'flex-end', marginBottom: -ITEM_GAP },
+});

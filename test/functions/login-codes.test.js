@@ -1,0 +1,194 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { DAY_MS, MINUTE_MS } from '@pathchitra/functions/domain';
+
+import { setUserActive } from '../../functions/src/accounts/user-accounts.js';
+import { issueLoginCode } from '../../functions/src/sign-in/issue-login-code.js';
+import { verifyLoginCode } from '../../functions/src/sign-in/verify-login-code.js';
+import { createPhone, createUser, fetchStoredRecord } from '../support/factories.js';
+import { serverContext } from '../support/server.js';
+
+const EXPIRED = { code: 'login_code_expired' };
+
+/** Returns the handlers for `phone`, on a clock that the test moves and a recording SMS sender. */
+function createHandlers(phone) {
+  const clock = { nowMs: Date.parse('2027-01-10T04:00:00Z'), now: () => clock.nowMs };
+  const messages = [];
+  const context = {
+    ...serverContext,
+    clock,
+    smsSender: { send: async (sms) => messages.push(sms) },
+  };
+  const getSentCode = (index = -1) => messages.at(index).message.match(/\d{6}/)[0];
+
+  return {
+    phone,
+    context,
+    clock,
+    messages,
+    getSentCode,
+    issue: () => issueLoginCode(context, { phone }),
+    verify: (code = getSentCode()) => verifyLoginCode(context, { phone, code }),
+  };
+}
+
+async function createUserHandlers(overrides) {
+  const user = await createUser({ role: 'admin', ...overrides });
+  return { user, ...createHandlers(user.phone) };
+}
+
+async function issueFirstCode(overrides) {
+  const handlers = await createUserHandlers(overrides);
+  await handlers.issue();
+  return handlers;
+}
+
+function toReply(request) {
+  return request.catch(({ code, message, details }) => ({ code, message, details }));
+}
+
+/** Requests a code `requestCount` times, a minute apart, and returns the replies. */
+async function issueRepeatedly({ issue, clock }, requestCount) {
+  const replies = [];
+  for (let index = 0; index < requestCount; index += 1) {
+    replies.push(await toReply(issue()));
+    clock.nowMs += MINUTE_MS;
+  }
+  return replies;
+}
+
+describe('issueLoginCode', () => {
+  it("sends one message to the user's stored number", async () => {
+    const { user, messages } = await issueFirstCode();
+    assert.deepEqual(
+      messages.map((sms) => sms.phone),
+      [user.phone],
+    );
+  });
+
+  it('sends nothing for 100 requests for an unknown number', async () => {
+    const handlers = createHandlers(createPhone());
+    await issueRepeatedly(handlers, 100);
+    assert.equal(handlers.messages.length, 0);
+  });
+
+  it('sends nothing to a deactivated user', async () => {
+    const { messages } = await issueFirstCode({ active: false });
+    assert.equal(messages.length, 0);
+  });
+
+  it('gives known and unknown numbers the same replies, up to and past the daily limit', async () => {
+    assert.deepEqual(
+      await issueRepeatedly(createHandlers(createPhone()), 6),
+      await issueRepeatedly(await createUserHandlers(), 6),
+    );
+  });
+
+  it('gives the usual reply when the gateway fails', async () => {
+    const { context, issue } = await createUserHandlers();
+    context.smsSender.send = () => Promise.reject(new Error('No balance'));
+    assert.deepEqual(await issue(), { resendAfterMs: MINUTE_MS });
+  });
+
+  it('sends no second message within 60 seconds, and returns the remaining wait', async () => {
+    const { clock, issue, messages } = await issueFirstCode();
+    clock.nowMs += 59_000;
+    assert.deepEqual(await issue(), { resendAfterMs: 1000 });
+    assert.equal(messages.length, 1);
+  });
+
+  it('sends five messages a day and refuses the sixth', async () => {
+    const handlers = await createUserHandlers();
+    const replies = await issueRepeatedly(handlers, 6);
+    assert.equal(handlers.messages.length, 5);
+    assert.equal(replies[5].code, 'login_code_daily_limit');
+  });
+
+  it('sends again on the next day', async () => {
+    const handlers = await createUserHandlers();
+    await issueRepeatedly(handlers, 5);
+    handlers.clock.nowMs += DAY_MS;
+    await handlers.issue();
+    assert.equal(handlers.messages.length, 6);
+  });
+
+  it('does not store the code itself', async () => {
+    const { phone, getSentCode } = await issueFirstCode();
+    const stored = await fetchStoredRecord('loginCodes', phone);
+    assert.ok(!Object.values(stored).includes(getSentCode()));
+  });
+});
+
+describe('verifyLoginCode', () => {
+  it('accepts a code until five minutes have passed', async () => {
+    const { clock, verify } = await issueFirstCode();
+    clock.nowMs += 5 * MINUTE_MS - 1;
+    assert.ok((await verify()).customToken);
+  });
+
+  it('rejects a code after five minutes', async () => {
+    const { clock, verify } = await issueFirstCode();
+    clock.nowMs += 5 * MINUTE_MS;
+    await assert.rejects(verify(), EXPIRED);
+  });
+
+  it('rejects a second use of a code', async () => {
+    const { verify } = await issueFirstCode();
+    await verify();
+    await assert.rejects(verify(), EXPIRED);
+  });
+
+  it('rejects a code that a newer one replaced', async () => {
+    const handlers = await createUserHandlers();
+    await issueRepeatedly(handlers, 2);
+    await assert.rejects(handlers.verify(handlers.getSentCode(0)), {
+      code: 'login_code_incorrect',
+    });
+  });
+
+  it('rejects a code that was hashed with another key', async () => {
+    const { context, verify } = await issueFirstCode();
+    context.getLoginCodeKey = () => 'another-key';
+    await assert.rejects(verify(), { code: 'login_code_incorrect' });
+  });
+
+  it('rejects the code of a user who was deactivated after it was sent', async () => {
+    const { user, verify } = await issueFirstCode();
+    await setUserActive(serverContext, null, { userId: user.id, active: false });
+    await assert.rejects(verify(), EXPIRED);
+  });
+
+  it('answers a wrong code alike for known and unknown numbers', async () => {
+    const known = await issueFirstCode();
+    const unknown = createHandlers(createPhone());
+    await unknown.issue();
+    assert.deepEqual(await toReply(unknown.verify('wrong')), await toReply(known.verify('wrong')));
+  });
+
+  it('accepts the right code on the fifth try', async () => {
+    const { verify } = await issueFirstCode();
+    for (let index = 0; index < 4; index += 1) await toReply(verify('wrong'));
+    assert.ok((await verify()).customToken);
+  });
+
+  it('lets ten parallel wrong codes use up five tries and no more', async () => {
+    const { verify } = await issueFirstCode();
+    const replies = await Promise.all(Array.from({ length: 10 }, () => toReply(verify('wrong'))));
+
+    const checkedReplies = replies.filter((reply) => reply.code === 'login_code_incorrect');
+    const remainingCounts = checkedReplies.map((reply) => reply.details.remainingAttemptCount);
+    assert.deepEqual(remainingCounts.sort(), [0, 1, 2, 3, 4]);
+    await assert.rejects(verify(), EXPIRED);
+  });
+
+  it('reports that an account has a password', async () => {
+    const { verify } = await issueFirstCode();
+    assert.equal((await verify()).hasPassword, true);
+  });
+
+  it('reports that an imported account has no password', async () => {
+    const { verify } = await issueFirstCode({ password: null });
+    assert.equal((await verify()).hasPassword, false);
+  });
+});

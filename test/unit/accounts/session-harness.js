@@ -1,0 +1,67 @@
+import { EventEmitter } from 'node:events';
+import { mock } from 'node:test';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import { createProfileCache } from '../../../app/services/session/profile-cache.js';
+import { createProfileSync } from '../../../app/services/session/profile-sync.js';
+import { createSession } from '../../../app/services/session/session.js';
+import { createMemoryStorage } from '../../support/memory-storage.js';
+
+export const TEACHER = { id: 'rahima', role: 'teacher', active: true, claimsVersion: 1 };
+
+/**
+ * Returns a real session on a fake Firebase, which stays silent until the test emits `uid`,
+ * `profile` or `appState`. A forced token refresh copies `claims.serverVersion` to the token.
+ */
+export function createSessionHarness(storage = createMemoryStorage()) {
+  const events = new EventEmitter();
+  const claims = { tokenVersion: 1, serverVersion: 1 };
+
+  function subscribe(eventName, listener) {
+    events.on(eventName, listener);
+    return () => events.off(eventName, listener);
+  }
+
+  async function emit(eventName, value) {
+    events.emit(eventName, value);
+    await flushPromises();
+  }
+
+  const authClient = {
+    subscribeToUid: (listener) => subscribe('uid', listener),
+    signInWithPassword: async () => {
+      await emit('uid', TEACHER.id);
+      return TEACHER.id;
+    },
+    signOut: mock.fn(() => new Promise(() => {})),
+    readClaimsVersion: async ({ forceRefresh }) => {
+      if (forceRefresh) claims.tokenVersion = claims.serverVersion;
+      return claims.tokenVersion;
+    },
+  };
+  const profileSource = {
+    fetchProfile: async () => TEACHER,
+    subscribeToProfile: mock.fn((_uid, listener) => subscribe('profile', listener)),
+  };
+  const appState = { subscribe: (listener) => subscribe('appState', listener) };
+  const session = createSession({
+    authClient,
+    profileSync: createProfileSync({ authClient, profileSource, appState }),
+    profileCache: createProfileCache(storage),
+  });
+  return { session, storage, authClient, profileSource, claims, emit };
+}
+
+/** Returns a harness whose session has signed in as TEACHER. */
+export async function createSignedInHarness() {
+  const harness = createSessionHarness();
+  await harness.session.signInWithPassword({});
+  return harness;
+}
+
+/** Returns a started harness on the storage of `harness`, as after the app was killed. */
+export async function restartApp(harness) {
+  const restarted = createSessionHarness(harness.storage);
+  await restarted.session.start();
+  return restarted;
+}

@@ -1,0 +1,185 @@
+import assert from 'node:assert/strict';
+import { describe, it, mock } from 'node:test';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import {
+  createSessionHarness,
+  createSignedInHarness,
+  restartApp,
+  TEACHER,
+} from './session-harness.js';
+
+const PROFILE_KEY = 'session:v1:profile';
+const SIGNED_IN = { status: 'signedIn', user: TEACHER, needsSignIn: false };
+const SIGNED_OUT = { status: 'signedOut', user: null, needsSignIn: false };
+const PROMOTED_TEACHER = { ...TEACHER, role: 'officer', claimsVersion: 2 };
+
+async function rejectWithIoError() {
+  throw new Error('I/O error');
+}
+
+describe('starting the session', () => {
+  it('is signed out on a new phone', async () => {
+    const { session } = createSessionHarness();
+    await session.start();
+    assert.deepEqual(session.getState(), SIGNED_OUT);
+  });
+
+  it('opens from the cached profile while Firebase Auth is silent', async () => {
+    const { session } = await restartApp(await createSignedInHarness());
+    assert.deepEqual(session.getState(), SIGNED_IN);
+  });
+
+  it('opens from the cached profile when the first storage read throws', async () => {
+    const harness = await createSignedInHarness();
+    mock.method(harness.storage, 'getItem', rejectWithIoError, { times: 1 });
+    const { session } = await restartApp(harness);
+    assert.deepEqual(session.getState(), SIGNED_IN);
+  });
+
+  for (const [description, entry] of [
+    ['is corrupt', '{"user":'],
+    ['has an unknown format version', JSON.stringify({ formatVersion: 99, user: TEACHER })],
+  ]) {
+    it(`is signed out when the cached profile ${description}`, async () => {
+      const { session, storage } = createSessionHarness();
+      await storage.setItem(PROFILE_KEY, entry);
+      await session.start();
+      assert.deepEqual(session.getState(), SIGNED_OUT);
+    });
+  }
+
+  it('discards a Firebase user who is not the cached user', async () => {
+    const { authClient, emit } = await restartApp(await createSignedInHarness());
+    await emit('uid', 'karim');
+    assert.equal(authClient.signOut.mock.callCount(), 1);
+  });
+});
+
+describe('signing in', () => {
+  it('keeps the Firebase user who is signing in', async () => {
+    const { authClient } = await createSignedInHarness();
+    assert.equal(authClient.signOut.mock.callCount(), 0);
+  });
+
+  it('succeeds when the disk is full', async () => {
+    const { session, storage } = createSessionHarness();
+    storage.setItem = rejectWithIoError;
+    await session.signInWithPassword({});
+    assert.deepEqual(session.getState(), SIGNED_IN);
+  });
+
+  it('discards the Firebase user when the profile cannot be loaded', async () => {
+    const { session, profileSource, authClient } = createSessionHarness();
+    profileSource.fetchProfile = rejectWithIoError;
+    await assert.rejects(session.signInWithPassword({}), /I\/O error/);
+    assert.equal(authClient.signOut.mock.callCount(), 1);
+  });
+});
+
+describe('when Firebase drops the session', () => {
+  it('keeps the user in and asks for a new sign-in', async () => {
+    const { session, emit } = await createSignedInHarness();
+    await emit('uid', null);
+    assert.deepEqual(session.getState(), { ...SIGNED_IN, needsSignIn: true });
+  });
+
+  it('recovers by a new sign-in without passing through the signed-out state', async () => {
+    const { session, emit } = await createSignedInHarness();
+    await emit('uid', null);
+    const publishedStates = [];
+    session.subscribe((state) => publishedStates.push(state));
+    await session.signInWithPassword({});
+    assert.deepEqual(publishedStates, [SIGNED_IN]);
+  });
+});
+
+describe('following the user document', () => {
+  it('keeps the state object when a snapshot changes nothing', async () => {
+    const { session, emit } = await createSignedInHarness();
+    const stateBefore = session.getState();
+    await emit('profile', { ...TEACHER });
+    assert.equal(session.getState(), stateBefore);
+  });
+
+  it('refreshes the token before it publishes a new role', async () => {
+    const { session, claims, emit } = await createSignedInHarness();
+    const published = [];
+    session.subscribe(({ user }) => published.push([user.role, claims.tokenVersion]));
+    claims.serverVersion = 2;
+    await emit('profile', PROMOTED_TEACHER);
+    assert.deepEqual(published, [['officer', 2]]);
+  });
+
+  it('holds a new role back until lagging claims catch up', async (testContext) => {
+    testContext.mock.timers.enable({ apis: ['setTimeout'] });
+    const { session, claims, emit } = await createSignedInHarness();
+    await emit('profile', PROMOTED_TEACHER);
+    assert.equal(session.getState().user.role, 'teacher');
+
+    claims.serverVersion = 2;
+    testContext.mock.timers.tick(250);
+    await flushPromises();
+    assert.equal(session.getState().user.role, 'officer');
+  });
+
+  it('caches a changed profile for the next offline start', async () => {
+    const harness = await createSignedInHarness();
+    await harness.emit('profile', { ...TEACHER, name: 'Rahima Begum' });
+    const { session } = await restartApp(harness);
+    assert.equal(session.getState().user.name, 'Rahima Begum');
+  });
+
+  it('publishes a deactivation without waiting for claims', async () => {
+    const { session, emit } = await createSignedInHarness();
+    await emit('profile', { ...TEACHER, active: false, claimsVersion: 2 });
+    assert.equal(session.getState().status, 'deactivated');
+  });
+
+  it('treats a deleted user document as a deactivation', async () => {
+    const { session, emit } = await createSignedInHarness();
+    await emit('profile', null);
+    assert.equal(session.getState().status, 'deactivated');
+  });
+
+  it('subscribes again when the app returns to the foreground', async () => {
+    const { profileSource, emit } = await createSignedInHarness();
+    await emit('appState', true);
+    assert.equal(profileSource.subscribeToProfile.mock.callCount(), 2);
+  });
+});
+
+describe('signing out', () => {
+  it('does not wait for Firebase Auth', async () => {
+    const { session } = await createSignedInHarness();
+    await session.signOut();
+    assert.deepEqual(session.getState(), SIGNED_OUT);
+  });
+
+  it('is completed at the next start when Firebase still has the user', async () => {
+    const harness = await createSignedInHarness();
+    await harness.session.signOut();
+    const { session, authClient, emit } = await restartApp(harness);
+    await emit('uid', TEACHER.id);
+    assert.deepEqual(session.getState(), SIGNED_OUT);
+    assert.equal(authClient.signOut.mock.callCount(), 1);
+  });
+
+  it('is not undone by a token refresh that was still running', async () => {
+    const { session, authClient, emit } = await createSignedInHarness();
+    let finishRefresh;
+    authClient.readClaimsVersion = () => new Promise((resolve) => (finishRefresh = resolve));
+    await emit('profile', PROMOTED_TEACHER);
+    await session.signOut();
+    finishRefresh(2);
+    await flushPromises();
+    assert.deepEqual(session.getState(), SIGNED_OUT);
+  });
+
+  it('fails, and stays signed in, when the cached profile cannot be removed', async () => {
+    const { session, storage } = await createSignedInHarness();
+    storage.removeItem = rejectWithIoError;
+    await assert.rejects(session.signOut(), { code: 'storage_failed' });
+    assert.deepEqual(session.getState(), SIGNED_IN);
+  });
+});

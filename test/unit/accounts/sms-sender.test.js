@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { text } from 'node:stream/consumers';
+import { describe, it } from 'node:test';
+
+import { createHttpSmsSender } from '../../../functions/src/sign-in/http-sms-sender.js';
+import { formatLoginCodeMessage } from '../../../functions/src/sign-in/login-code-message.js';
+import { startLoopbackServer } from '../../support/loopback-server.js';
+
+const SECRET = 'gateway&secret';
+const SMS = { phone: '+8801712345678', message: formatLoginCodeMessage('012345') };
+const EXPECTED_FIELDS = { api_key: SECRET, number: '8801712345678', text: SMS.message };
+
+function acceptMessage(response) {
+  response.end('{"response_code":202}');
+}
+
+/** Starts a loopback gateway for one test, and returns a sender to it and the received bodies. */
+async function startGateway(testContext, { reply = acceptMessage, timeoutMs, ...settings } = {}) {
+  const requestBodies = [];
+  const port = await startLoopbackServer(testContext, async (request, response) => {
+    requestBodies.push(await text(request));
+    reply(response, requestBodies.at(-1));
+  });
+
+  const getSettings = () => ({
+    url: `http://127.0.0.1:${port}/send`,
+    encoding: 'form',
+    fieldsTemplate: 'api_key={secret}&number={phone}&text={message}',
+    secret: SECRET,
+    successPattern: '"response_code":\\s*202',
+    ...settings,
+  });
+  return { sender: createHttpSmsSender({ getSettings, timeoutMs }), requestBodies };
+}
+
+describe('the login code message', () => {
+  it('fits one Unicode SMS segment', () => {
+    assert.ok(SMS.message.length <= 70, `length is ${SMS.message.length}`);
+  });
+
+  it('keeps the code in ASCII digits for autofill', () => {
+    assert.deepEqual(SMS.message.match(/\d+/g), ['012345']);
+  });
+});
+
+describe('the HTTP SMS sender', () => {
+  it('posts the configured fields as a form', async (testContext) => {
+    const { sender, requestBodies } = await startGateway(testContext);
+    await sender.send(SMS);
+    assert.deepEqual(Object.fromEntries(new URLSearchParams(requestBodies[0])), EXPECTED_FIELDS);
+  });
+
+  it('posts the configured fields as JSON', async (testContext) => {
+    const { sender, requestBodies } = await startGateway(testContext, { encoding: 'json' });
+    await sender.send(SMS);
+    assert.deepEqual(JSON.parse(requestBodies[0]), EXPECTED_FIELDS);
+  });
+
+  it('fails when the body of a 200 reply reports an error', async (testContext) => {
+    const reply = (response) => response.end('{"response_code":1007,"error":"No balance"}');
+    const { sender } = await startGateway(testContext, { reply });
+    await assert.rejects(sender.send(SMS), /replied 200.*No balance/);
+  });
+
+  it('fails on an error status, whatever the body says', async (testContext) => {
+    const reply = (response) => acceptMessage(response.writeHead(503));
+    const { sender } = await startGateway(testContext, { reply });
+    await assert.rejects(sender.send(SMS), /replied 503/);
+  });
+
+  it('fails when the gateway never answers', async (testContext) => {
+    const { sender } = await startGateway(testContext, { reply: () => {}, timeoutMs: 50 });
+    await assert.rejects(sender.send(SMS), { name: 'TimeoutError' });
+  });
+
+  it('does not follow a redirect with the secret', async (testContext) => {
+    const reply = (response) => response.writeHead(307, { Location: '/other' }).end();
+    const { sender, requestBodies } = await startGateway(testContext, { reply });
+    await assert.rejects(sender.send(SMS));
+    assert.equal(requestBodies.length, 1);
+  });
+
+  it('keeps an echoed secret, number and code out of its error', async (testContext) => {
+    const reply = (response, requestBody) => response.end(requestBody);
+    const { sender } = await startGateway(testContext, { reply, encoding: 'json' });
+    await assert.rejects(
+      sender.send(SMS),
+      ({ message }) => !/secret|1712345678|012345/.test(message),
+    );
+  });
+
+  it('names a setting that lacks a placeholder', async (testContext) => {
+    const { sender } = await startGateway(testContext, { fieldsTemplate: 'number={phone}' });
+    await assert.rejects(sender.send(SMS), /\{message\}.*fieldsTemplate/s);
+  });
+});
