@@ -8,9 +8,14 @@ import { setUserActive, updateUserAccount } from '../../functions/src/accounts/u
 import { collectOutcomes, runCreateAdmin } from '../support/administration.js';
 import { createClient } from '../support/client.js';
 import { createAreaTree, createUser } from '../support/factories.js';
-import { clearProject, serverContext } from '../support/server.js';
+import { serverContext } from '../support/server.js';
 
 const ARGS = ['--name', 'Nasrin Akter', '--username', 'Nasrin'];
+
+async function deleteAllUsers() {
+  const { db } = serverContext;
+  await Promise.all(['users', 'uniqueKeys'].map((name) => db.recursiveDelete(db.collection(name))));
+}
 
 async function fetchRoleAfterSignIn(password) {
   const email = buildLoginEmail({ username: 'nasrin' });
@@ -19,7 +24,7 @@ async function fetchRoleAfterSignIn(password) {
 }
 
 describe('create-admin', () => {
-  beforeEach(clearProject);
+  beforeEach(deleteAllUsers);
 
   it('names the option that is missing', async () => {
     await assert.rejects(runCreateAdmin(ARGS.slice(2), 'first-password'), {
@@ -51,7 +56,7 @@ describe('the last active admin', () => {
 
   let admin;
   beforeEach(async () => {
-    await clearProject();
+    await deleteAllUsers();
     admin = await createUser({ role: 'admin' });
     await createUser({ role: 'admin', active: false });
   });

@@ -1,4 +1,5 @@
 import {
+  diagnosticsRecordSchema,
   listQueryTokens,
   normalizePhoneNumber,
   normalizeSearchText,
@@ -46,7 +47,8 @@ const NEWEST_FIRST_ORDER = {
   buildStart: ([createdAtMs, id]) => startAfter(new Date(createdAtMs), id),
 };
 
-function omitSearchTokens({ searchTokens, ...record }) {
+/** Drops the search tokens of a school or user record, which only queries need. */
+export function omitSearchTokens({ searchTokens, ...record }) {
   return record;
 }
 
@@ -113,7 +115,9 @@ export function fetchAuditPage(db, { subjectType, subjectId }, paging) {
   return fetchPage(entries, NEWEST_FIRST_ORDER, paging);
 }
 
-/** Returns a page of the diagnostics that users have sent. */
-export function fetchDiagnosticsPage(db, paging) {
-  return fetchPage(collection(db, 'diagnostics'), NEWEST_FIRST_ORDER, paging);
+/** Returns a page of the diagnostics that users have sent, optionally of one `userId`. */
+export async function fetchDiagnosticsPage(db, { userId }, paging) {
+  const diagnostics = query(collection(db, 'diagnostics'), ...buildEqualities({ userId }));
+  const page = await fetchPage(diagnostics, NEWEST_FIRST_ORDER, paging);
+  return { ...page, items: page.items.map((record) => diagnosticsRecordSchema.parse(record)) };
 }

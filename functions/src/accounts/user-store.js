@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { CodedError, listChanges } from '../../domain/index.js';
+import { CodedError, listChanges, summarizeSchool } from '../../domain/index.js';
 import { buildAuditEntry, writeAuditEntry } from '../audit/audit-log.js';
 import { fetchRequiredRecord } from '../required-record.js';
 import { assertKeysAreFree, writeKeyChanges } from '../unique-keys.js';
@@ -25,10 +25,6 @@ async function assertAdminRemains(db, transaction, { previous, next }) {
 
 function fetchAssignedSchool(db, transaction, { schoolId }) {
   return schoolId && fetchRequiredRecord(transaction, db.collection('schools').doc(schoolId));
-}
-
-function summarizeSchool(school) {
-  return school && { id: school.id, eiin: school.eiin, name: school.name, nameBn: school.nameBn };
 }
 
 async function listSchoolChanges(db, transaction, { previous, next }) {

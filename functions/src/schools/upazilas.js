@@ -28,6 +28,7 @@ async function assertNamesAreFree(db, transaction, upazila) {
     .find((sibling) => listNameKeys(sibling).some((key) => nameKeys.includes(key)));
   if (!duplicate) return;
   throw new CodedError('area_name_taken', `Upazila ${duplicate.id} has the same name.`, {
+    field: 'name',
     areaId: duplicate.id,
     ownerName: duplicate.name,
   });

@@ -1,0 +1,28 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from './render.js';
+
+const ADMIN = { id: 'admin-1', name: 'Farzana Haque', role: 'admin', schoolId: null };
+
+/** Renders a screen for an admin. `methods` replace those of the fake admin service. */
+export async function renderAdminScreen(Component, { methods = {}, ...options } = {}) {
+  const { services, navigation } = await renderScreen(Component, {
+    ...options,
+    user: ADMIN,
+    services: { admin: methods },
+  });
+  return { admin: services.admin, navigation };
+}
+
+/** Presses the button whose name matches, and lets its effects settle. */
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+/** Types into the fields that the keys of `textByLabel` label. */
+export async function fillFields(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  }
+}
