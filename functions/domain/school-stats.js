@@ -1,0 +1,2 @@
+/** The most schools that one list may hold. It covers every district and fits a cheap phone. */
+export const MAX_LISTED_SCHOOL_COUNT = 7000;
