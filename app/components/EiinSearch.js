@@ -42,7 +42,7 @@ export default function EiinSearch() {
     const { data: school, error } = await requestRef.current;
     // A slow reply must not interrupt whatever the user has opened since.
     if (!navigation.isFocused()) return;
-    if (error && isConnectionError(error)) showNoInternetDialog({ onRetry: searchSchool });
+    if (error && isConnectionError(error.code)) showNoInternetDialog({ onRetry: searchSchool });
     if (!school) return;
     Keyboard.dismiss();
     setText('');
@@ -52,7 +52,7 @@ export default function EiinSearch() {
   function getFailureMessage() {
     if (result.isSuccess && !result.data) return t('officer.search.notFound');
     if (!result.error) return null;
-    return isConnectionError(result.error)
+    return isConnectionError(result.error.code)
       ? t('officer.search.notSaved')
       : getErrorMessage(result.error);
   }

@@ -18,7 +18,8 @@ export default function CacheStatus() {
 
   function getStatus() {
     const warning = { icon: 'cloud-alert-outline', color: 'danger' };
-    if (error && !isConnectionError(error)) return { ...warning, text: getErrorMessage(error) };
+    if (error && !isConnectionError(error.code))
+      return { ...warning, text: getErrorMessage(error) };
     if (refreshedAtMs !== null) {
       const text = t('officer.cache.refreshed', { age: formatAge(refreshedAtMs) });
       return { icon: 'cloud-check-outline', text };
