@@ -6,6 +6,7 @@ import Dialog from '../../components/Dialog.js';
 import { useCaptureLocation } from '../../hooks/useCaptureLocation.js';
 import { useCapturePermissions } from '../../hooks/useCapturePermissions.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useDraftRoute } from '../../hooks/useDraftRoute.js';
 import { useIsAppActive } from '../../hooks/useIsAppActive.js';
 import { useStampedPhoto } from '../../hooks/useStampedPhoto.js';
 import { useUserOutbox } from '../../hooks/useUserOutbox.js';
@@ -14,13 +15,12 @@ import PhotoPreview from './components/PhotoPreview.js';
 import StampView from './components/StampView.js';
 import Viewfinder from './components/Viewfinder.js';
 
-const FORM_ROUTES = { class: 'ClassDetails', visit: 'VisitReport' };
-
 /** Takes the photo of a class or a visit, saves it as a draft, and gives way to that draft's form. */
 export default function Capture({ navigation, route }) {
   const { kind, school } = route.params;
   const { t } = useTranslation();
   const { createDraft } = useUserOutbox();
+  const formRoute = useDraftRoute({ kind });
   const permissions = useCapturePermissions();
   const isFocused = useIsFocused();
   const isActive = useIsAppActive() && isFocused && permissions.areGranted;
@@ -56,7 +56,7 @@ export default function Capture({ navigation, route }) {
   async function saveDraft(photoUri) {
     const draft = await createDraft({ kind, photoUri, school, capture });
     guard.allowLeaving();
-    navigation.replace(FORM_ROUTES[kind], { itemId: draft.id });
+    navigation.replace(formRoute, { itemId: draft.id });
   }
 
   return (

@@ -33,3 +33,13 @@ export async function reportClass(page, details) {
   await takePhoto(page);
   await submitClassDetails(page, details);
 }
+
+/** Makes the shutter return the JPEG `bytes` in place of a frame of Chromium's fake camera. */
+export async function replaceCameraPicture(page, bytes) {
+  await page.evaluate(
+    (uri) => {
+      globalThis.devServices.camera.takePicture = async () => uri;
+    },
+    `data:image/jpeg;base64,${bytes.toString('base64')}`,
+  );
+}

@@ -1,0 +1,181 @@
+import { CodedError, DAY_MS } from '@pathchitra/functions/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  addSeenFlag,
+  readOwnSchool,
+  writeOwnSchool,
+} from '../../../app/services/teacher-storage.js';
+import ClassDetails from '../../../app/screens/teacher/class-details.js';
+import TeacherHome from '../../../app/screens/teacher/home.js';
+import {
+  createSampleDraft,
+  SAMPLE_SCHOOL,
+  submitSampleReport,
+} from '../../support/outbox-fakes/sample-report.js';
+import { DEFAULT_USER, NOW_MS } from '../support/records.js';
+import { renderScreen } from '../support/render.js';
+import { pressButton } from './capture-driver.js';
+import { buildReceivedReport, FLAG_FIELDS, serveReports } from './received-reports.js';
+
+const SCHOOL = { ...SAMPLE_SCHOOL, areaId: 'savar', closedAtMs: null };
+const uid = DEFAULT_USER.id;
+
+describe('teacher home', () => {
+  const flaggedReport = buildReceivedReport(FLAG_FIELDS);
+  const flagTitle = 'Flagged: Class 8 · Mathematics';
+  const failOffline = () => Promise.reject(new CodedError('network_unavailable', 'Offline.'));
+
+  function renderHome({ reports = [], fetchSchool = async () => SCHOOL, prepare } = {}) {
+    return renderScreen(TeacherHome, {
+      services: { schools: { fetchSchool }, reports: serveReports(reports) },
+      prepare,
+    });
+  }
+
+  it('opens the camera for the teacher’s school', async () => {
+    const { navigation } = await renderHome();
+    await screen.findByText('EIIN 108472 · Savar, Dhaka');
+    await pressButton('Report ongoing class');
+    expect(navigation.navigate).toHaveBeenCalledWith('Capture', { kind: 'class', school: SCHOOL });
+  });
+
+  it('stores the school under a key of its own', async () => {
+    const { services } = await renderHome();
+    await screen.findByText(SCHOOL.name);
+    expect(await readOwnSchool(services.storage, { uid, schoolId: SCHOOL.id })).toEqual(SCHOOL);
+  });
+
+  it('can report offline with the stored school', async () => {
+    await renderHome({
+      fetchSchool: failOffline,
+      prepare: ({ storage }) => writeOwnSchool(storage, uid, SCHOOL),
+    });
+    expect(await screen.findByRole('button', { name: 'Report ongoing class' })).toBeEnabled();
+  });
+
+  it('does not use the stored school of an earlier assignment', async () => {
+    await renderHome({
+      fetchSchool: failOffline,
+      prepare: ({ storage }) => writeOwnSchool(storage, uid, { ...SCHOOL, id: 'old-school' }),
+    });
+    expect(await screen.findByText('Your school is not on this phone yet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['This school is marked closed', { ...SCHOOL, closedAtMs: NOW_MS }],
+    ['No school is linked to your account', null],
+  ])('says "%s" in place of the report button', async (expectedTitle, school) => {
+    await renderHome({ fetchSchool: async () => school });
+    await screen.findByText(expectedTitle);
+    expect(screen.queryByText('Report ongoing class')).toBeNull();
+  });
+
+  it('lists and counts a queued report before the sent ones', async () => {
+    await renderHome({
+      reports: [buildReceivedReport(), buildReceivedReport({ id: 'report-2' })],
+      prepare({ network, outbox }) {
+        network.setState(false);
+        return submitSampleReport(outbox.getUserOutbox(uid), { capturedAtMs: NOW_MS - DAY_MS });
+      },
+    });
+    await screen.findByLabelText('Sent this month: 2');
+    expect(screen.getByLabelText('Waiting to send: 1')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^(Queued|Sent)$/).map((pill) => pill.props.children)).toEqual([
+      'Queued',
+      'Sent',
+      'Sent',
+    ]);
+  });
+
+  it('points to a flagged report and its reason until it is opened', async () => {
+    const { navigation } = await renderHome({ reports: [flaggedReport] });
+    fireEvent.press(await screen.findByRole('button', { name: FLAG_FIELDS.flagReason }));
+    await waitFor(() => expect(screen.queryAllByText(flagTitle).length).toBe(0));
+    expect(navigation.navigate).toHaveBeenCalledWith(
+      'ReportDetail',
+      expect.objectContaining({ reportId: 'report-1' }),
+    );
+  });
+
+  it('points to a report that was flagged again after it was opened', async () => {
+    const earlierFlag = { ...flaggedReport, reviewedAtMs: NOW_MS - DAY_MS };
+    await renderHome({
+      reports: [flaggedReport],
+      prepare: ({ storage }) => addSeenFlag(storage, uid, earlierFlag),
+    });
+    expect(await screen.findByText(flagTitle)).toBeOnTheScreen();
+  });
+});
+
+describe('class details', () => {
+  async function renderDetails({ reports = [], school } = {}) {
+    const params = {};
+    const { services } = await renderScreen(ClassDetails, {
+      params,
+      services: { reports: serveReports(reports) },
+      async prepare({ outbox }) {
+        const draft = await createSampleDraft(outbox.getUserOutbox(uid), {
+          school,
+          capturedAtMs: NOW_MS,
+        });
+        params.itemId = draft.id;
+      },
+    });
+    return services.outbox.getUserOutbox(uid);
+  }
+
+  async function openPicker(name) {
+    await pressButton(name);
+    return screen.UNSAFE_getByType('RNCPicker');
+  }
+
+  const typeTopic = (text) =>
+    act(async () => fireEvent.changeText(screen.getByLabelText('Topic'), text));
+
+  it('sets class, subject and content type from one recent class', async () => {
+    const outbox = await renderDetails({
+      reports: [buildReceivedReport({ contentType: 'video' })],
+    });
+    await pressButton('8 · Mathematics');
+    await typeTopic('Ratios');
+    await pressButton('Submit');
+    const fields = { grade: '8', subject: 'mathematics', contentType: 'video', topic: 'Ratios' };
+    await waitFor(() => expect(outbox.getState().sentItems).toMatchObject([{ fields }]));
+  });
+
+  it('saves and counts the topic as it is typed', async () => {
+    const outbox = await renderDetails();
+    await typeTopic('Ratios');
+    expect(screen.getByText('6/120')).toBeOnTheScreen();
+    expect(outbox.getState().items).toMatchObject([
+      { status: 'draft', fields: { topic: 'Ratios' } },
+    ]);
+  });
+
+  it('names the missing fields beside Submit', async () => {
+    await renderDetails();
+    await typeTopic('   ');
+    await pressButton('Submit');
+    expect(screen.getByText('Still needed: Class, Subject, Topic, Content type')).toBeOnTheScreen();
+  });
+
+  it('offers only the grades of the school’s level', async () => {
+    await renderDetails({ school: { ...SCHOOL, level: 'higher_secondary' } });
+    expect((await openPicker(/^Class/)).props.items.map(({ label }) => label)).toEqual([
+      'Choose',
+      'Class 11',
+      'Class 12',
+    ]);
+  });
+
+  it('clears a subject that the newly chosen grade does not have', async () => {
+    const outbox = await renderDetails({
+      reports: [buildReceivedReport({ grade: '9', subject: 'physics' })],
+    });
+    await pressButton('9 · Physics');
+    const picker = await openPicker(/^Class/);
+    await act(async () => fireEvent(picker, 'valueChange', '6'));
+    expect(outbox.getState().items[0].fields).toMatchObject({ grade: '6', subject: '' });
+  });
+});

@@ -1,0 +1,86 @@
+import { drawClassroomPicture } from '../../../dev/seed/classroom-picture.js';
+import {
+  openCamera,
+  pressShutter,
+  replaceCameraPicture,
+  submitClassDetails,
+  takePhoto,
+} from '../../e2e/pages/capture.js';
+
+const TEACHER = { username: 'teacher' };
+const SCHOOL_POSITION = { latitude: 23.85831, longitude: 90.26672 };
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function playPermissions({ openApp, capture }) {
+  const { page, close } = await openApp({ user: TEACHER, permissions: ['geolocation'] });
+  await openCamera(page);
+  await page.getByRole('button', { name: 'Open settings' }).waitFor();
+  await capture(page, 'capture-permission');
+  await close();
+}
+
+async function playGpsStates({ openApp, capture }) {
+  const { page, context, close } = await openApp({ user: TEACHER });
+  await replaceCameraPicture(page, await drawClassroomPicture({ width: 1600 }));
+  await context.setGeolocation(null);
+  await page.clock.install();
+  await openCamera(page);
+  await pressShutter(page);
+  await capture(page, 'capture-waiting');
+  await page.clock.fastForward(30_000);
+  await capture(page, 'capture-no-location');
+
+  await page.evaluate(() => Object.assign(globalThis.devServices.location, { isMocked: true }));
+  await context.setGeolocation({ ...SCHOOL_POSITION, latitude: 23.8763, accuracy: 250 });
+  await page.getByRole('button', { name: 'Save with weak GPS' }).waitFor();
+  await capture(page, 'capture-weak-gps');
+  await pressButton(page, 'Back');
+  await capture(page, 'capture-discard');
+  await close();
+}
+
+async function playClassReport({ openApp, capture, failService }) {
+  const { page, setOffline, close } = await openApp({ user: TEACHER });
+  await replaceCameraPicture(page, await drawClassroomPicture({ width: 1600 }));
+  await openCamera(page);
+  await page.getByText('± 8 m').waitFor();
+  await capture(page, 'capture-camera');
+  await setOffline(true);
+
+  const restoreProcessor = await failService(page, 'photoProcessor.resizePicture');
+  await pressShutter(page);
+  await capture(page, 'capture-error');
+  await restoreProcessor();
+  await pressButton(page, 'Retry');
+  await page.getByRole('button', { name: 'Continue', disabled: false }).waitFor();
+  await capture(page, 'capture-preview');
+
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Submit');
+  await capture(page, 'class-details-invalid');
+  await page
+    .getByRole('button', { name: /^\d+ · / })
+    .first()
+    .click();
+  await page.getByRole('textbox', { name: 'Topic' }).fill('Fractions on a pie chart');
+  await capture(page, 'class-details');
+  await pressButton(page, 'Submit');
+  await pressButton(page, 'Back to Home');
+  await capture(page, 'teacher-home-queued');
+
+  await openCamera(page);
+  await capture(page, 'capture-limit-warning');
+  await takePhoto(page);
+  await submitClassDetails(page);
+  await capture(page, 'class-details-duplicate');
+  await close();
+}
+
+export default async function playCaptureScenes(tools) {
+  await playPermissions(tools);
+  await playGpsStates(tools);
+  await playClassReport(tools);
+}
