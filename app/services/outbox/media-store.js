@@ -1,13 +1,14 @@
 import { CodedError } from '@pathchitra/functions/domain';
 
 import { REQUEST_TIMEOUT_MS, runRequest } from '../firebase/requests.js';
+import { runStorageOperation } from './storage-operation.js';
 
 // A 400 kB photo takes about 100 s on a 32 kbit/s 2G link.
 export const PHOTO_TIMEOUT_MS = 120_000;
 
 /** Returns the bytes of a photo in the document directory. Throws `local_photo_missing`. */
 export async function readLocalPhoto(files, localPath) {
-  const bytes = await files.readBytes(localPath);
+  const bytes = await runStorageOperation(() => files.readBytes(localPath));
   if (!bytes) throw new CodedError('local_photo_missing', `No file has path ${localPath}.`);
   return bytes;
 }

@@ -1,4 +1,4 @@
-import { CodedError, getRetryDelayMs } from '@pathchitra/functions/domain';
+import { getRetryDelayMs } from '@pathchitra/functions/domain';
 
 import { getFailureChanges, getWaitMs, isBlockingQueue } from './failure-policy.js';
 import { ignoreError } from './storage-operation.js';
@@ -15,8 +15,7 @@ export function createSender({ store, delivery, network, clock, isOwnerSignedIn 
 
   async function recordFailure(item, error) {
     const changes = getFailureChanges(item, {
-      // Every request throws a CodedError, so any other error comes from reading the photo.
-      code: error instanceof CodedError ? error.code : 'storage_failed',
+      code: error.code ?? 'server_error',
       isOffline: network.getState() === false,
       nowMs: clock.now(),
     });

@@ -31,12 +31,18 @@ export const SAMPLE_VISIT_FIELDS = {
 /** Creates a draft in a user's outbox, captured at the school's position. */
 export function createSampleDraft(
   userOutbox,
-  { kind = 'class', school = SAMPLE_SCHOOL, capturedAtMs, capture },
+  {
+    kind = 'class',
+    school = SAMPLE_SCHOOL,
+    photoUri = 'file:///cache/capture.jpg',
+    capturedAtMs,
+    capture,
+  },
 ) {
   return userOutbox.createDraft({
     kind,
     school,
-    photoUri: 'file:///cache/capture.jpg',
+    photoUri,
     capture: {
       capturedAtMs,
       lat: school.lat,

@@ -75,18 +75,19 @@ export function createSimulatedPhone() {
     const memoryFiles = createMemoryFiles({ table: fileTable });
     const files = interceptMethods(memoryFiles);
     const refreshIdToken = () => runStep('refreshIdToken', () => {});
+    appProcess.device = {
+      files,
+      network,
+      appState: appProcess.appState,
+      storage: interceptMethods(createMemoryStorage(storageValues)),
+      clock: { now: () => nowMs },
+      createId: () => `uuid-${++idCount}`,
+    };
     appProcess.outbox = createOutbox({
       ...createServerClients({ files, getUid, sendRequest, refreshIdToken }),
       session,
       photoCache: createPhotoCache({ cacheFiles: memoryFiles.cache }),
-      device: {
-        files,
-        network,
-        appState: appProcess.appState,
-        storage: interceptMethods(createMemoryStorage(storageValues)),
-        clock: { now: () => nowMs },
-        createId: () => `uuid-${++idCount}`,
-      },
+      device: appProcess.device,
     });
     return appProcess;
   }

@@ -1,0 +1,139 @@
+import { z } from '@pathchitra/functions/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import Button from '../../../app/components/Button.js';
+import ErrorNotice from '../../../app/components/ErrorNotice.js';
+import FormField from '../../../app/components/FormField.js';
+import OfflineBanner from '../../../app/components/OfflineBanner.js';
+import TextField from '../../../app/components/TextField.js';
+import { useDraftForm } from '../../../app/hooks/useDraftForm.js';
+import { useSubmitDraft } from '../../../app/hooks/useSubmitDraft.js';
+import {
+  createSampleDraft,
+  SAMPLE_CLASS_FIELDS,
+} from '../../support/outbox-fakes/sample-report.js';
+import { pressButton, queryHeading } from '../support/queries.js';
+import { DEFAULT_USER, NOW_MS } from '../support/records.js';
+import { renderScreen } from '../support/render.js';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("a draft's form", () => {
+  const schema = z.object({ topic: z.string() });
+
+  function DraftForm({ route: { params } }) {
+    const { form } = useDraftForm({ ...params, schema, defaultValues: { topic: '' } });
+    const { submit, error } = useSubmitDraft(params.itemId);
+    return (
+      <>
+        <FormField control={form.control} name="topic" as={TextField} label="Topic" />
+        {error && <ErrorNotice error={error} />}
+        <Button label="Submit" onPress={() => submit(SAMPLE_CLASS_FIELDS)} />
+      </>
+    );
+  }
+
+  async function renderForm({ savedFields = {}, fieldName } = {}) {
+    const params = { fieldName };
+    let outbox;
+    async function prepare(services) {
+      outbox = services.outbox.getUserOutbox(DEFAULT_USER.id);
+      params.itemId = (await createSampleDraft(outbox, { capturedAtMs: NOW_MS })).id;
+      await outbox.updateDraft(params.itemId, savedFields);
+    }
+    return { ...(await renderScreen(DraftForm, { params, prepare })), outbox };
+  }
+
+  const typeTopic = (text) =>
+    act(async () => fireEvent.changeText(screen.getByLabelText('Topic'), text));
+  const fillDisk = ({ storage }) =>
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  it('starts from the saved values', async () => {
+    await renderForm({ savedFields: { topic: 'Frac' } });
+    expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Frac');
+  });
+
+  it('saves each change, under fieldName if it has one', async () => {
+    const { outbox } = await renderForm({ savedFields: { note: 'Kept' }, fieldName: 'evaluation' });
+    await typeTopic('Frac');
+    await typeTopic('Fractions');
+    expect(outbox.getState().items[0].fields).toEqual({
+      note: 'Kept',
+      evaluation: { topic: 'Fractions' },
+    });
+  });
+
+  it('warns once when the typed values cannot be saved', async () => {
+    const showToast = jest.spyOn(Toast, 'show');
+    fillDisk((await renderForm()).services);
+    await typeTopic('Frac');
+    await typeTopic('Fractions');
+    expect(showToast).toHaveBeenCalledTimes(1);
+  });
+
+  it('makes one report and one confirmation when Submit is tapped twice', async () => {
+    const { services, navigation } = await renderForm();
+    const submitButton = screen.getByRole('button', { name: 'Submit' });
+    await act(async () => [fireEvent.press(submitButton), fireEvent.press(submitButton)]);
+    expect(services.reportServer.receivedReports).toHaveLength(1);
+    expect(navigation.reset).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays and says that the report is not saved when the disk is full', async () => {
+    const { services, navigation } = await renderForm();
+    fillDisk(services);
+    await pressButton('Submit');
+    expect(screen.getByText(/could not be saved on the phone/)).toBeOnTheScreen();
+    expect(navigation.reset).not.toHaveBeenCalled();
+  });
+});
+
+describe('connectivity', () => {
+  const queryDialog = () => queryHeading('No internet connection');
+
+  async function renderBanner() {
+    const { services } = await renderScreen(OfflineBanner);
+    return { services, setConnected: (value) => act(async () => services.network.setState(value)) };
+  }
+
+  it('shows the dialog once when it drops, and then only the banner', async () => {
+    const { setConnected } = await renderBanner();
+    await setConnected(false);
+    await pressButton('Close');
+    await setConnected(null);
+    await setConnected(false);
+    expect(queryDialog()).toBeNull();
+    expect(screen.getByText('You are offline')).toBeOnTheScreen();
+  });
+
+  it('shows neither dialog nor banner while it is unknown', async () => {
+    await (await renderBanner()).setConnected(null);
+    expect([queryDialog(), screen.queryByText('You are offline')]).toEqual([null, null]);
+  });
+
+  it('closes the dialog when it returns', async () => {
+    const { setConnected } = await renderBanner();
+    await setConnected(false);
+    await setConnected(true);
+    expect(queryDialog()).toBeNull();
+  });
+
+  it('shows no dialog over an open keyboard', async () => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    await (await renderBanner()).setConnected(false);
+    expect(queryDialog()).toBeNull();
+  });
+
+  it("tries the outbox on the dialog's Retry, although the phone reports no connection", async () => {
+    const { services, setConnected } = await renderBanner();
+    const sendForCurrentUser = jest
+      .spyOn(services.outbox, 'sendForCurrentUser')
+      .mockResolvedValue();
+    await setConnected(false);
+    await pressButton('Retry');
+    expect(sendForCurrentUser).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,195 @@
+import { CodedError, HOUR_MS } from '@pathchitra/functions/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import Confirmation from '../../../app/screens/common/confirmation.js';
+import Outbox from '../../../app/screens/common/outbox.js';
+import { createSampleDraft, submitSampleReport } from '../../support/outbox-fakes/sample-report.js';
+import { pressButton, queryHeading } from '../support/queries.js';
+import { DEFAULT_USER, NOW_MS } from '../support/records.js';
+import { renderScreen } from '../support/render.js';
+
+jest.useFakeTimers();
+
+const getOutbox = (services) => services.outbox.getUserOutbox(DEFAULT_USER.id);
+const goOffline = (services) => services.network.setState(false);
+
+function stallUploads(services) {
+  services.reportServer.handlers.putPhoto = () => new Promise(() => {});
+}
+
+function failSubmits(code) {
+  return ({ reportServer }) => {
+    reportServer.handlers.submitReport = () =>
+      Promise.reject(new CodedError(code, `Injected ${code}.`));
+  };
+}
+
+function acceptSubmits({ reportServer }) {
+  reportServer.handlers.submitReport = (uid, { reportId }) => ({ reportId });
+}
+
+/** Renders a screen after `setCondition(services)` and the submission of one report. */
+function renderWithReport(Component, setCondition = () => {}) {
+  const params = {};
+  async function prepare(services) {
+    setCondition(services);
+    params.itemId = (
+      await submitSampleReport(getOutbox(services), { capturedAtMs: NOW_MS - HOUR_MS })
+    ).id;
+  }
+  return renderScreen(Component, { params, prepare }).then((result) => ({ ...result, params }));
+}
+
+async function renderWithDraft({ kind = 'class', role = 'teacher' } = {}) {
+  const prepare = (services) =>
+    createSampleDraft(getOutbox(services), { kind, capturedAtMs: NOW_MS });
+  const result = await renderScreen(Outbox, { user: { role }, prepare });
+  return { ...result, itemId: getOutbox(result.services).getState().items[0].id };
+}
+
+describe('Outbox', () => {
+  it('says that it is empty', async () => {
+    await renderScreen(Outbox);
+    expect(queryHeading('Your outbox is empty')).toBeOnTheScreen();
+  });
+
+  it('never calls an unreadable outbox empty, and reads it again on Retry', async () => {
+    const getAllKeys = jest.fn().mockRejectedValueOnce(new Error('Locked')).mockResolvedValue([]);
+    await renderScreen(Outbox, { services: { storage: { getAllKeys } } });
+    expect(queryHeading('The outbox could not be opened')).toBeOnTheScreen();
+    await pressButton('Retry');
+    expect(queryHeading('Your outbox is empty')).toBeOnTheScreen();
+  });
+
+  it('says that an offline report waits for the connection', async () => {
+    await renderWithReport(Outbox, goOffline);
+    expect(screen.getByText('Will be sent when you are back online')).toBeOnTheScreen();
+  });
+
+  it('offers no delete for a queued report', async () => {
+    await renderWithReport(Outbox, goOffline);
+    expect(screen.getByText('Class 8 · Mathematics')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete draft' })).toBeNull();
+  });
+
+  it('shows the reason for a failure and the time of the next try', async () => {
+    await renderWithReport(Outbox, failSubmits('timeout'));
+    expect(screen.getByText(/^The connection was too slow\. Next try at 10:0\d/)).toBeOnTheScreen();
+  });
+
+  it('disables Retry while a report is uploading', async () => {
+    await renderWithReport(Outbox, stallUploads);
+    expect(screen.getByRole('button', { name: 'Sending…' })).toBeDisabled();
+  });
+
+  it('lists a report that failed eight times under Needs attention', async () => {
+    const { services } = await renderWithReport(Outbox, failSubmits('server_error'));
+    for (let index = 0; index < 8; index += 1) await act(getOutbox(services).sendNow);
+    expect(queryHeading('Needs attention')).toBeOnTheScreen();
+  });
+
+  it('sends on Retry', async () => {
+    const { services } = await renderWithReport(Outbox, failSubmits('server_error'));
+    acceptSubmits(services);
+    await pressButton('Retry');
+    expect(queryHeading('Your outbox is empty')).toBeOnTheScreen();
+  });
+
+  it("shows the no-internet dialog when the user's own Retry fails", async () => {
+    await renderWithReport(Outbox, goOffline);
+    await pressButton('Retry');
+    expect(queryHeading('No internet connection')).toBeOnTheScreen();
+  });
+
+  it('shows no dialog after five background failures', async () => {
+    const { services } = await renderWithReport(Outbox, failSubmits('network_unavailable'));
+    await act(() => jest.advanceTimersByTimeAsync(2 * HOUR_MS));
+    expect(getOutbox(services).getState().items[0].attempts).toBe(5);
+    expect(queryHeading('No internet connection')).toBeNull();
+  });
+
+  it.each([
+    ['class', 'teacher', 'ClassDetails'],
+    ['visit', 'officer', 'VisitReport'],
+  ])('resumes a %s draft of its %s in %s', async (kind, role, expectedRoute) => {
+    const { navigation, itemId } = await renderWithDraft({ kind, role });
+    await pressButton(/Today, 10:05/);
+    expect(navigation.navigate).toHaveBeenCalledWith(expectedRoute, { itemId });
+  });
+
+  it.each([
+    ['Delete', 0],
+    ['Keep draft', 1],
+  ])('asks before deleting a draft, and after "%s" has %i', async (answer, expectedCount) => {
+    const { services } = await renderWithDraft();
+    await pressButton('Delete draft');
+    await pressButton(answer);
+    expect(getOutbox(services).getState().items).toHaveLength(expectedCount);
+  });
+
+  it('lists a corrupt record as a damaged report', async () => {
+    const prepare = ({ storage }) => storage.setItem(`outbox:v1:${DEFAULT_USER.id}:item:1`, '{');
+    await renderScreen(Outbox, { prepare });
+    expect(screen.getByText('Damaged report')).toBeOnTheScreen();
+  });
+});
+
+describe('Confirmation', () => {
+  const HOME_ARGUMENTS = ['Tabs', { screen: 'Home' }];
+
+  it('does not say sent while the upload runs', async () => {
+    await renderWithReport(Confirmation, stallUploads);
+    expect(queryHeading('Sending your report…')).toBeOnTheScreen();
+  });
+
+  it('returns Home by itself after the receipt', async () => {
+    const { navigation } = await renderWithReport(Confirmation);
+    expect(queryHeading('Report sent')).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(2500));
+    expect(navigation.popTo).toHaveBeenCalledWith(...HOME_ARGUMENTS);
+  });
+
+  it('returns Home on the button, also during the upload', async () => {
+    const { navigation } = await renderWithReport(Confirmation, stallUploads);
+    await pressButton('Back to Home');
+    expect(navigation.popTo).toHaveBeenCalledWith(...HOME_ARGUMENTS);
+  });
+
+  it('says queued after "Save for later", then returns Home', async () => {
+    const { navigation } = await renderWithReport(Confirmation, goOffline);
+    await pressButton('Save for later');
+    expect(queryHeading('Saved to the outbox')).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    expect(navigation.popTo).toHaveBeenCalledWith(...HOME_ARGUMENTS);
+  });
+
+  it("sends on the dialog's Retry", async () => {
+    const { services } = await renderWithReport(Confirmation, failSubmits('timeout'));
+    acceptSubmits(services);
+    await pressButton('Retry');
+    expect(queryHeading('Report sent')).toBeOnTheScreen();
+  });
+
+  it('closes the dialog and says sent when the connection returns', async () => {
+    const { services } = await renderWithReport(Confirmation, goOffline);
+    await act(async () => services.network.setState(true));
+    expect(queryHeading('No internet connection')).toBeNull();
+    expect(queryHeading('Report sent')).toBeOnTheScreen();
+  });
+
+  it('does not blame the connection for a server error', async () => {
+    await renderWithReport(Confirmation, failSubmits('server_error'));
+    expect(screen.getByText(/^The server had a problem\./)).toBeOnTheScreen();
+    expect(queryHeading('No internet connection')).toBeNull();
+  });
+
+  it('gives the reason for a rejection and a way to the draft', async () => {
+    const { navigation, params } = await renderWithReport(
+      Confirmation,
+      failSubmits('wrong_school'),
+    );
+    expect(screen.getByText('You can report only for your own school.')).toBeOnTheScreen();
+    await pressButton('Open the draft');
+    expect(navigation.replace).toHaveBeenCalledWith('ClassDetails', params);
+  });
+});

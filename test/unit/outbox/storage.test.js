@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { describe, it } from 'node:test';
+
+import { parseItem, serializeItem } from '../../../app/services/outbox/item-format.js';
+import { createSchoolCache } from '../../../app/services/schools/school-cache.js';
+import { GENERATED_DIVISION_ID, generateSchools } from '../../support/generated-schools.js';
+import { createMemorySchools } from '../../support/memory-schools.js';
+import { SAMPLE_CLASS_FIELDS } from '../../support/outbox-fakes/sample-report.js';
+import { openSimulatedPhone } from '../../support/outbox-fakes/simulated-phone.js';
+
+const FIXTURE = JSON.parse(
+  readFileSync(new URL('../../fixtures/outbox-storage-v1.json', import.meta.url)),
+);
+const [RECORD, [[, SENT_CAPTURE_MS]]] = Object.values(FIXTURE);
+
+describe('storage of format version 1', () => {
+  async function openPhoneWithFixture(t) {
+    const phone = await openSimulatedPhone(t);
+    Object.entries(FIXTURE).forEach(([key, value]) =>
+      phone.storageValues.set(key, JSON.stringify(value)),
+    );
+    await phone.getApp().device.files.writeBytes(RECORD.photoPath, Uint8Array.of(1));
+    await phone.restartApp();
+    return phone;
+  }
+
+  it('has its queued report sent', async (t) => {
+    const phone = await openPhoneWithFixture(t);
+    assert.equal(phone.server.receivedReports[0].data.topic, 'Stored by version 1');
+  });
+
+  it('has its sent reports counted in the limits', async (t) => {
+    const phone = await openPhoneWithFixture(t);
+    assert.equal(await phone.getOutbox().getLimitViolation(SENT_CAPTURE_MS), 'duplicate_report');
+  });
+
+  it('is what the app writes', () => {
+    assert.deepEqual(JSON.parse(serializeItem(parseItem(JSON.stringify(RECORD)))), RECORD);
+  });
+});
+
+it('does not read a record of an unknown format version', () => {
+  assert.equal(parseItem(JSON.stringify({ ...RECORD, formatVersion: 2 })), null);
+});
+
+it("uses under a tenth of Android's 6 MB AsyncStorage for 6,500 schools and a two-week backlog", async (t) => {
+  const phone = await openSimulatedPhone(t);
+  const schoolsService = createMemorySchools(generateSchools(6500));
+  const schoolCache = createSchoolCache({ ...phone.getApp().device, schoolsService }).getUserCache(
+    'officer',
+  );
+  await schoolCache.open([GENERATED_DIVISION_ID]);
+  await schoolCache.refresh();
+
+  await phone.setOnline(false);
+  const fields = { ...SAMPLE_CLASS_FIELDS, topic: 'ক'.repeat(120), note: 'খ'.repeat(300) };
+  for (let index = 0; index < 140; index += 1) await phone.submitReport({ fields });
+  await phone.restartApp();
+
+  assert.deepEqual([schoolCache.getState().schools.length, phone.getItems().length], [6500, 140]);
+  const byteCount = Buffer.byteLength([...phone.storageValues].flat().join(''));
+  assert.ok(byteCount < 600_000, `AsyncStorage holds ${byteCount} bytes`);
+});
