@@ -1,13 +1,19 @@
 import { toAsciiDigits } from '../../domain/index.js';
 
+// Excel shows a phone number as 1.71235E+09 and saves it so. Lost digits must not become zeros.
+function expandExponent(text, firstDigit, otherDigits, exponent) {
+  return otherDigits.length === Number(exponent) ? firstDigit + otherDigits : text;
+}
+
 /**
  * Returns the digits of a whole number without what spreadsheets add to them: `'108472`,
- * `="108472"`, `108472.0`, `1,08,472` and `108 472` all give `108472`. Other text is kept.
+ * `="108472"`, `108472.0`, `1,08,472` and `1.08472E+05` all give `108472`. Other text is kept.
  */
 export function cleanNumberCell(cell) {
   if (cell === undefined) return undefined;
   const text = toAsciiDigits(cell)
     .replace(/^'|^="|"$/g, '')
+    .replace(/^(\d)[.,](\d+)e\+?(\d+)$/i, expandExponent)
     .replace(/^([\d,]+)[.,]0{1,2}$/, '$1');
   return /^\d{1,3}(?:[, ]\d{2,3})*[, ]\d{3}$/.test(text) ? text.replace(/[, ]/g, '') : text;
 }

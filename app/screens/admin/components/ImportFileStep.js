@@ -14,8 +14,7 @@ export default function ImportFileStep({ list }) {
   const { t } = useTranslation();
   const { subject, file, isLoading, error, pickFile, changeOptions } = list;
   // Sending a faulty file again cannot help.
-  const canRetry = file && !error?.code?.startsWith('import_');
-  const retryProps = { actionLabel: t('common.retry'), onPress: () => changeOptions({}) };
+  const canRetry = file && error && !String(error.code).startsWith('import_');
 
   const footer = (
     <Button
@@ -42,7 +41,15 @@ export default function ImportFileStep({ list }) {
           message={t('imports.file.message', { maxRowCount: IMPORT_LIMITS.app.maxRowCount })}
         />
       )}
-      <ErrorNotice error={error} {...(canRetry && retryProps)} />
+      <ErrorNotice error={error} />
+      {canRetry && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => changeOptions({})}
+        />
+      )}
       {isLoading ? <Skeleton variant="tiles" /> : <ImportColumnsCard subject={subject} />}
     </ImportFrame>
   );

@@ -3,16 +3,17 @@ import { CodedError, splitIntoWords } from '../../../domain/index.js';
 // Words that lists add to a header freely: "EIIN No.", "Name of the District", "জেলার নাম".
 const FILLER_WORDS = new Set(splitIntoWords('of the in no num number নং নম্বর নাম্বার'));
 
-// Sorting makes "Name of Institute" and "INSTITUTE_NAME" one header.
-function buildHeaderKey(header) {
+// In their order, the words of "E.I.I.N" match "EIIN". Sorted, "Name of Institute" matches
+// "INSTITUTE_NAME".
+function listHeaderKeys(header) {
   const words = splitIntoWords(header).filter((word) => !FILLER_WORDS.has(word));
-  return words.sort().join('');
+  return [words.join(''), words.toSorted().join('')];
 }
 
-// "eiinNo" is also read as two words, and "জেলা (District)" also without its remark.
-function listHeaderKeys(text) {
-  const spellings = [text, text.replace(/([a-z])([A-Z])/g, '$1 $2')];
-  return [...spellings, text.replace(/\(.*\)/s, '')].map(buildHeaderKey);
+// "eiinNo" is also read as two words, and "জেলা (District)" also as its first part.
+function listCellKeys(text) {
+  const readings = [text, text.replace(/([a-z])([A-Z])/g, '$1 $2'), text.split(/[(/\n]/)[0]];
+  return readings.flatMap(listHeaderKeys);
 }
 
 /**
@@ -22,13 +23,13 @@ function listHeaderKeys(text) {
 export function createHeaderMatcher(columns) {
   const keysByColumn = Object.entries(columns).map(([column, { headers }]) => [
     column,
-    headers.flatMap((header) => [buildHeaderKey(header), splitIntoWords(header).join('')]),
+    headers.flatMap(listHeaderKeys),
   ]);
   const knownKeys = new Set(keysByColumn.flatMap(([, keys]) => keys));
   const requiredColumns = Object.keys(columns).filter((column) => columns[column].isRequired);
 
   function findKnownKey(text) {
-    return listHeaderKeys(text).find((key) => knownKeys.has(key));
+    return listCellKeys(text).find((key) => knownKeys.has(key));
   }
 
   function locateColumns(texts) {

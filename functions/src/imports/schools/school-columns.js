@@ -20,15 +20,16 @@ const BANGLA_NAME_HEADERS = [
   'কলেজের নাম',
   'মাদ্রাসার নাম',
   'মাদরাসার নাম',
+  'শিক্ষা প্রতিষ্ঠান',
+  'প্রতিষ্ঠান',
+  'নাম',
   'Name Bn',
   'Name Bangla',
   'Name Bengali',
   ...prefixInstitutionWords('Name Bn'),
   ...prefixInstitutionWords('Name Bangla'),
+  'প্রতিষ্ঠানের নাম (বাংলা)',
   'বাংলা নাম',
-  'শিক্ষা প্রতিষ্ঠান',
-  'প্রতিষ্ঠান',
-  'নাম',
 ];
 
 /** The columns of a school list, for `readTable`. */

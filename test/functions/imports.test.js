@@ -1,0 +1,273 @@
+import assert from 'node:assert/strict';
+import { randomInt } from 'node:crypto';
+import { before, describe, test } from 'node:test';
+
+import {
+  buildLoginEmail,
+  chooseSuggestedAreas,
+  IMPORT_BATCH_SIZES,
+  IMPORT_LIMITS,
+  toRecord,
+} from '@pathchitra/functions/domain';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+
+import { createImportsService } from '../../app/services/firebase/imports.js';
+import {
+  loadList,
+  planImport,
+  readList,
+  writeImport,
+} from '../../functions/src/imports/import-list.js';
+import { fetchAuditEntries } from '../support/administration.js';
+import { createClient, signInAs } from '../support/client.js';
+import {
+  createArea,
+  createAreaTree,
+  createEiin,
+  createPhone,
+  createSchool,
+  createUser,
+  fetchStoredRecord,
+} from '../support/factories.js';
+import { runListCommand } from '../support/import-commands.js';
+import { buildCsv, NO_ANSWERS } from '../support/import-lists.js';
+import { serverContext } from '../support/server.js';
+
+const HEADERS = { schools: 'EIIN,Name,District,Upazila,MMC', users: 'Name,Mobile,EIIN,Password' };
+const OPTIONS = { ...NO_ANSWERS, defaults: { mmcCount: 1, level: 'combined' } };
+const REQUEST = { actor: null, fileName: 'list.csv' };
+
+let district;
+let upazila;
+let school;
+
+before(async () => {
+  ({ district, upazila } = await createAreaTree());
+  school = await createSchool(upazila);
+});
+
+function buildSchoolLine({
+  eiin = createEiin(),
+  name = 'Padma School',
+  districtName = district.name,
+  upazilaName = upazila.name,
+}) {
+  return [eiin, name, districtName, upazilaName].join(',');
+}
+
+async function planLines(subject, lines, options) {
+  const rows = await readList(subject, buildCsv(HEADERS[subject], ...lines), IMPORT_LIMITS.app);
+  return planImport(await loadList(serverContext, subject, rows), { ...OPTIONS, ...options });
+}
+
+async function importLines(subject, lines, options) {
+  return writeImport(serverContext, await planLines(subject, lines, options), REQUEST);
+}
+
+async function fetchMatches(collection, field, value) {
+  const snapshot = await serverContext.db.collection(collection).where(field, '==', value).get();
+  return snapshot.docs.map(toRecord);
+}
+
+describe('the import functions', () => {
+  for (const role of ['teacher', 'officer', 'reviewer', null]) {
+    test(`reject ${role ? `the role ${role}` : 'a signed-out caller'}`, async () => {
+      const user =
+        role && (await createUser({ role, schoolId: school.id, areaIds: [district.id] }));
+      const { callFunction } = user ? await signInAs(user) : createClient();
+      for (const name of ['previewImport', 'importRows']) {
+        await assert.rejects(callFunction(name, {}), {
+          code: role ? 'forbidden' : 'unauthenticated',
+        });
+      }
+    });
+  }
+
+  test("store an admin's list only when its previewed rows are sent back", async () => {
+    const imports = createImportsService(await signInAs(await createUser({ role: 'admin' })));
+    const eiin = createEiin();
+    const base64 = buildCsv(HEADERS.schools, buildSchoolLine({ eiin })).toString('base64');
+    const request = { subject: 'schools', fileName: 'list.csv', options: OPTIONS };
+
+    const { entries } = await imports.previewImport({ ...request, base64 });
+    assert.deepEqual(await fetchMatches('schools', 'eiin', eiin), []);
+
+    await imports.importEntries({ ...request, entries });
+    const [stored] = await fetchMatches('schools', 'eiin', eiin);
+    assert.deepEqual([stored.name, stored.areaPath], ['Padma School', upazila.areaPath]);
+  });
+});
+
+describe('a school import', () => {
+  test('creates and counts each school once when it is run again after an interruption', async () => {
+    const areas = await createAreaTree();
+    const schoolCount = IMPORT_BATCH_SIZES.schools + 2;
+    // A block with a leading zero cannot collide with the EIINs of other tests.
+    const prefix = `0${randomInt(10, 100)}`;
+    const eiins = Array.from({ length: schoolCount }, (_, index) => `${prefix}${100 + index}`);
+    const names = { districtName: areas.district.name, upazilaName: areas.upazila.name };
+    const lines = eiins.map((eiin) => buildSchoolLine({ eiin, ...names }));
+    const onProgress = () => assert.fail('Interrupted');
+
+    const plan = await planLines('schools', lines);
+    await assert.rejects(
+      writeImport(serverContext, plan, { ...REQUEST, onProgress }),
+      /Interrupted/,
+    );
+    const entries = await importLines('schools', lines);
+
+    assert.equal(entries.filter(({ status }) => status === 'new').length, 2);
+    assert.equal((await fetchMatches('schools', 'areaId', areas.upazila.id)).length, schoolCount);
+    assert.equal(
+      (await fetchStoredRecord('areas', areas.division.id)).schoolCount.combined,
+      schoolCount,
+    );
+  });
+
+  test('skips an EIIN that was registered after the plan was made', async () => {
+    const eiin = createEiin();
+    const plan = await planLines('schools', [buildSchoolLine({ eiin })], { updatesExisting: true });
+    const otherSchool = await createSchool(upazila, { eiin });
+
+    const [{ status }] = await writeImport(serverContext, plan, REQUEST);
+    assert.equal(status, 'skipped');
+    assert.deepEqual(await fetchMatches('schools', 'eiin', eiin), [otherSchool]);
+  });
+
+  describe('that updates a school', () => {
+    let original;
+    before(async () => {
+      original = await createSchool(upazila);
+      await importLines('schools', [buildSchoolLine({ eiin: original.eiin })], {
+        updatesExisting: true,
+      });
+    });
+
+    test('overwrites nothing with a default or an empty cell', async () => {
+      const stored = await fetchStoredRecord('schools', original.id);
+      assert.equal(stored.name, 'Padma School');
+      for (const field of ['nameBn', 'level', 'mmcCount', 'lat', 'lng'])
+        assert.equal(stored[field], original[field]);
+    });
+
+    test('records the change in the audit log', async () => {
+      const { changes } = (await fetchAuditEntries(original.id)).at(-1);
+      assert.deepEqual(changes, [{ field: 'name', from: original.name, to: 'Padma School' }]);
+    });
+  });
+
+  describe('that maps a Bangla name to an upazila', () => {
+    let savar;
+    before(async () => {
+      savar = await createArea({ type: 'upazila', parent: district, name: 'Savar' });
+      const lines = [buildSchoolLine({ upazilaName: 'সাভার উপজেলা' })];
+      const { summary } = await planLines('schools', lines);
+      await importLines('schools', lines, {
+        areaChoices: chooseSuggestedAreas(summary.unmatchedAreas),
+      });
+    });
+
+    test('remembers the choice for the next list', async () => {
+      const { entries } = await planLines('schools', [buildSchoolLine({ upazilaName: 'সাভার' })]);
+      assert.equal(entries[0].upazila.id, savar.id);
+    });
+
+    test('gives the upazila its missing Bangla name', async () => {
+      assert.equal((await fetchStoredRecord('areas', savar.id)).nameBn, 'সাভার');
+    });
+  });
+});
+
+describe('a user import', () => {
+  async function importTeacher(phone) {
+    await importLines('users', [`Rahima,${phone},${school.eiin},listed-password`]);
+    const [user] = await fetchMatches('users', 'phone', phone);
+    return serverContext.auth.getUser(user.id);
+  }
+
+  test('creates a teacher with claims and without any password', async () => {
+    const { customClaims, passwordHash } = await importTeacher(createPhone());
+    assert.deepEqual(
+      [customClaims.role, customClaims.schoolId, passwordHash],
+      ['teacher', school.id, undefined],
+    );
+  });
+
+  test('completes an account whose creation was interrupted', async () => {
+    const phone = createPhone();
+    const { uid, customClaims } = await importTeacher(phone);
+    await serverContext.auth.deleteUser(uid);
+
+    const account = await importTeacher(phone);
+    assert.deepEqual([account.uid, account.customClaims], [uid, customClaims]);
+  });
+
+  test('transfers an existing user without resetting their password', async () => {
+    const user = await createUser({ role: 'teacher', schoolId: (await createSchool(upazila)).id });
+    await importLines('users', [`Rahima,${user.phone},${school.eiin},listed-password`], {
+      updatesExisting: true,
+    });
+
+    const credential = await signInWithEmailAndPassword(
+      createClient().auth,
+      buildLoginEmail(user),
+      user.password,
+    );
+    assert.equal((await credential.user.getIdTokenResult()).claims.schoolId, school.id);
+  });
+
+  test('rejects a phone number that was registered after the plan was made', async () => {
+    const phone = createPhone();
+    const plan = await planLines('users', [`Rahima,${phone},${school.eiin}`]);
+    await createUser({ role: 'teacher', schoolId: school.id, phone });
+
+    const [{ cause }] = await writeImport(serverContext, plan, REQUEST);
+    assert.equal(cause.code, 'phone_taken');
+  });
+});
+
+describe('the commands', () => {
+  const runSchoolCommand = (lines, args) =>
+    runListCommand('import-schools', buildCsv(HEADERS.schools, ...lines), ['--write', ...args]);
+
+  test('name the missing options and write nothing while a question is open', async () => {
+    const { stderr, exitCode } = await runSchoolCommand(
+      [buildSchoolLine({ upazilaName: 'Nawabganj' })],
+      [],
+    );
+    assert.match(
+      stderr,
+      /Nawabganj \(1 row\).*--create-areas.*--mmc-count.*--level.*Nothing was written/s,
+    );
+    assert.equal(exitCode, 1);
+  });
+
+  test('create and map areas as the options say', async () => {
+    const lines = ['DOHAR UPAZILA', 'Joypara'].map((upazilaName) =>
+      buildSchoolLine({ upazilaName }),
+    );
+    const args = [
+      '--mmc-count=2',
+      '--level=primary',
+      '--create-areas',
+      `--map-area=${district.name}/Joypara=Dohar`,
+    ];
+    const { stdout } = await runSchoolCommand(lines, args);
+
+    assert.match(stdout, /Imported 2 rows: 2 new/);
+    const [dohar] = (await fetchMatches('areas', 'parentId', district.id)).filter(
+      ({ name }) => name === 'Dohar',
+    );
+    assert.deepEqual([dohar.aliases, dohar.registeredMmcCount.primary], [['Joypara'], 4]);
+  });
+
+  test('only preview without --write', async () => {
+    const phone = createPhone();
+    const { stdout } = await runListCommand(
+      'import-users',
+      buildCsv(HEADERS.users, `Rahima,${phone},${school.eiin}`),
+    );
+    assert.match(stdout, /1 new/);
+    assert.deepEqual(await fetchMatches('users', 'phone', phone), []);
+  });
+});
