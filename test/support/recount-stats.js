@@ -1,5 +1,5 @@
-// A second implementation of the statistics, straight from the stored reports. It imports nothing
-// from production, so that a fault there cannot cancel itself out.
+// A second implementation of the statistics, straight from the stored reports. It shares no rule
+// code with production, so that a fault there cannot cancel itself out.
 import assert from 'node:assert/strict';
 
 import { serverContext } from './server.js';
