@@ -7,7 +7,7 @@ import Card from './Card.js';
 import OutboxRowContent from './OutboxRowContent.js';
 
 /** An outbox item in a list. If `isPressable`, a draft opens its form and any other item the outbox. */
-export default function OutboxRow({ item, isPressable = true }) {
+export default function OutboxRow({ item, isPressable = true, ...contentProps }) {
   const navigation = useNavigation();
   const draftRoute = useDraftRoute(item);
 
@@ -18,7 +18,7 @@ export default function OutboxRow({ item, isPressable = true }) {
 
   return (
     <Card onPress={isPressable ? openItem : undefined} style={styles.card}>
-      <OutboxRowContent item={item} />
+      <OutboxRowContent item={item} {...contentProps} />
     </Card>
   );
 }

@@ -9,7 +9,8 @@ import { useUserOutbox } from './useUserOutbox.js';
 
 /**
  * Returns a draft and its react-hook-form `form`, which starts from the saved values and saves each
- * change. With `fieldName`, the values are kept under that one field of the draft.
+ * change. `defaultValues` names every field of the form. With `fieldName`, the values are kept
+ * under that one field of the draft.
  */
 export function useDraftForm({ itemId, schema, defaultValues, fieldName }) {
   const { t } = useTranslation();
@@ -18,7 +19,10 @@ export function useDraftForm({ itemId, schema, defaultValues, fieldName }) {
   const savedValues = fieldName ? item?.fields[fieldName] : item?.fields;
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { ...defaultValues, ...savedValues },
+    // Only this form's own fields, or it would write back a stale copy of another step's values.
+    defaultValues: Object.fromEntries(
+      Object.entries(defaultValues).map(([name, value]) => [name, savedValues?.[name] ?? value]),
+    ),
   });
   const { subscribe } = form;
 

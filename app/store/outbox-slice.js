@@ -18,12 +18,17 @@ export function selectOutboxItem(state, itemId) {
   return [...items, ...sentItems].find((item) => item.id === itemId) ?? null;
 }
 
-/** `waiting` counts every submitted item: the sum of `queued` and `needsAttention`. */
+/**
+ * `waiting` is the sum of `queued` and `needsAttention`. `unsent` adds the rejected and corrupt
+ * items, which were submitted too and must not disappear from a count as if they had been sent.
+ */
 export const selectOutboxCounts = createSelector(selectOutbox, ({ items, corruptItemIds }) => {
   const waiting = items.filter((item) => item.status !== 'draft').length;
   const needsAttention = items.filter((item) => item.needsAttention).length;
   const draft = items.length - waiting + corruptItemIds.length;
-  return { draft, queued: waiting - needsAttention, needsAttention, waiting };
+  const rejected = items.filter((item) => item.status === 'draft' && item.lastError).length;
+  const unsent = waiting + rejected + corruptItemIds.length;
+  return { draft, queued: waiting - needsAttention, needsAttention, waiting, unsent };
 });
 
 /** Mirrors a user's outbox into `store` and starts sending. Returns the function that ends both. */

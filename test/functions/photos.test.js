@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 
 import { formatDateKey, getPhotoKey, HOUR_MS, PHOTO_LIMITS } from '@pathchitra/functions/domain';
+import { WriteBatch } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
 import { setUserActive } from '../../functions/src/accounts/user-accounts.js';
@@ -93,6 +94,17 @@ describe('an upload', () => {
       storePhoto(context, { uid: teacher.id, reportId: randomUUID(), bytes });
     await storeNewPhoto();
     await assert.rejects(storeNewPhoto(), { code: 'rate_limited' });
+  });
+
+  it('takes two reads and two writes, besides the read of its caller', async (t) => {
+    const readMethod = t.mock.method(serverContext.db, 'getAll');
+    const commitMethod = t.mock.method(WriteBatch.prototype, 'commit');
+    await storePhoto(serverContext, {
+      uid: teacher.id,
+      reportId: randomUUID(),
+      bytes: await createJpeg(),
+    });
+    assert.deepEqual([readMethod.mock.callCount(), commitMethod.mock.callCount()], [2, 2]);
   });
 
   // Quarters in reading order; the stored top-left quarter is the black one.

@@ -2,8 +2,10 @@ export default {
   title: 'আউটবক্স',
   waiting_one: '{{count}}টি প্রতিবেদন পাঠানোর অপেক্ষায়',
   waiting_other: '{{count}}টি প্রতিবেদন পাঠানোর অপেক্ষায়',
+  draftCount_one: '{{count}}টি খসড়া পাঠানো হয়নি',
+  draftCount_other: '{{count}}টি খসড়া পাঠানো হয়নি',
   nothingWaiting: 'পাঠানোর অপেক্ষায় কিছু নেই',
-  sections: { needsAttention: 'মনোযোগ প্রয়োজন', queued: 'অপেক্ষমাণ', drafts: 'খসড়া' },
+  sections: { needsAttention: 'নজর দিন', queued: 'অপেক্ষমাণ', drafts: 'খসড়া' },
   attentionMessage:
     'বারবার চেষ্টা করেও পাঠানো যায়নি। প্রতিবেদন এই ফোনে নিরাপদে আছে। অ্যাপ প্রতি ঘণ্টায় আবার চেষ্টা করবে।',
   openHelp: 'সহায়তা নিন',
@@ -47,7 +49,7 @@ export default {
     banner: 'আপনি অফলাইনে আছেন',
     dialogMessage: 'মোবাইল ডেটা বা ওয়াই-ফাই দেখে আবার চেষ্টা করুন।',
     dialogSaveMessage: 'প্রতিবেদনটি এই ফোনে নিরাপদে আছে। সংযোগ পেলেই চলে যাবে।',
-    saveForLater: 'পরে পাঠানোর জন্য রাখুন',
+    saveForLater: 'পরের জন্য রাখুন',
     stillOffline: 'এখনো ইন্টারনেট সংযোগ নেই',
   },
   confirmation: {
@@ -60,7 +62,10 @@ export default {
       title: 'আউটবক্সে রাখা হয়েছে',
       message: 'এটি নিজে থেকেই চলে যাবে। আবার জমা দিতে হবে না।',
     },
-    rejected: { title: 'প্রতিবেদন পাঠানো হয়নি', message: 'এটি খসড়া হিসেবে এই ফোনে রাখা আছে।' },
+    rejected: {
+      title: 'প্রতিবেদন পাঠানো হয়নি',
+      message: '{{reason}} প্রতিবেদনটি খসড়া হিসেবে রাখা আছে।',
+    },
     openDraft: 'খসড়া খুলুন',
   },
   errors: {

@@ -2,6 +2,8 @@ export default {
   title: 'Outbox',
   waiting_one: '{{count}} report waiting to be sent',
   waiting_other: '{{count}} reports waiting to be sent',
+  draftCount_one: '{{count}} draft not sent',
+  draftCount_other: '{{count}} drafts not sent',
   nothingWaiting: 'Nothing waiting to be sent',
   sections: { needsAttention: 'Needs attention', queued: 'Queued', drafts: 'Drafts' },
   attentionMessage:
@@ -61,7 +63,7 @@ export default {
       title: 'Saved to the outbox',
       message: 'It will be sent automatically. You do not have to submit it again.',
     },
-    rejected: { title: 'Report not sent', message: 'It is kept on this phone as a draft.' },
+    rejected: { title: 'Report not sent', message: '{{reason}} The report is kept as a draft.' },
     openDraft: 'Open the draft',
   },
   errors: {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.js';
 import NoInternetDialog from '../../components/NoInternetDialog.js';
-import OutboxRow from '../../components/OutboxRow.js';
 import Screen from '../../components/Screen.js';
 import { useDraftRoute } from '../../hooks/useDraftRoute.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
@@ -62,9 +61,7 @@ export default function Confirmation({ navigation, route }) {
 
   return (
     <Screen title={t(`reports.kind.${item.kind}`)} subtitle={getName(item.school)} footer={footer}>
-      <SendOutcome outcome={outcome}>
-        <OutboxRow item={item} isPressable={false} />
-      </SendOutcome>
+      <SendOutcome outcome={outcome} item={item} />
       <NoInternetDialog
         isVisible={outcome === 'queued' && !isSavedForLater && isConnectionError(item.lastError)}
         onRetry={sendNow}

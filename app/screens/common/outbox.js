@@ -16,9 +16,14 @@ export default function Outbox() {
   const [deletionId, setDeletionId] = useState(null);
 
   const hasWaitingItems = counts.waiting > 0;
-  const summary = hasWaitingItems
-    ? t('outbox.waiting', { count: counts.waiting })
-    : t('outbox.nothingWaiting');
+
+  function getSummary() {
+    if (loadStatus !== 'loaded') return null;
+    if (hasWaitingItems) return t('outbox.waiting', { count: counts.waiting });
+    if (counts.draft > 0) return t('outbox.draftCount', { count: counts.draft });
+    return t('outbox.nothingWaiting');
+  }
+
   const retryButton = (
     <Button
       label={isSending ? t('outbox.sending') : t('common.retry')}
@@ -31,7 +36,7 @@ export default function Outbox() {
   return (
     <TabScreen
       title={t('outbox.title')}
-      subtitle={loadStatus === 'loaded' ? summary : null}
+      subtitle={getSummary()}
       footer={hasWaitingItems ? retryButton : null}
       isScrollable={false}
     >

@@ -4,8 +4,10 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import AppText from '../../../components/AppText.js';
 import Drawing from '../../../components/Drawing.js';
 import FadeIn from '../../../components/FadeIn.js';
+import OutboxRow from '../../../components/OutboxRow.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
+import { useOutboxNote } from '../../../hooks/useOutboxNote.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 const OUTCOME_STYLES = {
@@ -16,13 +18,14 @@ const OUTCOME_STYLES = {
 };
 const SHORT_SCREEN_HEIGHT = 700;
 
-/** The drawing and text of a send's `outcome`, above the report that it concerns. */
-export default function SendOutcome({ outcome, children }) {
+/** The drawing and text of a send's `outcome`, above the outbox `item` that it concerns. */
+export default function SendOutcome({ outcome, item }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { drawing, tone } = OUTCOME_STYLES[outcome];
   const color = useTheme().colors.tones[tone].text;
   const title = t(`outbox.confirmation.${outcome}.title`);
+  const reason = useOutboxNote(item);
   useAnnouncement(title);
 
   return (
@@ -36,10 +39,10 @@ export default function SendOutcome({ outcome, children }) {
           </AppText>
         </View>
         <AppText color="textSecondary" align="center">
-          {t(`outbox.confirmation.${outcome}.message`)}
+          {t(`outbox.confirmation.${outcome}.message`, { reason })}
         </AppText>
       </FadeIn>
-      {children}
+      <OutboxRow item={item} isPressable={false} note={outcome === 'rejected' ? null : reason} />
     </View>
   );
 }
