@@ -37,5 +37,11 @@ export default function BadgePills({ report }) {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  pills: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+  },
 });

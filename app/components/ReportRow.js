@@ -9,8 +9,11 @@ import ListRow from './ListRow.js';
 import ReportPhoto from './ReportPhoto.js';
 import StatusPill from './StatusPill.js';
 
-/** A received report in a list; it opens the report. `showsSchool` suits lists of many schools. */
-function ReportRow({ report, showsSchool = false, showsAuthor = false }) {
+/**
+ * A received report in a list. It opens the report, unless `onPress(report)` is given.
+ * `showsSchool` suits a list of many schools, and `showsAuthor` a list of one.
+ */
+function ReportRow({ report, showsSchool = false, showsAuthor = false, onPress }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime, getName } = useFormatter();
   const getReportTitle = useReportTitle();
@@ -31,7 +34,7 @@ function ReportRow({ report, showsSchool = false, showsAuthor = false }) {
       note={report.status === 'flagged' && t('capture.flagReason', { reason: report.flagReason })}
       noteColor="danger"
       trailing={<StatusPill status={report.status} />}
-      onPress={() => openReport(report)}
+      onPress={() => (onPress ?? openReport)(report)}
     >
       <BadgePills report={report} />
     </ListRow>

@@ -23,12 +23,14 @@ export function useCaptureLocation({ isEnabled, capturedAtMs }) {
   const fix = selectFix(fixes, capturedAtMs ?? nowMs);
   const isAccurate = isAccurateFix(fix);
   const canImprove =
-    capturedAtMs === null || (!isAccurate && isNearCaptureTime(nowMs, capturedAtMs));
+    capturedAtMs === null ||
+    (!isAccurate && isNearCaptureTime(Math.max(nowMs, capturedAtMs), capturedAtMs));
 
   const addFix = useEffectEvent((nextFix) => {
     const isUsable = ({ receivedAtMs }) =>
       isNearCaptureTime(receivedAtMs, capturedAtMs ?? nextFix.receivedAtMs);
     setFixes((lastFixes) => [...lastFixes, nextFix].filter(isUsable));
+    if (isAccurateFix(nextFix)) setWaitedMs(0);
   });
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { listGrades, listSubjects } from '@pathchitra/functions/domain';
+import { DAY_MS, listGrades, listSubjects } from '@pathchitra/functions/domain';
 
 const MAX_RECENT_CLASS_COUNT = 6;
 
@@ -8,19 +8,25 @@ export function isSubjectOfGrade(subject, grade) {
 }
 
 /**
- * Lists the distinct classes of `reports` that a school of `level` teaches, from the latest, each
- * as `{ grade, subject, contentType }` with the content type that it last had.
+ * Lists the latest distinct classes of `reports` that a school of `level` teaches, each as
+ * `{ grade, subject, contentType }` with the content type that it last had. Timetables repeat, so
+ * the class last reported nearest to the time of day of `capturedAtMs` comes first.
  */
-export function listRecentClasses(reports, level) {
+export function listRecentClasses(reports, { level, capturedAtMs }) {
   const grades = listGrades(level);
-  return reports
+  const latestFirst = reports
     .filter(({ grade, subject }) => grades.includes(grade) && isSubjectOfGrade(subject, grade))
-    .sort((left, right) => right.capturedAtMs - left.capturedAtMs)
-    .filter(
-      (report, index, sortedReports) =>
-        sortedReports.findIndex((other) => isSameClass(other, report)) === index,
-    )
+    .sort((left, right) => right.capturedAtMs - left.capturedAtMs);
+
+  function getTimeOfDayGapMs(report) {
+    const gapMs = Math.abs(capturedAtMs - report.capturedAtMs) % DAY_MS;
+    return Math.min(gapMs, DAY_MS - gapMs);
+  }
+
+  return latestFirst
+    .filter((report) => latestFirst.find((other) => isSameClass(other, report)) === report)
     .slice(0, MAX_RECENT_CLASS_COUNT)
+    .sort((left, right) => getTimeOfDayGapMs(left) - getTimeOfDayGapMs(right))
     .map(({ grade, subject, contentType }) => ({ grade, subject, contentType }));
 }
 

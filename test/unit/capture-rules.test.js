@@ -167,15 +167,30 @@ describe('recent classes', () => {
   const mathematics = { grade: '8', subject: 'mathematics', contentType: 'slides' };
   const science = { grade: '7', subject: 'science', contentType: 'video' };
 
-  it('lists each class once, from the latest, with its last content type', () => {
-    const reports = [{ ...mathematics, contentType: 'other' }, science, mathematics].map(
-      (fields, index) => ({ ...fields, capturedAtMs: index }),
-    );
-    assert.deepEqual(listRecentClasses(reports, 'secondary'), [mathematics, science]);
+  const draft = { level: 'secondary', capturedAtMs: NOW_MS };
+  const buildReport = (fields, ageMs) => ({ ...fields, capturedAtMs: NOW_MS - ageMs });
+
+  it('lists a class once, with its last content type', () => {
+    const reports = [
+      buildReport({ ...science, contentType: 'other' }, 2 * DAY_MS),
+      buildReport(science, DAY_MS),
+    ];
+    assert.deepEqual(listRecentClasses(reports, draft), [science]);
+  });
+
+  it('puts yesterday’s class of this hour before the previous period’s', () => {
+    const reports = [
+      buildReport(science, 45 * MINUTE_MS),
+      buildReport(mathematics, DAY_MS - MINUTE_MS),
+    ];
+    assert.deepEqual(listRecentClasses(reports, draft), [mathematics, science]);
   });
 
   it('drops grades that the current school does not teach', () => {
-    assert.deepEqual(listRecentClasses([{ ...mathematics, capturedAtMs: 0 }], 'primary'), []);
+    assert.deepEqual(
+      listRecentClasses([buildReport(science, DAY_MS)], { ...draft, level: 'primary' }),
+      [],
+    );
   });
 });
 

@@ -18,7 +18,7 @@ export default {
     screenTitle: 'Before the photo',
     title: 'Allow camera and location',
     message:
-      'A report is a live photo with its time and place. Pathchitra uses them only while you take it.',
+      'A report is a live photo with its time and place. The camera and location are used only while you take it.',
     askAgain: 'Try again',
     camera: {
       title: 'Camera',

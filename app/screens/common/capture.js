@@ -23,11 +23,13 @@ export default function Capture({ navigation, route }) {
   const formRoute = useDraftRoute({ kind });
   const permissions = useCapturePermissions();
   const isFocused = useIsFocused();
-  const isActive = useIsAppActive() && isFocused && permissions.areGranted;
+  const isInFront = useIsAppActive() && isFocused;
+  const isActive = isInFront && permissions.areGranted;
   const { photo, stampJob, isBusy, error, takePhoto, retryStamp, savePhoto, discardPhoto } =
     useStampedPhoto();
   const location = useCaptureLocation({
-    isEnabled: isActive,
+    // A photo must reach its GPS timeout even if location is turned off after the shot.
+    isEnabled: photo ? isInFront : isActive,
     capturedAtMs: photo?.capturedAtMs ?? null,
   });
   const guard = useDiscardGuard(photo !== null);

@@ -82,7 +82,7 @@ export default function ClassDetails({ route }) {
     <Screen title={t('capture.details.title')} subtitle={t('capture.details.step')} footer={footer}>
       <CaptureSummary item={item} />
       <RecentClassChips
-        level={item.school.level}
+        draft={item}
         selectedClass={{ grade, subject }}
         onSelect={selectRecentClass}
       />

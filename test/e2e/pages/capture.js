@@ -34,12 +34,20 @@ export async function reportClass(page, details) {
   await submitClassDetails(page, details);
 }
 
-/** Makes the shutter return the JPEG `bytes` in place of a frame of Chromium's fake camera. */
+/** Makes the shutter return the JPEG `bytes`. Returns the function that restores the camera. */
 export async function replaceCameraPicture(page, bytes) {
-  await page.evaluate(
+  const original = await page.evaluateHandle(
     (uri) => {
-      globalThis.devServices.camera.takePicture = async () => uri;
+      const { camera } = globalThis.devServices;
+      const { takePicture } = camera;
+      camera.takePicture = async () => uri;
+      return { camera, takePicture };
     },
     `data:image/jpeg;base64,${bytes.toString('base64')}`,
   );
+
+  return () =>
+    original.evaluate(({ camera, takePicture }) => {
+      camera.takePicture = takePicture;
+    });
 }

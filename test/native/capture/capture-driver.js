@@ -15,7 +15,10 @@ export function getButton(name) {
 }
 
 export function pressButton(name) {
-  return act(async () => fireEvent.press(getButton(name)));
+  // The handler's promise is not awaited: the shutter's ends only after `loadStampImage`.
+  return act(async () => {
+    fireEvent.press(getButton(name));
+  });
 }
 
 /** Reports the hidden stamp view's image as loaded, and waits for the next frame. */

@@ -177,6 +177,14 @@ describe('position', () => {
     expect(listDrafts()[0].capture.accuracyM).toBe(100);
   });
 
+  it('can still save a photo when location is turned off after the shot', async () => {
+    const { services, setAppActive } = await renderPreview(null);
+    services.location.getPermission.mockResolvedValue('disabled');
+    await setAppActive(true);
+    await advanceTime(30_000);
+    expect(getButton('Save without a location')).toBeEnabled();
+  });
+
   it('stops waiting two minutes after the shot', async () => {
     const { services } = await renderPreview({ accuracyM: 250 });
     await advanceTime(121_000);

@@ -68,6 +68,7 @@ async function playClassReport({ openApp, capture, failService }) {
   await page.getByRole('textbox', { name: 'Topic' }).fill('Fractions on a pie chart');
   await capture(page, 'class-details');
   await pressButton(page, 'Submit');
+  await pressButton(page, 'Save for later');
   await pressButton(page, 'Back to Home');
   await capture(page, 'teacher-home-queued');
 

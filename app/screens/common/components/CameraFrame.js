@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../constants/theme.js';
 
@@ -8,7 +8,7 @@ const SENSOR_ASPECT_RATIO = 3 / 4;
 
 /** Fits the live picture into the space that is left, with `overlay` across its top. */
 export default function CameraFrame({ overlay, children }) {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const fitWidth = ({ nativeEvent: { layout } }) =>
     setWidth(Math.min(layout.width, layout.height * SENSOR_ASPECT_RATIO));
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import ButtonRow from '../../../components/ButtonRow.js';
 import Card from '../../../components/Card.js';
@@ -27,7 +28,6 @@ export default function PermissionExplainer({ states, onRequest }) {
       <EmptyState
         drawing={states.camera === 'granted' ? 'location' : 'camera'}
         title={t('capture.permissions.title')}
-        message={t('capture.permissions.message')}
       />
       <Card>
         {Object.entries(states).map(([name, state]) => (
@@ -40,6 +40,9 @@ export default function PermissionExplainer({ states, onRequest }) {
           />
         ))}
       </Card>
+      <AppText variant="small" color="textSecondary" align="center">
+        {t('capture.permissions.message')}
+      </AppText>
     </Screen>
   );
 }

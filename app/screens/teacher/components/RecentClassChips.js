@@ -11,7 +11,7 @@ import { useOutbox } from '../../../hooks/useOutbox.js';
 import { isSameClass, listRecentClasses } from '../../../utils/recent-classes.js';
 
 /** The classes that the teacher reported last, queued ones included; nothing before the first. */
-export default function RecentClassChips({ level, selectedClass, onSelect }) {
+export default function RecentClassChips({ draft, selectedClass, onSelect }) {
   const { t } = useTranslation();
   const { formatDigits, getName } = useFormatter();
   const { items, sentItems } = useOutbox();
@@ -19,7 +19,10 @@ export default function RecentClassChips({ level, selectedClass, onSelect }) {
   const submittedReports = [...items, ...sentItems]
     .filter((item) => item.status !== 'draft')
     .map((item) => ({ ...item.fields, ...item.capture }));
-  const recentClasses = listRecentClasses([...submittedReports, ...receivedReports], level);
+  const recentClasses = listRecentClasses([...submittedReports, ...receivedReports], {
+    level: draft.school.level,
+    capturedAtMs: draft.capture.capturedAtMs,
+  });
   if (recentClasses.length === 0) return null;
 
   return (
