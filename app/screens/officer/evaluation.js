@@ -7,19 +7,18 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import Button from '../../components/Button.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import FormField from '../../components/FormField.js';
 import Screen from '../../components/Screen.js';
-import { ITEM_GAP } from '../../constants/theme.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useSubmitDraft } from '../../hooks/useSubmitDraft.js';
 import EvaluationProgress from './components/EvaluationProgress.js';
 import MissingDraft from './components/MissingDraft.js';
-import ScoreField from './components/ScoreField.js';
+import ScoreFields from './components/ScoreFields.js';
 
 const TEXT_FIELD_NAMES = ['strengths', 'suggestions', 'comment'];
 
@@ -45,17 +44,14 @@ export default function Evaluation({ route }) {
   });
   const { control, getValues, handleSubmit } = form;
   const scrollRef = useRef(null);
-  const criteriaRef = useRef(null);
-  const criterionViewsRef = useRef({});
+  const fieldListRef = useRef(null);
 
   if (!item) return <MissingDraft title={t('officer.evaluation.title')} />;
 
   function showFirstMissingScore() {
     const criterion = EVALUATION_CRITERIA.find((name) => !getValues(`scores.${name}`));
     Keyboard.dismiss();
-    criterionViewsRef.current[criterion]?.measureLayout(criteriaRef.current, (x, y) =>
-      scrollRef.current.scrollTo({ y }),
-    );
+    fieldListRef.current.scrollToField(`scores.${criterion}`);
   }
 
   // The draft holds the previous step as it was typed, so it is parsed here.
@@ -70,7 +66,6 @@ export default function Evaluation({ route }) {
       <ErrorNotice error={error} />
       <EvaluationProgress control={control} onShowMissingScore={showFirstMissingScore}>
         <Button
-          icon="send"
           label={t('common.submit')}
           isLoading={isSubmitting}
           onPress={() => handleSubmit(submitVisit, showFirstMissingScore)()}
@@ -86,24 +81,7 @@ export default function Evaluation({ route }) {
       footer={footer}
       scrollRef={scrollRef}
     >
-      <View ref={criteriaRef} collapsable={false} style={styles.criteria}>
-        {EVALUATION_CRITERIA.map((criterion) => (
-          <View
-            key={criterion}
-            collapsable={false}
-            ref={(view) => {
-              criterionViewsRef.current[criterion] = view;
-            }}
-          >
-            <FormField
-              control={control}
-              name={`scores.${criterion}`}
-              as={ScoreField}
-              criterion={criterion}
-            />
-          </View>
-        ))}
-      </View>
+      <ScoreFields ref={fieldListRef} scrollRef={scrollRef} control={control} />
       {TEXT_FIELD_NAMES.map((name) => (
         <FormField
           key={name}
@@ -118,7 +96,3 @@ export default function Evaluation({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  criteria: { gap: ITEM_GAP },
-});

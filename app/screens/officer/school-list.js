@@ -53,14 +53,15 @@ export default function SchoolList({ route }) {
   const header = hasSchools && (
     <>
       <SearchField label={t('officer.list.searchLabel')} value={text} onChange={setText} />
-      {queryText ? (
-        <AppText variant="label" aria-live="polite">
-          {t('officer.list.matchCount', { count: rows.length })}
-        </AppText>
-      ) : (
+      {queryText === '' && (
         <SegmentedControl options={orderOptions} value={order} onChange={setOrder} />
       )}
       <CacheStatus />
+      {queryText !== '' && rows.length > 0 && (
+        <AppText variant="label" aria-live="polite">
+          {t('officer.list.matchCount', { count: rows.length })}
+        </AppText>
+      )}
     </>
   );
   const noMatches = (

@@ -4,6 +4,7 @@ import {
   TEXT_LIMITS,
 } from '@pathchitra/functions/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,7 @@ import { useFormatter } from '../../hooks/useFormatter.js';
 import { useOutboxItem } from '../../hooks/useOutboxItem.js';
 import { useSubmitDraft } from '../../hooks/useSubmitDraft.js';
 import CountField from './components/CountField.js';
+import FieldList from './components/FieldList.js';
 import MissingDraft from './components/MissingDraft.js';
 
 // Nothing is preselected, so that every answer is the officer's own observation.
@@ -45,8 +47,10 @@ export default function VisitReport({ route }) {
   const schema = createVisitFieldsSchema(mmcCount);
   const { item, form } = useDraftForm({ itemId, schema, defaultValues: DEFAULT_VALUES });
   const { submit, isSubmitting, error } = useSubmitDraft(itemId);
-  const { control, handleSubmit } = form;
+  const { control, handleSubmit, trigger } = form;
   const classInProgress = useWatch({ control, name: 'classInProgress' });
+  const scrollRef = useRef(null);
+  const fieldListRef = useRef(null);
 
   if (!item) return <MissingDraft title={t('reports.kind.visit')} />;
 
@@ -54,6 +58,10 @@ export default function VisitReport({ route }) {
   function completeStep(fields) {
     if (fields.classInProgress) navigation.navigate('Evaluation', { itemId });
     else submit({ ...fields, evaluation: null });
+  }
+
+  function showFirstError(errors) {
+    fieldListRef.current.scrollToField(Object.keys(DEFAULT_VALUES).find((name) => errors[name]));
   }
 
   const equipmentOptions = EQUIPMENT_STATUSES.map((value) => ({
@@ -72,47 +80,55 @@ export default function VisitReport({ route }) {
         icon={classInProgress ? 'arrow-right' : 'send'}
         label={classInProgress ? t('officer.visit.continue') : t('common.submit')}
         isLoading={isSubmitting}
-        onPress={handleSubmit(completeStep)}
+        onPress={() => handleSubmit(completeStep, showFirstError)()}
       />
     </>
   );
 
   return (
-    <Screen title={t('reports.kind.visit')} subtitle={getName(item.school)} footer={footer}>
-      <CaptureSummary item={item} />
-      <FormField
-        control={control}
-        name="activeMmcCount"
-        as={CountField}
-        max={mmcCount}
-        label={t('officer.visit.activeCount', { mmcCount })}
-        placeholder={t('officer.visit.countRange', { mmcCount })}
-      />
-      <FormField
-        control={control}
-        name="equipmentStatus"
-        as={OptionTiles}
-        label={t('officer.visit.equipment')}
-        options={equipmentOptions}
-      />
-      <FormField
-        control={control}
-        name="classInProgress"
-        as={OptionTiles}
-        label={t('officer.visit.classInProgress')}
-        options={classOptions}
-      />
-      {classInProgress === false && item.fields.evaluation && (
-        <Notice message={t('officer.visit.scoresDropped')} />
-      )}
-      <FormField
-        control={control}
-        name="note"
-        label={t('officer.visit.note')}
-        placeholder={t('officer.visit.notePlaceholder')}
-        maxLength={TEXT_LIMITS.note}
-        multiline
-      />
+    <Screen
+      title={t('reports.kind.visit')}
+      subtitle={getName(item.school)}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      <FieldList ref={fieldListRef} scrollRef={scrollRef}>
+        <CaptureSummary item={item} />
+        <FormField
+          control={control}
+          name="activeMmcCount"
+          as={CountField}
+          max={mmcCount}
+          onChange={(text) => text && trigger('activeMmcCount')}
+          label={t('officer.visit.activeCount', { mmcCount })}
+          placeholder={t('officer.visit.countRange', { mmcCount })}
+        />
+        <FormField
+          control={control}
+          name="equipmentStatus"
+          as={OptionTiles}
+          label={t('officer.visit.equipment')}
+          options={equipmentOptions}
+        />
+        <FormField
+          control={control}
+          name="classInProgress"
+          as={OptionTiles}
+          label={t('officer.visit.classInProgress')}
+          options={classOptions}
+        />
+        {classInProgress === false && item.fields.evaluation && (
+          <Notice message={t('officer.visit.scoresDropped')} />
+        )}
+        <FormField
+          control={control}
+          name="note"
+          label={t('officer.visit.note')}
+          placeholder={t('officer.visit.notePlaceholder')}
+          maxLength={TEXT_LIMITS.note}
+          multiline
+        />
+      </FieldList>
     </Screen>
   );
 }

@@ -100,7 +100,7 @@ describe('evaluation', () => {
   it('blocks a submit with one score missing', async () => {
     const { getItem } = await renderForm(Evaluation, buildEvaluatedVisit([5, 4, 4, 3, 5, 4, 4]));
     await pressControl('button', 'Submit');
-    expect(screen.getAllByText('This is required.')).toHaveLength(1);
+    expect(screen.getAllByText('Choose a score from 1 to 5.')).toHaveLength(1);
     expect(getItem().status).toBe('draft');
   });
 

@@ -81,6 +81,14 @@ async function playVisit({ page, setOffline, restart }, { capture }) {
   await page.getByRole('textbox', { name: 'Suggestions' }).fill('Let pairs discuss each slide.');
   await setOffline(true);
   await capture(page, 'officer-evaluation-complete');
+
+  await restart();
+  await waitForSavedSchools(page);
+  await capture(page, 'officer-home-draft');
+  await getButton(page, /Draft/).click();
+  await page.getByRole('radio', { name: 'No class' }).click();
+  await capture(page, 'officer-visit-no-class');
+  await continueToEvaluation(page, { activeCount: 2 });
   await getButton(page, 'Submit').click();
   await getButton(page, 'Save for later').click();
 

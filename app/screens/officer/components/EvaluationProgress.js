@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
-import IconButton from '../../../components/IconButton.js';
+import Button from '../../../components/Button.js';
 import ProgressBar from '../../../components/ProgressBar.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
@@ -25,7 +25,7 @@ export default function EvaluationProgress({ control, onShowMissingScore, childr
     <>
       <ProgressBar fraction={ratedCount / totalCount} />
       <View style={styles.row}>
-        <View accessible aria-live="polite">
+        <View accessible aria-live="polite" style={styles.summary}>
           <AppText variant="heading" weight="bold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {t('officer.evaluation.average', { average })}
           </AppText>
@@ -34,10 +34,10 @@ export default function EvaluationProgress({ control, onShowMissingScore, childr
           </AppText>
         </View>
         {ratedCount < totalCount && (
-          <IconButton
-            icon="page-next-outline"
-            fill="tintedCard"
-            label={t('officer.evaluation.goToMissing')}
+          <Button
+            variant="secondary"
+            label={t('officer.evaluation.next')}
+            aria-label={t('officer.evaluation.goToMissing')}
             onPress={onShowMissingScore}
           />
         )}
@@ -49,5 +49,6 @@ export default function EvaluationProgress({ control, onShowMissingScore, childr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  summary: { flexGrow: 1 },
   action: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import Notice from '../../../components/Notice.js';
 import Section from '../../../components/Section.js';
 import { useAreas } from '../../../hooks/useAreas.js';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.js';
+import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useSchoolCache } from '../../../hooks/useSchoolCache.js';
 import { useTodayKey } from '../../../hooks/useTodayKey.js';
 import { listDueSchools, VISIT_INTERVAL_DAYS } from '../../../utils/visit-schedule.js';
@@ -21,7 +22,8 @@ export default function HomeSchools({ schools }) {
   const navigation = useNavigation();
   const todayKey = useTodayKey();
   const { areaIds } = useCurrentUser();
-  const { describeArea } = useAreas();
+  const { areas } = useAreas();
+  const { getName } = useFormatter();
   const { recentSchoolIds } = useSchoolCache();
 
   const dueSchools = useMemo(() => listDueSchools(schools, todayKey), [schools, todayKey]);
@@ -30,6 +32,7 @@ export default function HomeSchools({ schools }) {
     [schools, recentSchoolIds],
   );
   const countText = t('officer.cache.schoolCount', { count: schools.length });
+  const areaNames = areas.filter(({ id }) => areaIds.includes(id)).map(getName);
   const renderRow = (school) => <SchoolRow key={school.id} school={school} todayKey={todayKey} />;
 
   return (
@@ -37,7 +40,7 @@ export default function HomeSchools({ schools }) {
       <ListRow
         icon="format-list-bulleted"
         title={t('officer.home.mySchools')}
-        subtitle={[countText, ...areaIds.map(describeArea)].filter(Boolean).join(' · ')}
+        subtitle={[countText, areaNames.join(', ')].filter(Boolean).join(' · ')}
         onPress={() => navigation.navigate('SchoolList')}
       >
         <CacheStatus />

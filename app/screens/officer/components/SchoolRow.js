@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../../components/ListRow.js';
@@ -6,7 +7,7 @@ import { useFormatter } from '../../../hooks/useFormatter.js';
 import LastVisitPill from './LastVisitPill.js';
 
 /** One of the officer's schools, which opens its detail. */
-export default function SchoolRow({ school, todayKey }) {
+export default memo(function SchoolRow({ school, todayKey }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDigits, getName } = useFormatter();
@@ -22,4 +23,4 @@ export default function SchoolRow({ school, todayKey }) {
       <LastVisitPill school={school} todayKey={todayKey} />
     </ListRow>
   );
-}
+});

@@ -59,7 +59,7 @@ export default function ScoreField({ criterion, value, onChange, error }) {
         options={options}
         value={value}
         onChange={onChange}
-        error={error}
+        error={error && t('officer.evaluation.scoreMissing')}
         renderOption={renderScore}
         style={styles.scores}
         optionStyle={styles.option}
