@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useAreas } from './useAreas.js';
 import { useFormatter } from './useFormatter.js';
 
-/** Returns the functions that put an area, a list of areas and a user's posting into words. */
+/** Returns the functions that put areas, a school and a user's assignment into words. */
 export function useAssignmentText() {
   const { t } = useTranslation();
-  const { getName } = useFormatter();
+  const { formatDigits, getName } = useFormatter();
   const { describeArea, getArea, listChildren } = useAreas();
 
   // Divisions and districts share names, so their type is part of the text.
@@ -21,9 +21,14 @@ export function useAssignmentText() {
     return isNational ? t('admin.areas.wholeCountry') : areaIds.map(formatArea).join('; ');
   }
 
-  function formatPosting({ school, areaIds }) {
+  // Many schools share a name, so the EIIN tells them apart.
+  function formatSchool(school) {
+    return `${getName(school)} (${formatDigits(school.eiin)})`;
+  }
+
+  function formatAssignment({ school, areaIds }) {
     return school ? getName(school) : formatAreas(areaIds);
   }
 
-  return { formatArea, formatAreas, formatPosting };
+  return { formatArea, formatAreas, formatAssignment, formatSchool };
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../utils/toast.js';
 import { useDiscardGuard } from './useDiscardGuard.js';
@@ -12,6 +13,7 @@ import { useOnlineAction } from './useOnlineAction.js';
  * stays as typed. A value that is already in use is reported at its field, with `errorValues`.
  */
 export function useRecordEditor({ schema, defaultValues, save, successMessage, onSaved }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const guard = useDiscardGuard(form.formState.isDirty);
@@ -30,12 +32,17 @@ export function useRecordEditor({ schema, defaultValues, save, successMessage, o
     else navigation.goBack();
   }
 
+  // A picker cannot take the focus, so its error may be outside the visible part of the form.
+  function reportInvalidFields() {
+    showToast(t('admin.validation.summary'), 'warning');
+  }
+
   const action = useOnlineAction(saveValues);
   const errorValues = action.error?.details;
   return {
     form,
     guard,
-    submit: form.handleSubmit(action.run),
+    submit: form.handleSubmit(action.run, reportInvalidFields),
     isSaving: action.isRunning,
     error: errorValues?.field ? null : action.error,
     errorValues,

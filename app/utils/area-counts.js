@@ -1,13 +1,11 @@
-function sumLevels(areas, countName) {
-  return areas
-    .flatMap((area) => Object.values(area[countName]))
-    .reduce((sum, count) => sum + count, 0);
-}
+import { SCHOOL_LEVELS } from '@pathchitra/functions/domain';
 
-/** Returns the open schools and their registered classrooms in `areas`, over all levels. */
-export function sumAreaCounts(areas) {
-  return {
-    schoolCount: sumLevels(areas, 'schoolCount'),
-    mmcCount: sumLevels(areas, 'registeredMmcCount'),
-  };
+/** Returns the open schools and registered classrooms of `areas`, for one `level` or for all. */
+export function sumAreaCounts(areas, level = null) {
+  const levels = level ? [level] : SCHOOL_LEVELS;
+  const sumCounts = (countName) =>
+    areas
+      .flatMap((area) => levels.map((levelName) => area[countName][levelName]))
+      .reduce((sum, count) => sum + count, 0);
+  return { schoolCount: sumCounts('schoolCount'), mmcCount: sumCounts('registeredMmcCount') };
 }

@@ -2,7 +2,7 @@
 const IMPLIED_FIELDS = ['active', 'isClosed'];
 
 function createValueFormatters({ t, formatter, assignmentText }) {
-  const { formatDigits, formatNumber, formatPhone, getName } = formatter;
+  const { formatDigits, formatNumber, formatPhone } = formatter;
   const formatDegrees = (degrees) => formatDigits(degrees.toFixed(5));
   return {
     aliases: (aliases) => aliases.join(', '),
@@ -16,7 +16,7 @@ function createValueFormatters({ t, formatter, assignmentText }) {
     mmcCount: formatNumber,
     phone: formatPhone,
     role: (role) => t(`role.${role}`),
-    school: (school) => `${getName(school)} (${formatDigits(school.eiin)})`,
+    school: assignmentText.formatSchool,
   };
 }
 

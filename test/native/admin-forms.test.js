@@ -7,7 +7,7 @@ import UpazilaFormScreen from '../../app/screens/admin/upazila-form.js';
 import UserProfileScreen from '../../app/screens/admin/user-profile.js';
 import UserTransferScreen from '../../app/screens/admin/user-transfer.js';
 import { REGISTERED_SCHOOL as school, REGISTERED_TEACHER as user } from './fakes/admin.js';
-import { fillFields, pressButton, renderAdminScreen } from './support/admin.js';
+import { fillFields, findAndPressButton, renderAdminScreen } from './support/admin.js';
 import { AREAS } from './support/records.js';
 
 describe('the school form', () => {
@@ -17,7 +17,7 @@ describe('the school form', () => {
   it('sends nothing while a field is invalid', async () => {
     const { admin } = await renderEditForm();
     await fillFields({ EIIN: '12345' });
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(screen.getByText('Enter a 6-digit number.')).toBeOnTheScreen();
     expect(admin.updateSchool).not.toHaveBeenCalled();
   });
@@ -25,7 +25,7 @@ describe('the school form', () => {
   it('names the school that already has the EIIN', async () => {
     const error = { code: 'eiin_taken', details: { field: 'eiin', ownerName: 'Padma School' } };
     await renderEditForm({ updateSchool: jest.fn().mockRejectedValue(error) });
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(
       await screen.findByText('This number already belongs to Padma School.'),
     ).toBeOnTheScreen();
@@ -35,7 +35,7 @@ describe('the school form', () => {
     const updateSchool = jest.fn().mockRejectedValue({ code: 'server_error' });
     const { navigation } = await renderEditForm({ updateSchool });
     await fillFields({ 'Name in English': 'Padma School' });
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name in English')).toHaveDisplayValue('Padma School');
     expect(navigation.goBack).not.toHaveBeenCalled();
@@ -44,7 +44,7 @@ describe('the school form', () => {
   it('sends only the fields that changed', async () => {
     const { admin } = await renderEditForm();
     await fillFields({ 'Multimedia classrooms': '৩' });
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(admin.updateSchool).toHaveBeenCalledWith({ schoolId: school.id, mmcCount: 3 });
   });
 
@@ -60,7 +60,7 @@ describe('the upazila form', () => {
   it('renames the given upazila', async () => {
     const { admin } = await renderAdminScreen(UpazilaFormScreen, { params: { upazila: AREAS[2] } });
     await fillFields({ 'Name in English': ' Savar Sadar ' });
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(admin.renameUpazila).toHaveBeenCalledWith({
       areaId: 'savar',
       name: 'Savar Sadar',
@@ -73,7 +73,7 @@ describe('the new user form', () => {
   it("asks for a teacher's school", async () => {
     await renderAdminScreen(NewUserScreen);
     await fillFields({ Name: 'Abdul Karim', 'Mobile number': '01812345678' });
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(screen.getByText('Choose the teacher’s school.')).toBeOnTheScreen();
   });
 
@@ -81,8 +81,8 @@ describe('the new user form', () => {
     const createUser = jest.fn().mockRejectedValueOnce({ code: 'timeout' }).mockResolvedValue({});
     await renderAdminScreen(NewUserScreen, { params: { school }, methods: { createUser } });
     await fillFields({ Name: 'Abdul Karim', 'Mobile number': '০১৮১২-৩৪৫৬৭৮' });
-    await pressButton('Save');
-    await pressButton('Retry');
+    await findAndPressButton('Save');
+    await findAndPressButton('Retry');
     const [[firstInput], [secondInput]] = createUser.mock.calls;
     expect(firstInput.userId).toEqual(expect.any(String));
     expect(secondInput).toEqual(firstInput);
@@ -93,7 +93,7 @@ describe('the user details form', () => {
   it('sends only the fields that changed', async () => {
     const { admin } = await renderAdminScreen(UserProfileScreen, { params: { user } });
     await fillFields({ Name: 'Rahima Begum' });
-    await pressButton('Save');
+    await findAndPressButton('Save');
     expect(admin.updateUser).toHaveBeenCalledWith({ userId: user.id, name: 'Rahima Begum' });
   });
 });
@@ -102,10 +102,10 @@ describe('the transfer form', () => {
   it('replaces an upazila with the district that contains it', async () => {
     const officer = { ...user, role: 'officer', school: null, schoolId: null, areaIds: ['savar'] };
     const { admin } = await renderAdminScreen(UserTransferScreen, { params: { user: officer } });
-    await pressButton('Add an area');
+    await findAndPressButton('Add an area');
     await fillFields({ 'Search areas': 'ঢাকা' });
-    await pressButton('Dhaka district');
-    await pressButton('Confirm change');
+    await findAndPressButton('Dhaka district');
+    await findAndPressButton('Confirm change');
     expect(admin.updateUser).toHaveBeenCalledWith({
       userId: user.id,
       role: 'officer',
@@ -119,7 +119,7 @@ describe('the password reset form', () => {
   it('sends nothing for a short password', async () => {
     const { admin } = await renderAdminScreen(PasswordResetScreen, { params: { user } });
     await fillFields({ 'New password': 'short' });
-    await pressButton('Set new password');
+    await findAndPressButton('Set new password');
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
     expect(admin.resetUserPassword).not.toHaveBeenCalled();
   });

@@ -9,7 +9,7 @@ import SchoolsScreen from '../../app/screens/admin/schools.js';
 import UserRecordScreen from '../../app/screens/admin/user-record.js';
 import UsersScreen from '../../app/screens/admin/users.js';
 import { createPageFake } from './fakes/admin.js';
-import { fillFields, pressButton, renderAdminScreen } from './support/admin.js';
+import { fillFields, findAndPressButton, renderAdminScreen } from './support/admin.js';
 import { NOW_MS } from './support/records.js';
 
 function expectLastFilter(fetchPage, expectedFields) {
@@ -19,7 +19,7 @@ function expectLastFilter(fetchPage, expectedFields) {
 describe("the admin's home", () => {
   it('opens the schools without a teacher from their count', async () => {
     const { navigation } = await renderAdminScreen(AdminHomeScreen);
-    await pressButton(/12 schools without a teacher/);
+    await findAndPressButton(/12 schools without a teacher/);
     expect(navigation.navigate).toHaveBeenCalledWith('FilteredSchools', {
       status: 'withoutTeacher',
     });
@@ -47,7 +47,7 @@ describe('the user list', () => {
     const methods = { fetchUserPage: createPageFake([]) };
     const { admin } = await renderAdminScreen(UsersScreen, { methods });
     await fillFields({ 'Name, phone or school': 'shapla' });
-    await pressButton(/Shapla Model High School/);
+    await findAndPressButton(/Shapla Model High School/);
     await expectLastFilter(admin.fetchUserPage, { text: '', schoolId: 'school-1' });
   });
 });
@@ -57,10 +57,10 @@ describe('closing a school', () => {
     const { admin } = await renderAdminScreen(SchoolRecordScreen, {
       params: { schoolId: 'school-1' },
     });
-    await pressButton('Close this school');
+    await findAndPressButton('Close this school');
     expect(screen.getByText(/1 teacher is still assigned/)).toBeOnTheScreen();
     expect(admin.setSchoolClosed).not.toHaveBeenCalled();
-    await pressButton('Close school');
+    await findAndPressButton('Close school');
     expect(admin.setSchoolClosed).toHaveBeenCalledWith({ schoolId: 'school-1', isClosed: true });
   });
 });
@@ -70,16 +70,16 @@ describe('deactivating a user', () => {
 
   it('changes nothing when it is cancelled', async () => {
     const { admin } = await renderAdminScreen(UserRecordScreen, { params });
-    await pressButton('Deactivate account');
-    await pressButton('Cancel');
+    await findAndPressButton('Deactivate account');
+    await findAndPressButton('Cancel');
     expect(admin.setUserActive).not.toHaveBeenCalled();
   });
 
   it('explains that the last admin must stay', async () => {
     const setUserActive = jest.fn().mockRejectedValue({ code: 'last_admin' });
     await renderAdminScreen(UserRecordScreen, { params, methods: { setUserActive } });
-    await pressButton('Deactivate account');
-    await pressButton('Deactivate');
+    await findAndPressButton('Deactivate account');
+    await findAndPressButton('Deactivate');
     expect(await screen.findByText(/only active administrator/)).toBeOnTheScreen();
   });
 });

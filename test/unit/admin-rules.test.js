@@ -4,6 +4,7 @@ import { describe, it } from 'node:test';
 import {
   assignmentSchema,
   buildSearchTokens,
+  diagnosticsRecordSchema,
   listChanges,
   listQueryTokens,
   newUserSchema,
@@ -107,6 +108,20 @@ describe('assignments', () => {
     const savar = { id: 'savar', areaPath: ['division', 'dhaka', 'savar'] };
     const tongi = { id: 'tongi', areaPath: ['division', 'gazipur', 'tongi'] };
     assert.deepEqual(removeContainedAreas([savar, dhaka, tongi]), [dhaka, tongi]);
+  });
+});
+
+describe('diagnosticsRecordSchema', () => {
+  it('replaces malformed values with defaults', () => {
+    const record = diagnosticsRecordSchema.parse({
+      userName: 7,
+      permissions: null,
+      errorCodes: [{}],
+    });
+    assert.deepEqual(
+      [record.userName, record.permissions.camera, record.errorCodes],
+      ['?', 'unknown', ['server_error']],
+    );
   });
 });
 

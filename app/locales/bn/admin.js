@@ -25,6 +25,7 @@ export default {
     username: 'ইউজারনেম',
   },
   search: {
+    anyStatus: 'সব অবস্থা',
     checkFilters: 'বানান দেখে নিন, কম শব্দ লিখুন অথবা একটি ফিল্টার সরান।',
     checkSpelling: 'বানান দেখে নিন অথবা কম শব্দ লিখুন।',
     clear: 'খোঁজ ও ফিল্টার মুছুন',
@@ -40,12 +41,15 @@ export default {
     importSchools: 'প্রতিষ্ঠান ইমপোর্ট',
     importUsers: 'ব্যবহারকারী ইমপোর্ট',
     followUp: 'নজর দিন',
+    withoutTeacher_zero: 'শিক্ষক ছাড়া কোনো প্রতিষ্ঠান নেই',
     withoutTeacher_one: '{{count}}টি প্রতিষ্ঠানে শিক্ষক যুক্ত নেই',
     withoutTeacher_other: '{{count}}টি প্রতিষ্ঠানে শিক্ষক যুক্ত নেই',
     withoutTeacherHint: 'ক্লাসের প্রতিবেদন পাঠাতে শিক্ষক লাগে',
+    withoutPosition_zero: 'অবস্থান ছাড়া কোনো প্রতিষ্ঠান নেই',
     withoutPosition_one: '{{count}}টি প্রতিষ্ঠানের অবস্থান দেওয়া নেই',
     withoutPosition_other: '{{count}}টি প্রতিষ্ঠানের অবস্থান দেওয়া নেই',
     withoutPositionHint: 'ছবি কোথায় তোলা, তা মেলাতে লাগে',
+    diagnostics_zero: 'কোনো সমস্যার তথ্য নেই',
     diagnostics_one: '{{count}}টি সমস্যার তথ্য',
     diagnostics_other: '{{count}}টি সমস্যার তথ্য',
     diagnosticsHint: 'গত {{dayCount}} দিনে পাওয়া',
@@ -143,7 +147,7 @@ export default {
     passwordHint: 'খালি রাখলে তিনি প্রথমবার এসএমএস কোড দিয়ে সাইন ইন করবেন।',
     passwordLength: 'কমপক্ষে {{min}} অক্ষর।',
     passwordWasReset: 'পাসওয়ার্ড রিসেট হয়েছে',
-    pastPostings: 'আগের কর্মস্থল',
+    pastAssignments: 'আগের কর্মস্থল',
     phoneHint: 'সাইন ইনের কোড এই নম্বরে যাবে।',
     resetHint:
       '{{name}}-কে সব ফোনে আবার সাইন ইন করতে হবে। নতুন পাসওয়ার্ড তাঁকে পাঠানো হয় না, আপনি নিজে জানিয়ে দিন।',
@@ -154,7 +158,7 @@ export default {
     transfer: 'বদলি বা ভূমিকা পরিবর্তন',
     transferHint: 'পরিবর্তন সঙ্গে সঙ্গে কার্যকর হবে। আগে তোলা প্রতিবেদন পুরোনো কর্মস্থলের নামেই থাকবে।',
     transferred: 'পদায়ন পরিবর্তন হয়েছে',
-    status: { any: 'সব অবস্থা', active: 'সক্রিয়', deactivated: 'নিষ্ক্রিয়' },
+    status: { active: 'সক্রিয়', deactivated: 'নিষ্ক্রিয়' },
     roleHint: {
       teacher: 'একটি প্রতিষ্ঠানের ক্লাসের প্রতিবেদন পাঠান।',
       officer: 'নিজ এলাকার প্রতিষ্ঠান পরিদর্শন ও মূল্যায়ন করেন।',
@@ -208,7 +212,7 @@ export default {
   },
   diagnostics: {
     title: 'সমস্যার তথ্য',
-    subtitle: 'সহায়তা পাতা থেকে ব্যবহারকারীদের পাঠানো',
+    subtitle: 'ব্যবহারকারীদের পাঠানো',
     appVersion: 'অ্যাপের সংস্করণ',
     camera: 'ক্যামেরা: {{state}}',
     location: 'লোকেশন: {{state}}',
@@ -234,6 +238,7 @@ export default {
     passwordOrPhone: 'মোবাইল নম্বর না থাকলে সাইন ইন করতে পাসওয়ার্ড লাগবে।',
     position: 'দুটি সংখ্যাই লিখুন, অথবা দুটি ঘরই খালি রাখুন।',
     school: 'শিক্ষকের প্রতিষ্ঠান বাছাই করুন।',
+    summary: 'চিহ্নিত ঘরগুলো ঠিক করুন',
     tooManyAreas: 'সর্বোচ্চ {{max}}টি এলাকা রাখুন। উপজেলাগুলোর বদলে জেলা দিতে পারেন।',
   },
   errors: {

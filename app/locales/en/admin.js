@@ -25,6 +25,7 @@ export default {
     username: 'Username',
   },
   search: {
+    anyStatus: 'Any status',
     checkFilters: 'Check the spelling, type fewer words, or remove a filter.',
     checkSpelling: 'Check the spelling, or type fewer words.',
     clear: 'Clear search and filters',
@@ -40,12 +41,15 @@ export default {
     importSchools: 'Import schools',
     importUsers: 'Import users',
     followUp: 'To follow up',
+    withoutTeacher_zero: 'No school lacks a teacher',
     withoutTeacher_one: '{{count}} school without a teacher',
     withoutTeacher_other: '{{count}} schools without a teacher',
     withoutTeacherHint: 'A school needs one to report classes',
+    withoutPosition_zero: 'No school lacks a position',
     withoutPosition_one: '{{count}} school without a position',
     withoutPosition_other: '{{count}} schools without a position',
     withoutPositionHint: 'Needed to check where a photo was taken',
+    diagnostics_zero: 'No diagnostics',
     diagnostics_one: '{{count}} diagnostics report',
     diagnostics_other: '{{count}} diagnostics reports',
     diagnosticsHint: 'Received in the last {{dayCount}} days',
@@ -143,7 +147,7 @@ export default {
     passwordHint: 'Leave it empty, and the user first signs in with a code by SMS.',
     passwordLength: 'At least {{min}} characters.',
     passwordWasReset: 'Password reset',
-    pastPostings: 'Earlier postings',
+    pastAssignments: 'Earlier postings',
     phoneHint: 'Sign-in codes are sent to this number.',
     resetHint:
       '{{name}} will have to sign in again on every phone. Give them the new password yourself: it is not sent to them.',
@@ -155,7 +159,7 @@ export default {
     transferHint:
       'This takes effect at once. Reports that were captured earlier stay with the old posting.',
     transferred: 'Posting changed',
-    status: { any: 'Any status', active: 'Active', deactivated: 'Deactivated' },
+    status: { active: 'Active', deactivated: 'Deactivated' },
     roleHint: {
       teacher: 'Reports classes for one school.',
       officer: 'Visits and evaluates the schools of their areas.',
@@ -239,6 +243,7 @@ export default {
     passwordOrPhone: 'Without a mobile number, the user needs a password to sign in.',
     position: 'Enter both numbers, or leave both empty.',
     school: 'Choose the teacher’s school.',
+    summary: 'Check the marked fields',
     tooManyAreas: 'Keep at most {{max}} areas. A district can replace its upazilas.',
   },
   errors: {

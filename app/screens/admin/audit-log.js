@@ -50,7 +50,12 @@ export default function AuditLogScreen({ route }) {
           />
         }
         renderItem={({ item }) => (
-          <AuditRow entry={item} assignmentText={assignmentText} opensSubject={!subjectId} />
+          <AuditRow
+            showsChanges
+            entry={item}
+            assignmentText={assignmentText}
+            opensSubject={!subjectId}
+          />
         )}
       />
     </Screen>

@@ -6,8 +6,8 @@ import {
 } from '@pathchitra/functions/domain';
 import { useTranslation } from 'react-i18next';
 
-import ChipGroup from '../../components/ChipGroup.js';
 import FormField from '../../components/FormField.js';
+import OptionTiles from '../../components/OptionTiles.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useCreateSchoolMutation, useUpdateSchoolMutation } from '../../store/admin-api.js';
@@ -71,7 +71,8 @@ export default function SchoolFormScreen({ navigation, route }) {
       <FormField
         control={control}
         name="level"
-        as={ChipGroup}
+        as={OptionTiles}
+        columnCount={2}
         label={t('admin.field.level')}
         options={SCHOOL_LEVELS.map((value) => ({ value, label: t(`level.${value}`) }))}
       />

@@ -14,7 +14,7 @@ import EditorScreen from './components/EditorScreen.js';
 export default function UserTransferScreen({ route }) {
   const { user } = route.params;
   const { t } = useTranslation();
-  const { formatPosting } = useAssignmentText();
+  const { formatAssignment } = useAssignmentText();
   const isOwnAccount = useCurrentUser().id === user.id;
   const [updateUser] = useUpdateUserMutation();
 
@@ -35,7 +35,7 @@ export default function UserTransferScreen({ route }) {
       <ListRow
         icon="briefcase-outline"
         title={t('admin.users.currentRole', { role: t(`role.${user.role}`) })}
-        subtitle={formatPosting(user)}
+        subtitle={formatAssignment(user)}
       />
       <AssignmentFields control={editor.form.control} initialSchool={user.school} />
       <Notice message={t(isOwnAccount ? 'admin.users.ownAccount' : 'admin.users.transferHint')} />

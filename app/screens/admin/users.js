@@ -16,7 +16,7 @@ const EMPTY_FILTER = { text: '', role: null, school: null, active: null };
 /** The admin's Users tab. */
 export default function UsersScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatPosting } = useAssignmentText();
+  const { formatAssignment } = useAssignmentText();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const { role, school, active } = filter;
   const text = useDebouncedValue(filter.text);
@@ -44,7 +44,9 @@ export default function UsersScreen({ navigation }) {
           />
         }
         empty={<NoMatches onClear={() => setFilter(EMPTY_FILTER)} />}
-        renderItem={({ item: user }) => <UserRow user={user} posting={formatPosting(user)} />}
+        renderItem={({ item: user }) => (
+          <UserRow user={user} assignmentText={formatAssignment(user)} />
+        )}
       />
     </TabScreen>
   );

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from './queries.js';
 import { renderScreen } from './render.js';
 
 const ADMIN = { id: 'admin-1', name: 'Farzana Haque', role: 'admin', schoolId: null };
@@ -14,10 +15,10 @@ export async function renderAdminScreen(Component, { methods = {}, ...options } 
   return { admin: services.admin, navigation };
 }
 
-/** Presses the button whose name matches, and lets its effects settle. */
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+/** Waits for the button whose name matches, and presses it. */
+export async function findAndPressButton(name) {
+  await screen.findByRole('button', { name });
+  await pressButton(name);
 }
 
 /** Types into the fields that the keys of `textByLabel` label. */

@@ -88,6 +88,7 @@ export default function AreaSheet({ title, isUpazilaOnly, allowsCountry, onSelec
       onSearch={setSearchText}
       onClose={onClose}
       query={{ ...query, data: query.data && listedAreas }}
+      listKey={parentId}
       header={header}
       renderItem={renderArea}
       empty={isSearching ? undefined : <NoUpazilas onAdd={addUpazila} />}

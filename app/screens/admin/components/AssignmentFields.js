@@ -3,11 +3,18 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import ChipGroup from '../../../components/ChipGroup.js';
 import FormField from '../../../components/FormField.js';
 import Notice from '../../../components/Notice.js';
+import OptionTiles from '../../../components/OptionTiles.js';
 import AreasField from './AreasField.js';
 import SchoolField from './SchoolField.js';
+
+const ROLE_ICONS = {
+  teacher: 'human-male-board',
+  officer: 'clipboard-check-outline',
+  reviewer: 'chart-box-outline',
+  admin: 'shield-account-outline',
+};
 
 /** The role, and the school or areas that it needs. `initialSchool` names the first `schoolId`. */
 export default function AssignmentFields({ control, initialSchool }) {
@@ -20,9 +27,14 @@ export default function AssignmentFields({ control, initialSchool }) {
       <FormField
         control={control}
         name="role"
-        as={ChipGroup}
+        as={OptionTiles}
+        columnCount={2}
         label={t('admin.field.role')}
-        options={ROLES.map((value) => ({ value, label: t(`role.${value}`) }))}
+        options={ROLES.map((value) => ({
+          value,
+          icon: ROLE_ICONS[value],
+          label: t(`role.${value}`),
+        }))}
       />
       <Notice
         tone="neutral"

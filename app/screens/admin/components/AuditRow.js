@@ -27,7 +27,7 @@ const SUBJECT_ROUTES = {
 };
 
 /** One audit entry in words. With `opensSubject`, a tap opens the user, school or area. */
-export default function AuditRow({ entry, assignmentText, opensSubject }) {
+export default function AuditRow({ entry, assignmentText, opensSubject, showsChanges }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -43,7 +43,9 @@ export default function AuditRow({ entry, assignmentText, opensSubject }) {
         title={entry.subjectName}
         subtitle={t(`admin.audit.${subjectType}.${action}`, { replace: details ?? {} })}
       />
-      <AuditChanges changes={formatAuditChanges(entry, { t, formatter, assignmentText })} />
+      {showsChanges && (
+        <AuditChanges changes={formatAuditChanges(entry, { t, formatter, assignmentText })} />
+      )}
       <AppText variant="caption" color="textSecondary">
         {`${actorName} · ${formatter.formatRelativeDateTime(entry.createdAtMs)}`}
       </AppText>

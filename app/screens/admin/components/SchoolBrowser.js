@@ -42,7 +42,7 @@ export default function SchoolBrowser({ initialFilter }) {
         <FilterChip
           title={t('admin.field.status')}
           options={[
-            { value: null, label: t('common.all') },
+            { value: null, label: t('admin.search.anyStatus') },
             ...STATUSES.map((value) => ({ value, label: t(`admin.schools.status.${value}`) })),
           ]}
           value={filter.status}

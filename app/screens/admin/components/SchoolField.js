@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import SelectField from '../../../components/SelectField.js';
-import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
 import SchoolSheet from './SchoolSheet.js';
 
 /** A field whose value is the id of an open school. It shows `school`, which `onSelect` replaces. */
 export default function SchoolField({ label, school, error, onChange, onSelect }) {
-  const { formatDigits, getName } = useFormatter();
+  const { formatSchool } = useAssignmentText();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectSchool(selectedSchool) {
@@ -19,7 +19,7 @@ export default function SchoolField({ label, school, error, onChange, onSelect }
       <SelectField
         icon="school-outline"
         label={label}
-        text={school && `${getName(school)} (${formatDigits(school.eiin)})`}
+        text={school && formatSchool(school)}
         error={error}
         onPress={() => setIsOpen(true)}
       />

@@ -7,7 +7,10 @@ import Sheet from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/theme.js';
 import NoMatches from './NoMatches.js';
 
-/** A sheet with a search field above a list. Other props are those of QueryList. */
+/**
+ * A sheet with a search field above a list, which returns to its top when `listKey` changes. Other
+ * props are those of QueryList.
+ */
 export default function SearchSheet({
   title,
   searchLabel,
@@ -15,6 +18,7 @@ export default function SearchSheet({
   onSearch,
   onClose,
   empty,
+  listKey,
   ...listProps
 }) {
   const { t } = useTranslation();
@@ -25,6 +29,7 @@ export default function SearchSheet({
     <Sheet isVisible title={title} isScrollable={false} onClose={onClose}>
       <SearchField label={searchLabel} value={searchText} onChange={onSearch} />
       <QueryList
+        key={listKey}
         empty={empty ?? <NoMatches message={t('admin.search.checkSpelling')} />}
         style={{ height }}
         contentContainerStyle={styles.content}

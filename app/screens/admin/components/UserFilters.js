@@ -8,6 +8,7 @@ import FilterChip from '../../../components/FilterChip.js';
 import MenuGroup from '../../../components/MenuGroup.js';
 import SearchField from '../../../components/SearchField.js';
 import { useSchoolPages } from '../../../hooks/useAdminLists.js';
+import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import SchoolSheet from './SchoolSheet.js';
 
@@ -16,7 +17,8 @@ const MAX_SUGGESTION_COUNT = 3;
 /** The search field and filters of the user list. Schools that match `searchedText` are offered. */
 export default function UserFilters({ filter, searchedText, onChange }) {
   const { t } = useTranslation();
-  const { formatDigits, getName } = useFormatter();
+  const { getName } = useFormatter();
+  const { formatArea, formatSchool } = useAssignmentText();
   const [isChoosingSchool, setIsChoosingSchool] = useState(false);
   const hasSearchWord = listQueryTokens(searchedText).some((token) => /\D/.test(token));
   const suggestsSchools = hasSearchWord && !filter.school;
@@ -61,7 +63,7 @@ export default function UserFilters({ filter, searchedText, onChange }) {
         <FilterChip
           title={t('admin.field.status')}
           options={[
-            { value: null, label: t('admin.users.status.any') },
+            { value: null, label: t('admin.search.anyStatus') },
             { value: true, label: t('admin.users.status.active') },
             { value: false, label: t('admin.users.status.deactivated') },
           ]}
@@ -74,7 +76,8 @@ export default function UserFilters({ filter, searchedText, onChange }) {
           title={t('admin.users.teachersOf')}
           rows={suggestions.map((school) => ({
             icon: 'school-outline',
-            title: `${getName(school)} (${formatDigits(school.eiin)})`,
+            title: formatSchool(school),
+            subtitle: formatArea(school.areaId),
             onPress: () => selectSchool(school),
           }))}
         />

@@ -6,8 +6,8 @@ import ListRow from '../../../components/ListRow.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import PillRow from './PillRow.js';
 
-/** A user in the admin's lists. `posting` is their school or areas in words. */
-export default function UserRow({ user, posting }) {
+/** A user in the admin's lists. `assignmentText` is their school or areas in words. */
+export default function UserRow({ user, assignmentText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPhone } = useFormatter();
@@ -23,7 +23,7 @@ export default function UserRow({ user, posting }) {
       leading={<Avatar name={user.name} size={44} />}
       title={user.name}
       subtitle={`${t(`role.${user.role}`)} · ${identifier}`}
-      note={posting}
+      note={assignmentText}
       onPress={() => navigation.navigate('UserRecord', { userId: user.id })}
     >
       <PillRow pills={user.active ? [] : [deactivatedPill]} />

@@ -10,17 +10,17 @@ import RowContent from '../../../components/RowContent.js';
 import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 
-/** A user's identifiers and current posting. */
+/** A user's identifiers and current assignment. */
 export default function UserSummary({ user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatDigits, formatPhone } = useFormatter();
-  const { formatPosting } = useAssignmentText();
+  const { formatAssignment } = useAssignmentText();
 
   const rows = [
     user.phone && { label: t('admin.field.phone'), value: formatPhone(user.phone) },
     user.username && { label: t('admin.field.username'), value: user.username },
-    user.areaIds.length > 0 && { label: t('admin.field.areaIds'), value: formatPosting(user) },
+    user.areaIds.length > 0 && { label: t('admin.field.areaIds'), value: formatAssignment(user) },
     { label: t('admin.field.createdAt'), value: formatDate(user.createdAtMs) },
   ].filter(Boolean);
 
@@ -45,7 +45,7 @@ export default function UserSummary({ user }) {
       {user.school && (
         <ListRow
           icon="school-outline"
-          title={formatPosting(user)}
+          title={formatAssignment(user)}
           subtitle={t('common.eiin', { eiin: formatDigits(user.school.eiin) })}
           onPress={() => navigation.navigate('SchoolRecord', { schoolId: user.school.id })}
         />
