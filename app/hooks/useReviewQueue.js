@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useCountReportsQuery } from '../store/reports-api.js';
+import { useCurrentUser } from './useCurrentUser.js';
+import { useReportPages } from './useReportPages.js';
+
+/** Returns the unreviewed reports of the user's areas that have `badge`, and how many there are. */
+export function useReviewQueue(badge) {
+  const navigation = useNavigation();
+  const filter = { ownAreaIds: useCurrentUser().areaIds, status: 'sent', badge };
+  const query = useReportPages(filter);
+  const { currentData: reportCount, refetch: refetchCount } = useCountReportsQuery(filter);
+
+  useEffect(
+    () => navigation.addListener('focus', () => refetchCount()),
+    [navigation, refetchCount],
+  );
+
+  const refetch = () => Promise.all([query.refetch(), refetchCount()]);
+  return { filter, reportCount, query: { ...query, refetch } };
+}
