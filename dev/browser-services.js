@@ -9,6 +9,7 @@ import { createBrowserCaptureDevices } from './stand-ins/browser-capture.js';
 import { createBrowserDocuments } from './stand-ins/browser-documents.js';
 import { createBrowserFilePicker } from './stand-ins/browser-file-picker.js';
 import { createBrowserFiles } from './stand-ins/browser-files.js';
+import { trackBrowserFontScale } from './stand-ins/browser-font-scale.js';
 import { createBrowserNetwork } from './stand-ins/browser-network.js';
 import BrowserDatePicker from './stand-ins/BrowserDatePicker.js';
 import BrowserMapView from './stand-ins/BrowserMapView.js';
@@ -38,6 +39,8 @@ const device = {
   DatePicker: BrowserDatePicker,
   MapView: BrowserMapView,
 };
+
+trackBrowserFontScale();
 
 export const services = createServices({ firebase, device });
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { DRAWING_COLORS } from '../constants/colors.js';
@@ -6,8 +6,10 @@ import { BACKDROP_PATH, DRAWINGS, SPARKLES_PATH } from '../constants/drawings.js
 import { useTheme } from '../hooks/useTheme.js';
 
 /** One of the app's illustrations; see constants/drawings.js for the names. */
-export default function Drawing({ name, width = 200 }) {
+export default function Drawing({ name, width: requestedWidth }) {
   const { colors } = useTheme();
+  const isShortScreen = useWindowDimensions().height < 700;
+  const width = requestedWidth ?? (isShortScreen ? 120 : 200);
 
   return (
     <View aria-hidden>

@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ITEM_GAP, SPACING } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import IconDisc from './IconDisc.js';
+
+const MIN_TEXT_WIDTH = 150;
 
 /** The inside of a row. `trailing` moves below the text where both do not fit side by side. */
 export default function RowContent({
@@ -18,12 +20,14 @@ export default function RowContent({
   showsChevron,
   children,
 }) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.row}>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
       <View style={styles.body}>
         <View style={styles.summary}>
-          <View style={styles.text}>
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText variant="heading">{title}</AppText>
             {Boolean(subtitle) && (
               <AppText variant="small" color="textSecondary">
@@ -55,6 +59,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1 },
   trailing: { maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,6 +22,11 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
       style={[styles.anchor, { paddingBottom: insets.bottom + ITEM_GAP }]}
     >
+      {/* Rows fade out behind the bar instead of showing in the gap below it. */}
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page, colors.page]}
+        style={StyleSheet.absoluteFill}
+      />
       <View role="tablist" style={[styles.bar, surfaceStyle]}>
         {state.routes.map(({ key, name }, index) => (
           <TabBarItem
@@ -38,6 +44,6 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: SPACING.md, right: SPACING.md, bottom: 0 },
+  anchor: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: SPACING.md },
   bar: { flexDirection: 'row', borderRadius: RADIUS.xl, borderWidth: 1 },
 });

@@ -36,8 +36,8 @@ export const LIGHT_COLORS = {
   danger: '#C33400',
   shadow: 'rgba(0, 0, 0, 0.1)',
   drawingBackdrop: '#FFF9C4',
-  chartBar: '#C2CBF7',
-  chartHighlight: '#506BE7',
+  chartBar: '#7C8FEC',
+  chartHighlight: '#3850C8',
   accuracyFill: 'rgba(80, 107, 231, 0.2)',
   tones: {
     neutral: { text: '#666666', fill: '#F0F0F0' },
@@ -67,8 +67,8 @@ export const DARK_COLORS = {
   danger: '#F66257',
   shadow: 'rgba(0, 0, 0, 0.4)',
   drawingBackdrop: '#6B6000',
-  chartBar: '#414C85',
-  chartHighlight: '#8FA2FF',
+  chartBar: '#5A68B5',
+  chartHighlight: '#A5B4FF',
   accuracyFill: 'rgba(143, 162, 255, 0.25)',
   tones: {
     neutral: { text: '#B3B3B3', fill: '#2C2C2C' },

@@ -6,9 +6,10 @@ import { useServices } from './useServices.js';
 /**
  * Like `useSavedQuery`, for a listener: `subscribe(services, onData, onError)` returns its
  * unsubscribe function. A null `key` subscribes to nothing. A listener can go stale while the app
- * is in the background, so it is ended there and started again on return.
+ * is in the background, so it is ended there and started again on return. A change of `restartKey`
+ * also starts it again, and keeps the saved data.
  */
-export function useLiveQuery(key, subscribe, options) {
+export function useLiveQuery(key, subscribe, { restartKey, ...options } = {}) {
   const services = useServices();
   const cacheKey = key && JSON.stringify(key);
   const [result, setResult] = useState({});
@@ -26,7 +27,7 @@ export function useLiveQuery(key, subscribe, options) {
   useEffect(() => services.appState.subscribe(setIsAppActive), [services]);
   useEffect(
     () => (cacheKey && isAppActive ? startListener() : undefined),
-    [cacheKey, isAppActive, restartCount],
+    [cacheKey, isAppActive, restartCount, restartKey],
   );
 
   const currentResult = result.cacheKey === cacheKey ? result : {};

@@ -103,6 +103,7 @@ export function createFormatter(t, language, clock) {
     formatDuration,
     formatLongDate: (epochMs) => formatDatePattern(epochMs, 'long'),
     formatMonth: (epochMs) => formatDatePattern(epochMs, 'month'),
+    formatMonthName: (epochMs) => formatDatePattern(epochMs, 'monthName'),
     formatNumber,
     formatPhone: (phone) => formatDigits(phone.replace(/^\+88(\d{5})(\d{6})$/, '$1 $2')),
     formatRelativeDateTime: (epochMs) => `${formatRelativeDate(epochMs)}, ${formatTime(epochMs)}`,

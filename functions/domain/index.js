@@ -13,6 +13,7 @@ export * from './outbox/index.js';
 export * from './records.js';
 export * from './region.js';
 export * from './reports/index.js';
+export * from './school-stats.js';
 export * from './stats/index.js';
 export * from './text.js';
 export * from './zod.js';

@@ -6,6 +6,7 @@ import { createContext } from './context.js';
 import { createImportFunctions } from './imports/functions.js';
 import { createPhotoFunctions } from './photos/functions.js';
 import { createReportFunctions } from './reports/functions.js';
+import { createSchoolStatsFunctions } from './school-stats/functions.js';
 import { createSchoolFunctions } from './schools/functions.js';
 import { createSignInFunctions } from './sign-in/functions.js';
 import { createStatsFunctions } from './stats/functions.js';
@@ -20,6 +21,7 @@ export function createFunctions(services) {
     ...createPhotoFunctions(context),
     ...createReportFunctions(context),
     ...createSchoolFunctions(context),
+    ...createSchoolStatsFunctions(context),
     ...createSignInFunctions(context),
     ...createStatsFunctions(context),
   };

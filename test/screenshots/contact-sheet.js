@@ -15,17 +15,24 @@ const DEFAULT_VARIANT = {
   language: 'en',
   themeMode: 'light',
   viewport: PHONE_VIEWPORT,
+  insets: { top: 36, bottom: 16 },
   textScale: 1,
 };
 const VARIANTS = [
   DEFAULT_VARIANT,
   { ...DEFAULT_VARIANT, language: 'bn', themeMode: 'dark' },
-  { ...DEFAULT_VARIANT, language: 'bn', viewport: { width: 320, height: 568 } },
+  {
+    ...DEFAULT_VARIANT,
+    language: 'bn',
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+  },
   { ...DEFAULT_VARIANT, textScale: 2 },
 ];
 
-async function applyVariant(page, { viewport, textScale, ...choices }) {
+async function applyVariant(page, devTools, { viewport, insets, textScale, ...choices }) {
   await page.setViewportSize(viewport);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.evaluate(async ({ language, themeMode }) => {
     const { preferences } = globalThis.devServices;
     await Promise.all([preferences.setLanguage(language), preferences.setThemeMode(themeMode)]);
@@ -36,15 +43,16 @@ async function applyVariant(page, { viewport, textScale, ...choices }) {
 
 /** Writes the current screen to `<name>.png`: English, Bangla dark, 320 × 568 and 200% text. */
 export async function captureContactSheet(page, name) {
+  const devTools = await page.context().newCDPSession(page);
   const panels = [];
   let left = GAP;
   for (const variant of VARIANTS) {
-    await applyVariant(page, variant);
+    await applyVariant(page, devTools, variant);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     panels.push({ input: await page.screenshot(), left, top: GAP });
     left += variant.viewport.width + GAP;
   }
-  await applyVariant(page, DEFAULT_VARIANT);
+  await applyVariant(page, devTools, DEFAULT_VARIANT);
 
   const height = PHONE_VIEWPORT.height + 2 * GAP;
   await sharp({ create: { width: left, height, channels: 3, background: '#BDBDBD' } })

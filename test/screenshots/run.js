@@ -1,11 +1,16 @@
 // `npm run screenshots [-- SCENE…]` plays the files of scenes/ on the seed data.
 import { mkdir } from 'node:fs/promises';
 
-import { closeBrowser, consoleProblems, openApp, signIn } from '../support/chromium.js';
+import { closeBrowser, consoleProblems, getBrowser, openApp, signIn } from '../support/chromium.js';
 import { listRequestedModules } from '../support/modules.js';
 import { ensureEmulators, ensureWebBundle, runWithServers } from '../support/servers.js';
 import { captureContactSheet, OUTPUT_DIRECTORY } from './contact-sheet.js';
 import { failService, stallService } from './service-faults.js';
+
+async function captureFailure(sceneName) {
+  const [page] = (await getBrowser()).contexts().at(-1)?.pages() ?? [];
+  await page?.screenshot({ path: `${OUTPUT_DIRECTORY}/${sceneName}-failure.png` });
+}
 
 await runWithServers(async () => {
   const scenes = await listRequestedModules(new URL('scenes/', import.meta.url), '.js');
@@ -16,10 +21,13 @@ await runWithServers(async () => {
   await ensureWebBundle();
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 
-  for (const { url } of scenes) {
+  for (const { name, url } of scenes) {
     const { default: playScene } = await import(url);
     try {
       await playScene({ openApp, signIn, capture: captureContactSheet, failService, stallService });
+    } catch (error) {
+      await captureFailure(name);
+      throw error;
     } finally {
       await closeBrowser();
       new Set(consoleProblems.splice(0)).forEach((problem) => console.warn(`Console: ${problem}`));

@@ -23,11 +23,13 @@ export function setTextScale(scale) {
     }`;
   }
 
+  document.documentElement.style.fontSize = `${scale * 100}%`;
+  window.visualViewport.dispatchEvent(new Event('resize'));
   document.adoptedStyleSheets = [];
   if (scale === 1) return;
 
   const styleSheet = new CSSStyleSheet();
-  const elements = document.querySelectorAll('div[dir="auto"], input, textarea');
+  const elements = document.querySelectorAll('[dir="auto"], input, textarea');
   styleSheet.replaceSync([...elements].map(createRule).join('\n'));
   document.adoptedStyleSheets = [styleSheet];
 }

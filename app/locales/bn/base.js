@@ -89,6 +89,7 @@ export default {
       full: 'd MMMM yyyy',
       long: 'EEEE, d MMMM',
       month: 'MMMM yyyy',
+      monthName: 'MMMM',
       short: 'd MMMM',
       weekday: 'EEEE',
     },

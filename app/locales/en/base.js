@@ -94,6 +94,7 @@ export default {
       full: 'd MMM yyyy',
       long: 'EEEE, d MMMM',
       month: 'MMMM yyyy',
+      monthName: 'MMMM',
       short: 'd MMM',
       weekday: 'EEEE',
     },
