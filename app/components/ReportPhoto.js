@@ -1,8 +1,11 @@
 import { useReportPhoto } from '../hooks/useReportPhoto.js';
 import PhotoFrame from './PhotoFrame.js';
 
-/** A received report's photo, from the cache or the server. */
+/** A received report's photo. On a slow or absent connection, its thumbnail shows in its place. */
 export default function ReportPhoto({ photoKey, size = 'thumbnail', ...frameProps }) {
   const { uri, error } = useReportPhoto(photoKey, size);
-  return <PhotoFrame uri={uri} hasError={Boolean(error)} size={size} {...frameProps} />;
+  const thumbnail = useReportPhoto(size === 'full' ? photoKey : null, 'thumbnail');
+  return (
+    <PhotoFrame uri={uri ?? thumbnail.uri} hasError={Boolean(error)} size={size} {...frameProps} />
+  );
 }

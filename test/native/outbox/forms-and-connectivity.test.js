@@ -1,12 +1,13 @@
 import { z } from '@pathchitra/functions/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import Button from '../../../app/components/Button.js';
 import ErrorNotice from '../../../app/components/ErrorNotice.js';
 import FormField from '../../../app/components/FormField.js';
 import OfflineBanner from '../../../app/components/OfflineBanner.js';
+import ReportPhoto from '../../../app/components/ReportPhoto.js';
 import TextField from '../../../app/components/TextField.js';
 import { useDraftForm } from '../../../app/hooks/useDraftForm.js';
 import { useSubmitDraft } from '../../../app/hooks/useSubmitDraft.js';
@@ -89,6 +90,17 @@ describe("a draft's form", () => {
     expect(screen.getByText(/could not be saved on the phone/)).toBeOnTheScreen();
     expect(navigation.reset).not.toHaveBeenCalled();
   });
+});
+
+it('shows the cached thumbnail when a full photo cannot be downloaded', async () => {
+  const thumbnail = { uid: DEFAULT_USER.id, photoKey: 'a/1', size: 'thumbnail' };
+  await renderScreen(() => <ReportPhoto photoKey="a/1" size="full" />, {
+    services: { mediaStore: { get: () => Promise.reject({ code: 'network_unavailable' }) } },
+    prepare: ({ photoCache }) => photoCache.addPhoto(thumbnail, Uint8Array.of(1)),
+  });
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(Image).props.source.uri).toContain('/thumbnail/'),
+  );
 });
 
 describe('connectivity', () => {

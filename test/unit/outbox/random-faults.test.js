@@ -20,9 +20,18 @@ const FILE_STEPS = ['copyFromUri', 'readBytes', 'remove'];
 const buildAction = (type, parameters = {}) =>
   fc.record({ type: fc.constant(type), ...parameters });
 
+// A storage step that hangs until the next restart is a kill at that step.
+const storageFaultArbitrary = fc.constantFrom('failStorage', 'hang', 'hangAfterEffect');
+
 const actionArbitrary = fc.oneof(
   // Capture times are 4 minutes apart, so that neighbours violate the duplicate limit.
-  { weight: 5, arbitrary: buildAction('submit', { captureIndex: fc.nat(40) }) },
+  {
+    weight: 5,
+    arbitrary: buildAction('submit', {
+      captureIndex: fc.nat(40),
+      writeFaultName: fc.oneof({ weight: 9, arbitrary: fc.constant(null) }, storageFaultArbitrary),
+    }),
+  },
   buildAction('resubmitDraft'),
   buildAction('restart'),
   buildAction('retry'),
@@ -39,10 +48,9 @@ const actionArbitrary = fc.oneof(
   },
   {
     weight: 2,
-    // A storage step that hangs until the next restart is a kill at that step.
     arbitrary: buildAction('injectFault', {
       stepName: fc.constantFrom(...STORAGE_STEPS, ...FILE_STEPS),
-      faultName: fc.constantFrom('failStorage', 'hang', 'hangAfterEffect'),
+      faultName: storageFaultArbitrary,
     }),
   },
 );
@@ -68,11 +76,15 @@ function createScenario() {
     topic: `${phone.getUid()} ${++reportCount}`,
   });
 
+  async function submitNewReport({ captureIndex, writeFaultName }) {
+    const { id } = await phone.createDraft({ capturedAtMs: START_MS + captureIndex * 240_000 });
+    if (writeFaultName) phone.injectFault('setItem', FAULTS[writeFaultName], 1);
+    return phone.getOutbox().submitDraft(id, createFields());
+  }
+
   const actions = {
-    submit({ captureIndex }) {
-      if (!phone.getUid()) return;
-      const capturedAtMs = START_MS + captureIndex * 240_000;
-      trackSubmit(phone.submitReport({ capturedAtMs, fields: createFields() }));
+    submit(action) {
+      if (phone.getUid()) trackSubmit(submitNewReport(action));
     },
     resubmitDraft() {
       const draft = phone.getUid() && phone.getItems().find((item) => item.status === 'draft');

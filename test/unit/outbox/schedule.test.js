@@ -102,7 +102,9 @@ describe('the retry schedule', () => {
     const phone = await openSimulatedPhone(t);
     await phone.queueOffline(2);
     phone.injectFault('putPhoto', FAULTS.failWith('server_error'), 1);
-    phone.injectFault('submitReport', (runStep) => runStep().finally(() => phone.setClock(0)));
+    phone.injectFault('submitReport', (runStep) =>
+      runStep().finally(() => phone.setClock(START_MS - DAY_MS)),
+    );
     await phone.setOnline(true);
     await phone.advanceTime(30_000);
     assert.equal(phone.listReceivedIds().length, 2);
