@@ -178,6 +178,22 @@ describe('a school import', () => {
   });
 });
 
+test('an upazila created from a Bangla list gets its English name from a later mapping', async () => {
+  const area = await createArea({
+    type: 'upazila',
+    parent: district,
+    name: 'ধামরাই',
+    nameBn: 'ধামরাই',
+  });
+  const areaChoices = [
+    { type: 'upazila', parentId: district.id, name: 'DHAMRAI', targetName: area.name },
+  ];
+  await importLines('schools', [buildSchoolLine({ upazilaName: 'DHAMRAI' })], { areaChoices });
+
+  const { name, nameBn } = await fetchStoredRecord('areas', area.id);
+  assert.deepEqual([name, nameBn], ['Dhamrai', 'ধামরাই']);
+});
+
 describe('a user import', () => {
   async function importTeacher(phone) {
     await importLines('users', [`Rahima,${phone},${school.eiin},listed-password`]);

@@ -6,6 +6,7 @@ export default {
     areas: 'এলাকার নাম মিলিয়ে নিন',
     preview: 'ইমপোর্টের আগে দেখে নিন',
     progress: 'ইমপোর্ট চলছে',
+    interrupted: 'অসম্পূর্ণ',
     result: 'সম্পন্ন',
   },
   file: {

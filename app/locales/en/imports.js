@@ -6,6 +6,7 @@ export default {
     areas: 'Match area names',
     preview: 'Check before importing',
     progress: 'Importing',
+    interrupted: 'Not finished',
     result: 'Finished',
   },
   file: {
@@ -161,7 +162,7 @@ export default {
     import_unbalanced_quote:
       'A quotation mark in row {{rowNumber}} is misplaced or never closed. Correct that row, or save the list as XLSX.',
     import_missing_column:
-      'The column "$t(imports.column.{{column}})" is missing. Accepted headers: {{headers}}.',
+      'The column "$t(imports.column.{{column}})" is missing. Accepted headers include: {{headers}}.',
     import_repeated_column: 'Two columns have the header "{{header}}". Rename or remove one.',
     import_no_rows: 'The file has no rows to import.',
   },

@@ -1,7 +1,8 @@
 // Headers that school lists and user lists share. Case, punctuation and word order are ignored.
 
+// The name form is first, because beside "District Name" a column "District" holds a code.
 function addNameForms(words) {
-  return words.flatMap((word) => [word, `${word} Name`]);
+  return words.flatMap((word) => [`${word} Name`, word]);
 }
 
 export const EIIN_HEADERS = [
@@ -21,7 +22,7 @@ export const EIIN_HEADERS = [
 export const DIVISION_HEADERS = [...addNameForms(['Division']), 'বিভাগ', 'বিভাগের নাম'];
 
 export const DISTRICT_HEADERS = [
-  ...addNameForms(['District', 'District En', 'Dist', 'Zila', 'Zilla']),
+  ...addNameForms(['District', 'Dist', 'Zila', 'Zilla', 'District En']),
   'জেলা',
   'জেলার নাম',
 ];
@@ -38,7 +39,7 @@ export const BANGLA_UPAZILA_HEADERS = [
 ];
 
 export const UPAZILA_HEADERS = [
-  ...addNameForms(['Upazila', 'Upazila En', 'Upazilla', 'Upozila', 'Upazila/Thana']),
-  ...addNameForms(['Upazilla/Thana', 'Thana', 'Police Station', 'Sub-district']),
+  ...addNameForms(['Upazila', 'Upazilla', 'Upazila/Thana', 'Thana', 'Upazilla/Thana']),
+  ...addNameForms(['Upazila En', 'Upozila', 'Police Station', 'Sub-district']),
   ...BANGLA_UPAZILA_HEADERS,
 ];

@@ -27,6 +27,12 @@ describe('a CSV file gives the same cells', () => {
     'with mixed line endings': [`${HEADER}\r`, ROW, ''],
     'with empty rows': ['', HEADER, ',,,', ROW, ' , ,,'],
     'with its title and header on each page': ['List 2027,,,', HEADER, ROW, 'List 2027,,,', HEADER],
+    'with numbered columns and a numbered empty row': [
+      `SL,${HEADER}`,
+      '১,২,৩,৪,৫',
+      `1,${ROW}`,
+      '2,,,,',
+    ],
     'with stray spaces': [HEADER, ' 900101 ,Shapla\u00a0 School, Dhaka,Savar '],
     'with placeholders in empty cells': [`${HEADER},Level,MMC`, `${ROW},N/A,-`],
     'with database headers': ['EIIN_NO,INSTITUTE_NAME,DISTRICT_NAME,THANA_NAME', ROW],

@@ -50,7 +50,7 @@ test('reports a missing column in the same shape, with the accepted headers', as
   assert.deepEqual(output.schools, []);
   assert.match(
     output.errors[0].message,
-    /"Upazila" is missing\. Accepted headers: .*Thana.*উপজেলা/,
+    /"Upazila" is missing\. Accepted headers include: .*Thana.*উপজেলা/,
   );
 });
 

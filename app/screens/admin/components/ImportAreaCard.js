@@ -26,24 +26,27 @@ export default function ImportAreaCard({ area, newNames, onChoose }) {
   const options = [
     type === 'upazila' && { value: name, label: t('imports.areas.create'), icon: 'plus' },
     ...areaOptions,
+    { value: null, label: t('imports.areas.leaveOut'), icon: 'close' },
   ].filter(Boolean);
   const findOption = (value) => options.find((option) => option.value === value);
+  const chosenOption = area.isAnswered ? findOption(targetName) : null;
+  const suggestedOption = suggestedName && !targetName ? findOption(suggestedName) : null;
 
   return (
     <Card>
       <SelectField
         label={title}
         hint={`${t(`imports.column.${type}`)} · ${t('imports.file.rowCount', { count: rowCount })}`}
-        icon={findOption(targetName)?.icon}
-        text={findOption(targetName)?.label}
+        icon={chosenOption?.icon}
+        text={chosenOption?.label}
         placeholder={t('imports.areas.choose')}
         onPress={() => setIsSheetOpen(true)}
       />
-      {!targetName && findOption(suggestedName) && (
+      {suggestedOption && (
         <ChipRow>
           <Chip
             icon="lightbulb-on-outline"
-            label={t('imports.areas.suggestion', { name: findOption(suggestedName).label })}
+            label={t('imports.areas.suggestion', { name: suggestedOption.label })}
             onPress={() => onChoose(suggestedName)}
           />
         </ChipRow>
@@ -51,8 +54,8 @@ export default function ImportAreaCard({ area, newNames, onChoose }) {
       <OptionSheet
         isVisible={isSheetOpen}
         title={title}
-        options={[...options, { value: null, label: t('imports.areas.leaveOut'), icon: 'close' }]}
-        value={targetName}
+        options={options}
+        value={chosenOption?.value}
         onChange={onChoose}
         onClose={() => setIsSheetOpen(false)}
       />

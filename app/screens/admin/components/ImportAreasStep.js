@@ -38,7 +38,7 @@ export default function ImportAreasStep({ list, onAnswer }) {
   const newAreas = areas.filter(({ name, targetName }) => name === targetName);
 
   function addChoices(choices) {
-    const entries = choices.map((choice) => [getAreaKey(choice), choice]);
+    const entries = choices.map((choice) => [getAreaKey(choice), { ...choice, isAnswered: true }]);
     setChoicesByKey({ ...choicesByKey, ...Object.fromEntries(entries) });
   }
 

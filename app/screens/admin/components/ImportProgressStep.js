@@ -20,7 +20,7 @@ export default function ImportProgressStep({ subject, progress, onResume }) {
   );
 
   return (
-    <ImportFrame subject={subject} step="progress" footer={footer}>
+    <ImportFrame subject={subject} step={error ? 'interrupted' : 'progress'} footer={footer}>
       <EmptyState
         drawing={error ? 'error' : 'spreadsheet'}
         title={t(error ? 'imports.progress.interrupted' : 'imports.progress.title')}

@@ -18,21 +18,21 @@ async function storeUpazila(context, actor, { parentId, name, nameBn }) {
   }
 }
 
-// A thana that is mapped to the upazila around it must not give that upazila its name.
-function isBanglaNameOf(area, name, district) {
+// An upazila that one list created has a name in that list's script only. A mapped name supplies
+// the other, unless it sounds different, as a thana mapped to the upazila around it does.
+function buildMissingName(area, name, district) {
+  const isMissing = isBangla(name) ? !area.nameBn : isBangla(area.name);
   const areaNames = describeNames([area.name], district);
-  return isBangla(name) && findSimilarName(describeNames([name], district), [areaNames]) !== null;
+  if (!isMissing || !findSimilarName(describeNames([name], district), [areaNames])) return {};
+  return { [isBangla(name) ? 'nameBn' : 'name']: formatUpazilaName(name, district) };
 }
 
 function storeAlias({ db, clock }, actor, areaId, { name, district }) {
   const reference = db.collection('areas').doc(areaId);
   return db.runTransaction(async (transaction) => {
     const area = await fetchRequiredRecord(transaction, reference);
-    const fields = { aliases: [...new Set([...area.aliases, name])] };
-    if (!area.nameBn && isBanglaNameOf(area, name, district)) {
-      fields.nameBn = formatUpazilaName(name, district);
-    }
-
+    const aliases = [...new Set([...area.aliases, name])];
+    const fields = { aliases, ...buildMissingName(area, name, district) };
     const changes = listChanges(area, fields);
     const entry = { actor, action: 'updated', subjectType: 'area', subject: area, changes };
     transaction.update(reference, { ...fields, updatedAt: FieldValue.serverTimestamp() });

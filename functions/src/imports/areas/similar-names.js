@@ -31,15 +31,16 @@ const BANGLA_LETTERS_BY_SOUND = {
 // Spellings differ most in their vowels, nasals and inner aspiration, so those are dropped.
 const SOUND_RULES = [
   [/c(?!h)|q/g, 'k'],
+  [/ক্ষ|x/g, 'kh'],
   [/[ডঢ]\u09bc/g, 'r'],
   [/য\u09bc|\u09cdয|(?<![রম])\u09cdব/g, ''],
   ...Object.entries(BANGLA_LETTERS_BY_SOUND).map(([sound, letters]) => [
     new RegExp([...letters].join('|'), 'g'),
     sound,
   ]),
-  [/k\u09cd?s|x/g, 'kh'],
   [/(?<!^[bdgjkt])h|[^bcdfghjklmnprst\d]/g, ''],
-  [/(?<!^)n(?=\D)/g, ''],
+  [/(?<!^)n/g, ''],
+  [/ks/g, 'k'],
   [/(\D)\1+/g, '$1'],
 ];
 

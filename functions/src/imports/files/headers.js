@@ -1,4 +1,5 @@
 import { CodedError, splitIntoWords } from '../../../domain/index.js';
+import { isBangla } from '../name-key.js';
 
 // Words that lists add to a header freely: "EIIN No.", "Name of the District", "জেলার নাম".
 const FILLER_WORDS = new Set(splitIntoWords('of the in no num number নং নম্বর নাম্বার'));
@@ -14,6 +15,12 @@ function listHeaderKeys(header) {
 function listCellKeys(text) {
   const readings = [text, text.replace(/([a-z])([A-Z])/g, '$1 $2'), text.split(/[(/\n]/)[0]];
   return readings.flatMap(listHeaderKeys);
+}
+
+// A column can have sixty headers, too many for a message.
+function listExampleHeaders({ headers }) {
+  const englishHeaders = headers.filter((header) => !isBangla(header));
+  return [...englishHeaders.slice(0, 8), ...headers.filter(isBangla).slice(0, 4)];
 }
 
 /**
@@ -74,10 +81,10 @@ export function createHeaderMatcher(columns) {
         .map(({ texts }) => locateColumns(texts))
         .sort((first, second) => second.size - first.size);
       const column = requiredColumns.find((candidate) => !bestMatch.has(candidate));
-      const headers = columns[column].headers.join(', ');
+      const headers = listExampleHeaders(columns[column]).join(', ');
       return new CodedError(
         'import_missing_column',
-        `Column "${column}" is missing. Accepted headers: ${headers}.`,
+        `Column "${column}" is missing. Accepted headers include: ${headers}.`,
         { column, headers },
       );
     },

@@ -11,6 +11,8 @@ const EMPTY_CELL_PATTERN = /^(?:[-–—]+|#?n\/?a|nan|none|null|nil|নেই|�
 // A cell that holds an EIIN or a phone number, as no title or header does.
 const IDENTIFIER_PATTERN = /^\P{L}*\p{Nd}{6}\P{L}*$/u;
 
+const SERIAL_NUMBER_PATTERN = /^\(?\p{Nd}{0,4}[.)।]?$/u;
+
 async function readSheets(bytes, limits, headerMatcher) {
   if (ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length))) {
     const { readXlsx } = await import('./read-xlsx.js');
@@ -27,6 +29,11 @@ function cleanCell(text = '') {
 
 function hasIdentifier(texts) {
   return texts.some((text) => text.length < 30 && IDENTIFIER_PATTERN.test(text));
+}
+
+// Official lists number their columns below the header, and number rows that stay empty.
+function isNumberingRow(texts) {
+  return texts.every((text) => SERIAL_NUMBER_PATTERN.test(text.trim()));
 }
 
 function readCells(texts, { indexByColumn, cellCount }) {
@@ -51,7 +58,7 @@ function readSheet({ name, rows }, headerMatcher) {
       const indexByColumn = headerMatcher.matchHeader(texts);
       if (indexByColumn) header = { indexByColumn, cellCount: texts.length };
       if (!header) titles.add(texts.join(''));
-      if (indexByColumn || titles.has(texts.join(''))) continue;
+      if (indexByColumn || titles.has(texts.join('')) || isNumberingRow(texts)) continue;
     }
     const content = header ? readCells(texts, header) : { cells: {}, cause: { code: 'no_header' } };
     dataRows.push({ rowNumber, ...content });
