@@ -7,9 +7,9 @@ import Icon from './Icon.js';
 import RadioGroup from './RadioGroup.js';
 
 /** One choice among a few `options`, each a tile with an icon. */
-export default function OptionTiles(props) {
+export default function OptionTiles({ columnCount, ...props }) {
   const { colors } = useTheme();
-  const minWidth = `${Math.floor(88 / props.options.length)}%`;
+  const minWidth = `${Math.floor(88 / (columnCount ?? props.options.length))}%`;
 
   function renderOption({ label, icon }, isSelected) {
     const surfaceStyle = isSelected

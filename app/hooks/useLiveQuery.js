@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useIsAppActive } from './useIsAppActive.js';
 import { useSavedQuery } from './useSavedQuery.js';
 import { useServices } from './useServices.js';
 
@@ -13,7 +14,7 @@ export function useLiveQuery(key, subscribe, { restartKey, ...options } = {}) {
   const services = useServices();
   const cacheKey = key && JSON.stringify(key);
   const [result, setResult] = useState({});
-  const [isAppActive, setIsAppActive] = useState(true);
+  const isAppActive = useIsAppActive();
   const [restartCount, setRestartCount] = useState(0);
 
   const startListener = useEffectEvent(() => {
@@ -24,7 +25,6 @@ export function useLiveQuery(key, subscribe, { restartKey, ...options } = {}) {
     return subscribe(services, handleData, handleError);
   });
 
-  useEffect(() => services.appState.subscribe(setIsAppActive), [services]);
   useEffect(
     () => (cacheKey && isAppActive ? startListener() : undefined),
     [cacheKey, isAppActive, restartCount, restartKey],

@@ -59,7 +59,7 @@ export default function RoleTabs() {
           key={tab.name}
           name={tab.name}
           component={tab.component}
-          options={{ icon: tab.icon, badgeCount: tab === OUTBOX_TAB ? counts.waiting : 0 }}
+          options={{ icon: tab.icon, badgeCount: tab === OUTBOX_TAB ? counts.unsent : 0 }}
         />
       ))}
     </Tab.Navigator>
