@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.xxl,
     borderBottomRightRadius: RADIUS.xxl,
   },
+  text: { flex: 1 },
 });
