@@ -84,4 +84,17 @@ describe('an officer’s day', () => {
       [4],
     );
   });
+
+  it('has the received visit in the saved schools, ready for the next offline day', async () => {
+    await page.waitForFunction((uid) => {
+      const { schools, isRefreshing } = globalThis.devServices.schoolCache
+        .getUserCache(uid)
+        .getState();
+      return !isRefreshing && schools[0].lastVisitAtMs !== null;
+    }, officer.id);
+    await setOffline(true);
+    await restart();
+    await searchEiin(page, '108472');
+    await page.getByText('4.0 out of 5').waitFor();
+  });
 });

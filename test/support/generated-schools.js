@@ -1,5 +1,7 @@
 // Fictional schools whose names are distributed like real ones: thousands of similar village
 // names, and a few words such as "High School" that most of them share.
+import { createRandom } from '../../dev/seed/random.js';
+
 const SCHOOLS_PER_UPAZILA = 74;
 
 const parsePairs = (text) => text.split(',').map((pair) => pair.trim().split(':'));
@@ -20,16 +22,12 @@ export const GENERATED_DIVISION_ID = 'division';
 
 /** Returns `schoolCount` schools of one division, the same ones on every call. */
 export function generateSchools(schoolCount) {
-  let seed = 1;
-  function pickItem(items) {
-    seed = (seed * 48271) % 2147483647;
-    return items[seed % items.length];
-  }
+  const { drawItem } = createRandom('schools');
 
   return Array.from({ length: schoolCount }, (_, index) => {
-    const syllables = Array.from({ length: pickItem([2, 3]) }, () => pickItem(SYLLABLES));
-    const village = [...syllables, pickItem(VILLAGE_SUFFIXES)];
-    const words = [village, [pickItem(QUALIFIERS)], [pickItem(INSTITUTION_TYPES)]];
+    const syllables = Array.from({ length: drawItem([2, 3]) }, () => drawItem(SYLLABLES));
+    const village = [...syllables, drawItem(VILLAGE_SUFFIXES)];
+    const words = [village, [drawItem(QUALIFIERS)], [drawItem(INSTITUTION_TYPES)]];
     const [name, nameBn] = [0, 1].map((languageIndex) =>
       words
         .map((parts) => parts.map((pair) => pair[languageIndex]).join(''))
@@ -43,7 +41,7 @@ export function generateSchools(schoolCount) {
       name,
       nameBn,
       level: 'secondary',
-      mmcCount: pickItem([1, 2, 3, 4]),
+      mmcCount: drawItem([1, 2, 3, 4]),
       areaId,
       areaPath: [GENERATED_DIVISION_ID, 'district', areaId],
       lat: 23.8583,
