@@ -44,7 +44,7 @@ export async function seedProject() {
 
   return runWithoutTriggers(async () => {
     const nowMs = Date.now();
-    const registrationContext = createContextAt(nowMs - (SEEDED_DAY_COUNT + 1) * DAY_MS);
+    const registrationContext = createContextAt(nowMs - (SEEDED_DAY_COUNT + 7) * DAY_MS);
     const schools = await registerSchools(registrationContext);
     const users = await registerUsers(registrationContext, schools);
 

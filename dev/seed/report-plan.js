@@ -1,6 +1,5 @@
 // Plans five weeks of fictional reports. The plan depends only on its arguments.
 import {
-  addDaysToDateKey,
   CONTENT_TYPES,
   DAY_MS,
   EVALUATION_CRITERIA,
@@ -39,8 +38,10 @@ const ANOMALIES = [
 ];
 const ANOMALY_INTERVAL = 8;
 
-function isWeekend(dateKey) {
-  return new Date(dateKey).getUTCDay() >= 5;
+/** Returns 1 for a Friday, 2 for a Saturday and 0 for a school day. */
+function countDaysIntoWeekend(daysAgo, nowMs) {
+  const weekday = new Date(formatDateKey(nowMs - daysAgo * DAY_MS)).getUTCDay();
+  return Math.max(0, weekday - 4);
 }
 
 // Lessons are from 09:00 to 15:00. Today's are moved earlier, so that today has reports at any
@@ -88,8 +89,8 @@ function planLesson(random, { school, teacher }) {
 function planTeacherDay({ school, teacher, daysAgo, nowMs }) {
   const random = createRandom(`${teacher.username}:${daysAgo}`);
   const { probability, lastDaysAgo } = REPORTING_PATTERNS[school.reporting];
-  const dateKey = addDaysToDateKey(formatDateKey(nowMs), -daysAgo);
-  const isDrawn = random.drawBoolean(isWeekend(dateKey) ? probability / 8 : probability);
+  const isWeekend = countDaysIntoWeekend(daysAgo, nowMs) > 0;
+  const isDrawn = random.drawBoolean(isWeekend ? probability / 8 : probability);
   if (daysAgo < lastDaysAgo || (daysAgo > lastDaysAgo && !isDrawn)) return [];
 
   const { startMs, endMs } = getLessonWindow(daysAgo, nowMs);
@@ -146,8 +147,11 @@ function planSchool({ school, schoolIndex, users, nowMs }) {
   const officer = users.find(
     ({ role, areaIds }) => role === 'officer' && areaIds.some((id) => school.areaPath.includes(id)),
   );
-  // A visit every three weeks, staggered so that some schools have one today.
-  const visitDays = daysAgoList.filter((daysAgo) => (daysAgo + schoolIndex * 3 + 18) % 21 === 0);
+  // A visit every three weeks, staggered so that some schools have one today. An earlier one that
+  // falls on a weekend moves to the Thursday before.
+  const visitDays = daysAgoList
+    .filter((daysAgo) => (daysAgo + schoolIndex * 3 + 18) % 21 === 0)
+    .map((daysAgo) => (daysAgo === 0 ? 0 : daysAgo + countDaysIntoWeekend(daysAgo, nowMs)));
   return [
     ...teachers.flatMap((teacher) =>
       daysAgoList.flatMap((daysAgo) => planTeacherDay({ school, teacher, daysAgo, nowMs })),
