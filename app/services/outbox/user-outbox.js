@@ -4,21 +4,17 @@ import { createItemStore } from './item-store.js';
 import { createSender } from './sender.js';
 import { createSentHistory } from './sent-history.js';
 
-/** Returns the outbox of the user `uid`. It reads and sends no other user's items. */
-export function createUserOutbox({ uid, device, session, gateway, mediaStore, photoCache }) {
+/**
+ * Returns the outbox of the user `uid`. It reads and sends no other user's items. `dependencies`
+ * are `{ uid, device, session, gateway, mediaStore, photoCache }`.
+ */
+export function createUserOutbox(dependencies) {
+  const { uid, device, session } = dependencies;
   const { storage, files, network, appState, clock, createId } = device;
   const store = createItemStore({ storage, uid });
   const sentHistory = createSentHistory({ storage, uid });
   const drafts = createDrafts({ uid, store, sentHistory, files, createId });
-  const delivery = createDelivery({
-    uid,
-    store,
-    sentHistory,
-    gateway,
-    mediaStore,
-    photoCache,
-    device,
-  });
+  const delivery = createDelivery({ ...dependencies, store, sentHistory });
   const sender = createSender({ store, delivery, network, clock, isOwnerSignedIn });
 
   function isOwnerSignedIn() {

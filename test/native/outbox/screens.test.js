@@ -1,5 +1,5 @@
 import { CodedError, HOUR_MS } from '@pathchitra/functions/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import Confirmation from '../../../app/screens/common/confirmation.js';
 import Outbox from '../../../app/screens/common/outbox.js';

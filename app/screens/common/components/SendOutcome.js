@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
 import Drawing from '../../../components/Drawing.js';
@@ -16,12 +16,10 @@ const OUTCOME_STYLES = {
   queued: { drawing: 'queued', tone: 'warning' },
   rejected: { drawing: 'error', tone: 'danger' },
 };
-const SHORT_SCREEN_HEIGHT = 700;
 
 /** The drawing and text of a send's `outcome`, above the outbox `item` that it concerns. */
 export default function SendOutcome({ outcome, item }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const { drawing, tone } = OUTCOME_STYLES[outcome];
   const color = useTheme().colors.tones[tone].text;
   const title = t(`outbox.confirmation.${outcome}.title`);
@@ -31,7 +29,7 @@ export default function SendOutcome({ outcome, item }) {
   return (
     <View style={styles.outcome}>
       <FadeIn key={outcome} style={styles.summary}>
-        <Drawing name={drawing} width={height < SHORT_SCREEN_HEIGHT ? 120 : 240} />
+        <Drawing name={drawing} />
         <View style={styles.title}>
           {outcome === 'sending' && <ActivityIndicator aria-hidden color={color} />}
           <AppText role="heading" variant="title" align="center" style={{ color }}>
