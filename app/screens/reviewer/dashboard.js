@@ -12,6 +12,7 @@ import { useLatestReports } from '../../hooks/useLatestReports.js';
 import { useLiveStats } from '../../hooks/useLiveStats.js';
 import { useStatsFilters } from '../../hooks/useStatsFilters.js';
 import { useStatsText } from '../../hooks/useStatsText.js';
+import { sumAreaCounts } from '../../utils/area-counts.js';
 import { buildLatestReportsFilter } from '../../utils/dashboard/report-filter.js';
 import DashboardShortcuts from './components/DashboardShortcuts.js';
 import FollowUpNotice from './components/FollowUpNotice.js';
@@ -44,7 +45,9 @@ export default function Dashboard({ navigation }) {
   const reportFilter = scope && buildLatestReportsFilter(filters);
   const reportsQuery = useLatestReports(reportFilter, MAPPED_REPORT_COUNT);
   const queries = [areasQuery, statsQuery, followUpQuery, reportsQuery];
+  const refetchAll = () => queries.forEach((query) => query.refetch());
   const reports = reportsQuery.data;
+  const hasSchools = Boolean(scope) && sumAreaCounts(scope.areas, level).schoolCount > 0;
 
   // Without a connection both listeners fail, and the statistics already say so.
   const showsReports = Boolean(scope) && (Boolean(reports) || !statsQuery.error);
@@ -56,10 +59,10 @@ export default function Dashboard({ navigation }) {
       title={scope ? formatScopeName(scope) : t('tabs.Dashboard')}
       subtitle={<LiveStatus query={statsQuery} />}
       isRefreshing={queries.some((query) => query.isRefreshing)}
-      onRefresh={() => queries.forEach((query) => query.refetch())}
+      onRefresh={refetchAll}
     >
       <StatsFilters filters={filters} />
-      <QueryView query={statsQuery} skeleton={STATS_SKELETON}>
+      <QueryView query={{ ...statsQuery, refetch: refetchAll }} skeleton={STATS_SKELETON}>
         {(stats) => (
           <>
             <StatsSummary stats={stats} filters={filters} />
@@ -67,11 +70,13 @@ export default function Dashboard({ navigation }) {
           </>
         )}
       </QueryView>
-      <FollowUpNotice
-        listName="last7Days"
-        count={followUpQuery.data}
-        onPress={() => navigation.navigate('FollowUp', { selection })}
-      />
+      {hasSchools && (
+        <FollowUpNotice
+          listName="last7Days"
+          count={followUpQuery.data}
+          onPress={() => navigation.navigate('FollowUp', { selection })}
+        />
+      )}
       <DashboardShortcuts selection={selection} />
 
       {showsReports && (

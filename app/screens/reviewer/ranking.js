@@ -37,7 +37,7 @@ export default function Ranking({ navigation, route }) {
   const header = (
     <>
       <StatsFilters filters={filters} showsArea={false} />
-      {total && <RankingRow name={formatScopeName(scope)} row={total} />}
+      {total && <RankingRow name={t('dashboard.column.total')} row={total} />}
       {total && <RegisteredTodayNote period={period} mmcCount={total.mmcCount} />}
     </>
   );
@@ -45,7 +45,7 @@ export default function Ranking({ navigation, route }) {
   return (
     <Screen
       title={t(`dashboard.ranking.title.${rankedType}`)}
-      subtitle={formatPeriod(period)}
+      subtitle={scope && `${formatScopeName(scope)} · ${formatPeriod(period)}`}
       isScrollable={false}
     >
       <QueryList

@@ -35,9 +35,10 @@ export function createStatsText(
     return flaggedCount > 0 ? t(`dashboard.stat.flagged.${kind}`, { count, flaggedCount }) : null;
   }
 
-  /** Lists the four statistics as the props of StatTile. A null `dailyAverage` is left out. */
+  /** Lists the four statistics as the props of StatTile. `dailyAverage` is null for a single day. */
   function listStatistics({ values, mmcCount, dailyAverage }) {
     const { activeMmc, classReports, visits, evaluationCount } = values;
+    const showsDetails = dailyAverage !== null;
     return [
       {
         gradient: 'violet',
@@ -46,7 +47,7 @@ export function createStatsText(
         value: formatNumber(activeMmc),
         suffix: t('dashboard.stat.outOf', { total: mmcCount }),
         caption:
-          dailyAverage !== null &&
+          showsDetails &&
           t('dashboard.stat.dailyAverage', { average: formatNumber(dailyAverage, 1) }),
       },
       {
@@ -54,14 +55,14 @@ export function createStatsText(
         icon: 'camera-outline',
         label: t('dashboard.stat.classReports'),
         value: formatNumber(classReports),
-        suffix: formatFlagged('class', classReports, values.flaggedClassReports),
+        caption: formatFlagged('class', classReports, values.flaggedClassReports),
       },
       {
         gradient: 'green',
         icon: 'clipboard-check-outline',
         label: t('dashboard.stat.visits'),
         value: formatNumber(visits),
-        suffix: formatFlagged('visit', visits, values.flaggedVisits),
+        caption: formatFlagged('visit', visits, values.flaggedVisits),
       },
       {
         gradient: 'pink',
@@ -69,7 +70,7 @@ export function createStatsText(
         label: t('dashboard.stat.averageScore'),
         value: formatScore(values),
         suffix: evaluationCount > 0 && t('dashboard.stat.outOf', { total: SCORE_RANGE.max }),
-        caption: t('dashboard.stat.evaluations', { count: evaluationCount }),
+        caption: showsDetails && t('dashboard.stat.evaluations', { count: evaluationCount }),
       },
     ];
   }

@@ -152,12 +152,14 @@ export function renderStyles(fonts) {
         vertical-align: top;
       }
       .total td {
-        border-top: 1pt solid ${colors.text};
-        border-bottom: 0;
+        background: ${colors.track};
         font-weight: 600;
       }
       .number {
         text-align: right;
+      }
+      td.number {
+        white-space: nowrap;
       }
       ul {
         padding-left: 12pt;

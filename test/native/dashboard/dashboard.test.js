@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@pathchitra/functions/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import Dashboard from '../../../app/screens/reviewer/dashboard.js';
 import { buildDailyStats, buildStats } from '../../support/sample-statistics.js';
@@ -62,7 +62,8 @@ describe('the statistics', () => {
     await renderDashboard({
       totalStats: [buildStats({ activeMmc: 2, classReports: 3, flaggedClassReports: 1 })],
     });
-    ['Active classrooms: 2 of 40', 'Teacher reports: 3 reports (1 flagged)'].forEach(expectTile);
+    expectTile('Active classrooms: 2 of 40');
+    expect(screen.getByText('3 reports (1 flagged)')).toBeOnTheScreen();
   });
 
   it("give the daily average beside a week's active classrooms", async () => {
@@ -111,6 +112,14 @@ describe('the statistics', () => {
   it('describe their chart in words', async () => {
     await renderDashboard({ dailyStats: buildDailyStats({ '2027-01-05': 9, '2027-01-10': 2 }) });
     expect(screen.getByRole('img', { name: /Highest: 9 on Tuesday, 5 January/ })).toBeOnTheScreen();
+  });
+
+  it('show the count of a touched bar', async () => {
+    await renderDashboard({ dailyStats: buildDailyStats({ '2026-12-29': 99 }) });
+    const chart = screen.getByRole('img', { name: /^Active classrooms by day/ });
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280 } } });
+    fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 30 } });
+    expect(screen.getByText('99', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('list the days of their chart as a table', async () => {

@@ -26,7 +26,7 @@ async function playDashboard({ openApp, capture }) {
   await waitUntilLive(page);
   await captureWithText('not reported in 7 days', 'dashboard-today');
   await page.locator('img').nth(4).waitFor({ state: 'attached' });
-  await scrollToText('Ranking');
+  await scrollToText('not reported in 7 days');
   await capture(page, 'dashboard-latest');
   await scrollToText('On the map');
   await capture(page, 'dashboard-map');
@@ -34,9 +34,11 @@ async function playDashboard({ openApp, capture }) {
   await captureWithText(/^Class \d/, 'dashboard-all-reports');
   await pressButton('Back');
 
-  const monthName = await selectPreviousMonth(page);
-  await captureWithText('registered today', 'dashboard-earlier-month');
-  await pressButton(monthName);
+  await selectPreviousMonth(page);
+  await page.getByText('registered today').waitFor();
+  await page.getByRole('img', { name: 'Active classrooms by day' }).click();
+  await capture(page, 'dashboard-earlier-month');
+  await pressButton('Earlier month');
   await capture(page, 'dashboard-month-sheet');
   await pressButton('Close');
   await pressButton('Show as a table');
@@ -86,6 +88,11 @@ async function playNationalScreens({ openApp, capture }) {
   await captureWithText('Savar', 'ranking-upazilas');
   await openRankingRow(page, 'Savar');
   await captureWithText('Shapla Model High School', 'ranking-schools');
+  await pressButton('Back');
+  await openRankingRow(page, 'Dohar');
+  await pressButton('Level: All levels');
+  await selectOption('Higher secondary');
+  await captureWithText('No schools here', 'ranking-empty');
   await close();
 }
 

@@ -28,7 +28,7 @@ export default function DashboardShortcuts({ selection }) {
           style={styles.shortcut}
         >
           <IconDisc icon={icon} />
-          <AppText variant="caption" weight="semibold" align="center">
+          <AppText variant="caption" weight="semibold" align="center" maxFontSizeMultiplier={1.6}>
             {t(labelKey)}
           </AppText>
         </Card>

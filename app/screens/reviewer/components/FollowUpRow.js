@@ -19,7 +19,6 @@ export default function FollowUpRow({ school, areaName }) {
 
   return (
     <ListRow
-      icon="school-outline"
       title={getName(school)}
       subtitle={`${t('common.eiin', { eiin: formatDigits(eiin) })} · ${areaName}`}
       onPress={() => navigation.navigate('SchoolDetail', { schoolId: id })}

@@ -18,28 +18,41 @@ export default function StatsFilters({ filters, periodChoice = 'any', showsArea 
   const { t } = useTranslation();
   const { formatLevel, formatPeriod } = useStatsText();
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
-
-  const showsMonthName = periodChoice === 'month' || period.isEarlier;
-  const monthChip = periodChoice !== 'none' && (
-    <Chip
-      icon="calendar-month-outline"
-      label={showsMonthName ? formatPeriod(period) : t('dashboard.filter.earlierMonth')}
-      trailingIcon="chevron-down"
-      isSelected={showsMonthName}
-      onPress={() => setIsMonthSheetOpen(true)}
-    />
-  );
+  const openMonthSheet = () => setIsMonthSheetOpen(true);
 
   return (
     <View style={styles.filters}>
       {periodChoice === 'any' && (
-        <SegmentedControl
-          options={PERIOD_TYPES.map((value) => ({ value, label: t(`dashboard.period.${value}`) }))}
-          value={period.isEarlier ? null : period.type}
-          onChange={(periodType) => updateSelection({ periodType, monthKey: null })}
-        />
+        <View style={styles.periodRow}>
+          <View style={styles.periods}>
+            <SegmentedControl
+              options={PERIOD_TYPES.map((value) => ({
+                value,
+                label: t(`dashboard.period.${value}`),
+              }))}
+              value={period.isEarlier ? null : period.type}
+              onChange={(periodType) => updateSelection({ periodType, monthKey: null })}
+            />
+          </View>
+          <IconButton
+            icon="calendar-month-outline"
+            label={t('dashboard.filter.earlierMonth')}
+            color={period.isEarlier ? 'onBrand' : 'text'}
+            fill={period.isEarlier ? 'brand' : 'track'}
+            onPress={openMonthSheet}
+          />
+        </View>
       )}
-      <ChipRow isScrollable={periodChoice === 'any'}>
+      <ChipRow>
+        {periodChoice === 'month' && (
+          <Chip
+            isSelected
+            icon="calendar-month-outline"
+            label={formatPeriod(period)}
+            trailingIcon="chevron-down"
+            onPress={openMonthSheet}
+          />
+        )}
         {showsArea && scope && (
           <AreaFilterChips
             knownAreas={knownAreas}
@@ -55,7 +68,6 @@ export default function StatsFilters({ filters, periodChoice = 'any', showsArea 
           value={level}
           onChange={(value) => updateSelection({ level: value })}
         />
-        {monthChip}
       </ChipRow>
       {isMonthSheetOpen && (
         <MonthSheet
@@ -71,4 +83,6 @@ export default function StatsFilters({ filters, periodChoice = 'any', showsArea 
 
 const styles = StyleSheet.create({
   filters: { gap: SPACING.sm, marginBottom: -SPACING.xs },
+  periodRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  periods: { flex: 1 },
 });

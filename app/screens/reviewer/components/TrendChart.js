@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import AppText from '../../../components/AppText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
@@ -78,9 +78,14 @@ export default function TrendChart({ trend, selectedDay, label, onSelect }) {
     >
       <View aria-hidden style={styles.content}>
         <Svg width={width} height={PLOT_HEIGHT}>
+          <Path
+            d={`M${getCenterX(selectedDay)} 0V${PLOT_HEIGHT}`}
+            stroke={colors.chartHighlight}
+            strokeDasharray="2 3"
+          />
           {trend.map(renderBar)}
         </Svg>
-        {renderLabel(selectedDay, selectedDay.activeMmc, PLOT_HEIGHT - getBarHeight(selectedDay))}
+        {renderLabel(selectedDay, selectedDay.activeMmc, 0)}
         {trend.map(renderDateLabel)}
       </View>
     </Pressable>
