@@ -11,9 +11,9 @@ import StatusPill from './StatusPill.js';
 
 /**
  * A received report in a list. It opens the report, unless `onPress(report)` is given.
- * `showsSchool` suits a list of many schools, and `showsAuthor` a list of one.
+ * `showsSchool` suits a list of many schools, and `detail` adds a line of text.
  */
-function ReportRow({ report, showsSchool = false, showsAuthor = false, onPress }) {
+function ReportRow({ report, showsSchool = false, detail, onPress }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime, getName } = useFormatter();
   const getReportTitle = useReportTitle();
@@ -22,7 +22,7 @@ function ReportRow({ report, showsSchool = false, showsAuthor = false, onPress }
   const [title, ...subtitleLines] = [
     showsSchool && getName(report.schoolSnapshot),
     getReportTitle(report),
-    showsAuthor && report.authorName,
+    detail,
     formatRelativeDateTime(report.capturedAtMs),
   ].filter(Boolean);
 

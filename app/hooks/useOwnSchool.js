@@ -7,8 +7,13 @@ import { useCurrentUser } from './useCurrentUser.js';
  */
 export function useOwnSchool() {
   const { id: uid, schoolId } = useCurrentUser();
-  const { currentData: fetchedSchool, error, refetch } = useGetOwnSchoolQuery({ uid, schoolId });
-  const storedSchool = useGetStoredOwnSchoolQuery({ uid, schoolId }).currentData ?? undefined;
+  const fetched = useGetOwnSchoolQuery({ uid, schoolId });
+  const stored = useGetStoredOwnSchoolQuery({ uid, schoolId });
+  const storedSchool = stored.currentData ?? undefined;
 
-  return { data: fetchedSchool === undefined ? storedSchool : fetchedSchool, error, refetch };
+  return {
+    data: fetched.currentData === undefined ? storedSchool : fetched.currentData,
+    error: fetched.error,
+    refetch: () => Promise.all([fetched.refetch(), stored.refetch()]),
+  };
 }

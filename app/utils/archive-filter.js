@@ -1,7 +1,10 @@
 import { OPEN_DATE_RANGE, toTimeBounds } from './date-ranges.js';
 
-/** The archive's choices before the user narrows the list. */
-export const EMPTY_ARCHIVE_SELECTION = { ...OPEN_DATE_RANGE, kind: null, status: null };
+/**
+ * The archive's choices before the user narrows the list. `type` is a report kind or, since a
+ * teacher has only class reports, their content type.
+ */
+export const EMPTY_ARCHIVE_SELECTION = { ...OPEN_DATE_RANGE, type: null, status: null };
 
 const SCOPES_BY_ROLE = {
   teacher: ['ownReports'],
@@ -16,15 +19,14 @@ export function listArchiveScopes(role, school) {
 
 /** Builds the report filter for one of `listArchiveScopes` and the user's `selection`. */
 export function buildArchiveFilter({ scope, user, school, selection }) {
+  const { type, status } = selection;
   const scopeFilters = {
-    ownReports: { teacherId: user.id },
+    ownReports: { teacherId: user.id, contentType: type },
     ownVisits: { officerId: user.id },
-    ownArea: { ownAreaIds: user.areaIds, kind: selection.kind },
-    school: { ownAreaIds: user.areaIds, kind: selection.kind, schoolId: school?.id },
+    ownArea: { ownAreaIds: user.areaIds, kind: type },
+    school: { ownAreaIds: user.areaIds, kind: type, schoolId: school?.id },
   };
-  return {
-    ...scopeFilters[scope],
-    ...toTimeBounds(selection),
-    ...(selection.status && { status: selection.status }),
-  };
+  const filter = { ...scopeFilters[scope], ...toTimeBounds(selection), status };
+  // Without its empty choices, a teacher's filter equals Home's and shares its saved result.
+  return Object.fromEntries(Object.entries(filter).filter(([, value]) => value !== null));
 }

@@ -36,9 +36,8 @@ function setLocationMocked(isMocked) {
   }, isMocked);
 }
 
-/** Waits for the confirmation, and returns the text of the report's row on Home. */
-async function readSentRow() {
-  await page.getByRole('heading', { name: 'Report sent' }).waitFor();
+/** Waits until the report is sent and Home is back, and returns the text of the report's row. */
+function readSentRow() {
   return page.getByRole('button', { name: /Class 8 · Mathematics.*Sent/ }).innerText();
 }
 
@@ -122,6 +121,7 @@ describe('a teacher’s sent reports', () => {
   it('show a flag’s reason on return to the archive', async () => {
     await page.getByRole('tab', { name: 'Archive' }).click();
     await page.getByRole('button', { name: 'Dates: Any date' }).waitFor();
+    await page.getByRole('button', { name: /^Class 6 · English.*Sent/ }).waitFor();
     const reviewer = await createUser({ role: 'reviewer', areaIds: [school.areaId] });
     await reviewReport({ reviewer, report, status: 'flagged', reason: 'The room is empty' });
     await page.getByRole('tab', { name: 'Home' }).click();
@@ -159,7 +159,7 @@ describe('a new class report', () => {
       ),
     );
     await reportClass(page);
-    await page.getByRole('heading', { name: 'Report sent' }).waitFor();
+    await readSentRow();
     const { docs } = await serverContext.db
       .collection('classReports')
       .where('teacherId', '==', teacher.id)

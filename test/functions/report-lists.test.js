@@ -32,6 +32,7 @@ describe('reports service', () => {
       school,
       capturedAtMs: SHARED_TIME_MS - HOUR_MS,
       capture: { accuracyM: 250 },
+      fields: { contentType: 'video' },
     });
     await reviewReport({ reviewer, report: oldestReport, status: 'flagged' });
     newestVisit = await sendVisitReport({
@@ -115,6 +116,11 @@ describe('reports service', () => {
 
   it('filters by school level', async () => {
     assert.deepEqual(await fetchAreaIds({ level: 'primary' }), [newestVisit.id]);
+  });
+
+  it('filters by content type', async () => {
+    const page = await teacherReports.fetchPage({ teacherId: teacher.id, contentType: 'video' });
+    assert.deepEqual(listIds(page.items), [oldestReport.id]);
   });
 
   it('filters by status', async () => {

@@ -94,6 +94,7 @@ export default {
     contentType: 'কনটেন্টের ধরন',
     note: 'মন্তব্য (ঐচ্ছিক)',
     notePlaceholder: 'পর্যালোচককে কিছু জানানোর থাকলে লিখুন',
+    deleteInOutbox: 'খসড়াটি মুছতে আউটবক্সে যান',
     incomplete: 'এখনো বাকি: {{fields}}',
   },
   archive: {

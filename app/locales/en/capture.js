@@ -97,6 +97,7 @@ export default {
     contentType: 'Content type',
     note: 'Note (optional)',
     notePlaceholder: 'Anything the reviewer should know',
+    deleteInOutbox: 'Go to the outbox to delete this draft',
     incomplete: 'Still needed: {{fields}}',
   },
   archive: {

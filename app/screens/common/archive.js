@@ -32,12 +32,17 @@ export default function Archive({ navigation, route }) {
 
   function selectScope(nextScope) {
     setScope(nextScope);
-    setSelection({ ...selection, kind: null });
+    setSelection({ ...selection, type: null });
   }
 
   function getSubtitle() {
     if (school) return getName(school);
     return scopes.length === 1 ? t(`capture.archive.${scope}`) : undefined;
+  }
+
+  function getRowDetail({ authorName, contentType, topic }) {
+    if (scope === 'ownReports') return `${topic} · ${t(`reports.contentType.${contentType}`)}`;
+    return scope === 'school' ? authorName : null;
   }
 
   const header = (
@@ -49,7 +54,7 @@ export default function Archive({ navigation, route }) {
           onChange={selectScope}
         />
       )}
-      <ArchiveFilters value={selection} showsKind={!isOwnWork} onChange={setSelection} />
+      <ArchiveFilters scope={scope} value={selection} onChange={setSelection} />
     </>
   );
 
@@ -81,7 +86,7 @@ export default function Archive({ navigation, route }) {
           <ReportRow
             report={item}
             showsSchool={scope === 'ownVisits' || scope === 'ownArea'}
-            showsAuthor={scope === 'school'}
+            detail={getRowDetail(item)}
           />
         )}
       />

@@ -3,6 +3,7 @@ import {
   CONTENT_TYPES,
   listGrades,
   listSubjectsOfGrades,
+  REJECTION_CODES,
   TEXT_LIMITS,
 } from '@pathchitra/functions/domain';
 import { useWatch } from 'react-hook-form';
@@ -33,7 +34,7 @@ const CONTENT_TYPE_ICONS = {
 };
 
 /** The form of a class report's draft. Every change is saved, so leaving it loses nothing. */
-export default function ClassDetails({ route }) {
+export default function ClassDetails({ navigation, route }) {
   const { itemId } = route.params;
   const { t } = useTranslation();
   const { getName } = useFormatter();
@@ -63,9 +64,16 @@ export default function ClassDetails({ route }) {
     if (nextGrade && !isSubjectOfGrade(subject, nextGrade)) setValue('subject', '');
   }
 
+  // The limits depend on the capture time, so neither waiting nor editing lets such a draft pass.
+  const outboxLinkProps = {
+    role: 'button',
+    actionLabel: t('capture.details.deleteInOutbox'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Outbox' }),
+  };
+
   const footer = (
     <>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} {...(REJECTION_CODES.includes(error?.code) && outboxLinkProps)} />
       {invalidLabels.length > 0 && (
         <Field error={t('capture.details.incomplete', { fields: invalidLabels.join(', ') })} />
       )}

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import HomeScreen from '../../components/HomeScreen.js';
-import StatTile from '../../components/StatTile.js';
-import TileGrid from '../../components/TileGrid.js';
+import ReportCountTiles from '../../components/ReportCountTiles.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useFormatter } from '../../hooks/useFormatter.js';
 import { useLatestReports } from '../../hooks/useLatestReports.js';
 import { useMonthlyReportCount } from '../../hooks/useMonthlyReportCount.js';
 import { useOutbox } from '../../hooks/useOutbox.js';
@@ -14,14 +12,13 @@ import NewFlagNotices from './components/NewFlagNotices.js';
 import SchoolCard from './components/SchoolCard.js';
 
 /** The teacher's first tab: the school, the button that reports a class, and the latest reports. */
-export default function TeacherHome({ navigation }) {
+export default function TeacherHome() {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const ownReportsFilter = { teacherId: useCurrentUser().id };
   const schoolQuery = useOwnSchool();
   const reportsQuery = useLatestReports(ownReportsFilter);
   const sentCountQuery = useMonthlyReportCount(ownReportsFilter);
-  const { items, counts, sendNow } = useOutbox();
+  const { items, sendNow } = useOutbox();
 
   function refreshHome() {
     sendNow();
@@ -31,22 +28,10 @@ export default function TeacherHome({ navigation }) {
   return (
     <HomeScreen isRefreshing={sentCountQuery.isRefreshing} onRefresh={refreshHome}>
       <SchoolCard query={schoolQuery}>
-        <TileGrid>
-          <StatTile
-            gradient="green"
-            icon="check-circle-outline"
-            label={t('capture.home.sentThisMonth')}
-            value={sentCountQuery.data === undefined ? '–' : formatNumber(sentCountQuery.data)}
-            onPress={() => navigation.navigate('Archive')}
-          />
-          <StatTile
-            gradient="pink"
-            icon="tray-arrow-up"
-            label={t('capture.home.waiting')}
-            value={formatNumber(counts.waiting)}
-            onPress={() => navigation.navigate('Outbox')}
-          />
-        </TileGrid>
+        <ReportCountTiles
+          monthLabel={t('capture.home.sentThisMonth')}
+          monthCount={sentCountQuery.data}
+        />
       </SchoolCard>
       <NewFlagNotices />
       <MyReports query={reportsQuery} outboxItems={items} />

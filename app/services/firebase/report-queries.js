@@ -15,6 +15,7 @@ const DEFAULT_ORDER_FIELD = 'capturedAt';
  * @property {{ id: string, type: string }} [area] One area within `ownAreaIds`.
  * @property {string} [schoolId]
  * @property {string} [level]
+ * @property {string} [contentType]
  * @property {'sent' | 'accepted' | 'flagged'} [status]
  * @property {string} [badge] One of `BADGES`, or 'any'.
  * @property {number} [fromMs] Inclusive bound on `orderField`.
@@ -37,8 +38,16 @@ export function getReportCursor(report, filter) {
 
 // Every condition is an equality, so Firestore can serve any combination by merging one
 // two-field index per condition.
-function buildEqualityConstraints({ teacherId, officerId, schoolId, level, status, badge }) {
-  const valuesByField = { teacherId, officerId, schoolId, status, 'schoolSnapshot.level': level };
+function buildEqualityConstraints(filter) {
+  const { teacherId, officerId, schoolId, level, contentType, status, badge } = filter;
+  const valuesByField = {
+    teacherId,
+    officerId,
+    schoolId,
+    contentType,
+    status,
+    'schoolSnapshot.level': level,
+  };
   if (badge) valuesByField[`hasBadge.${badge}`] = true;
   return Object.entries(valuesByField)
     .filter(([, value]) => value)

@@ -40,7 +40,8 @@ export async function replaceCameraPicture(page, bytes) {
     (uri) => {
       const { camera } = globalThis.devServices;
       const { takePicture } = camera;
-      camera.takePicture = async () => uri;
+      // Chromium logs a warning if its camera is closed before the first frame.
+      camera.takePicture = (preview) => takePicture(preview).then(() => uri);
       return { camera, takePicture };
     },
     `data:image/jpeg;base64,${bytes.toString('base64')}`,

@@ -26,11 +26,11 @@ function selectRadio(name) {
 it.each([
   ['a teacher’s own reports', {}, { teacherId: 'user-1' }],
   ['an officer’s own visits', { user: OFFICER }, { officerId: 'user-1' }],
-  ['a reviewer’s area', { user: REVIEWER }, { ownAreaIds: ['savar'], kind: null }],
+  ['a reviewer’s area', { user: REVIEWER }, { ownAreaIds: ['savar'] }],
   [
     'one school',
     { user: OFFICER, params: { school: SAMPLE_SCHOOL } },
-    { ownAreaIds: ['savar'], kind: null, schoolId: 'school-1' },
+    { ownAreaIds: ['savar'], schoolId: 'school-1' },
   ],
 ])('lists %s', async (scopeName, options, expectedFilter) => {
   const { getLastFilter } = await renderArchive([], options);
@@ -38,10 +38,10 @@ it.each([
   expect(getLastFilter()).toEqual(expectedFilter);
 });
 
-it('shows a report’s class, time, status and flag reason', async () => {
+it('shows a report’s type, time, status and flag reason', async () => {
   await renderArchive([buildReceivedReport(FLAG_FIELDS)]);
   const row = await screen.findByRole('button', { name: /Class 8 · Mathematics/ });
-  expect(row).toHaveTextContent(/Today, 9:05.*Flagged.*Reason: No screen is visible/);
+  expect(row).toHaveTextContent(/Slides.*Today, 9:05.*Flagged.*Reason: No screen is visible/);
 });
 
 it('downloads thumbnails only', async () => {
@@ -76,6 +76,14 @@ it('filters an officer’s area by type', async () => {
   await selectRadio('Visit report');
   await screen.findByText('No matching reports');
   expect(getLastFilter()).toEqual({ ownAreaIds: ['savar'], kind: 'visit' });
+});
+
+it('filters a teacher’s reports by content type', async () => {
+  const { getLastFilter } = await renderArchive([]);
+  await pressButton('Type: All types');
+  await selectRadio('Video');
+  await screen.findByText('No matching reports');
+  expect(getLastFilter()).toEqual({ teacherId: 'user-1', contentType: 'video' });
 });
 
 it('moves the end of a date range that would come before its start', async () => {

@@ -74,6 +74,12 @@ describe('camera', () => {
     expect(getButton('Take photo')).toBeEnabled();
   });
 
+  it('explains a camera that never becomes ready', async () => {
+    await renderCapture({ services: { camera: { Preview: () => null } } });
+    await advanceTime(20_000);
+    expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
+  });
+
   it('explains a failed shot', async () => {
     const { services } = await renderCapture();
     services.camera.takePicture.mockRejectedValue(new Error('The camera is closed.'));

@@ -54,6 +54,20 @@ describe('teacher home', () => {
     expect(await screen.findByRole('button', { name: 'Report ongoing class' })).toBeEnabled();
   });
 
+  it('reads the stored school again on Retry after a failed read', async () => {
+    const { services } = await renderHome({
+      fetchSchool: failOffline,
+      async prepare({ storage }) {
+        await writeOwnSchool(storage, uid, SCHOOL);
+        jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('The database is locked.'));
+      },
+    });
+    await screen.findByText('Your school is not on this phone yet');
+    services.storage.getItem.mockRestore();
+    await pressButton('Retry');
+    expect(await screen.findByText(SCHOOL.name)).toBeOnTheScreen();
+  });
+
   it('does not use the stored school of an earlier assignment', async () => {
     await renderHome({
       fetchSchool: failOffline,
@@ -142,6 +156,18 @@ describe('class details', () => {
     await pressButton('Submit');
     const fields = { grade: '8', subject: 'mathematics', contentType: 'video', topic: 'Ratios' };
     await waitFor(() => expect(outbox.getState().sentItems).toMatchObject([{ fields }]));
+  });
+
+  it('refuses a duplicate at Submit and keeps the draft', async () => {
+    const outbox = await renderDetails({ reports: [buildReceivedReport()] });
+    await act(() => submitSampleReport(outbox, { capturedAtMs: NOW_MS - 120_000 }));
+    await pressButton('8 · Mathematics');
+    await typeTopic('Ratios');
+    await pressButton('Submit');
+    expect(await screen.findByRole('button', { name: /^Duplicate report/ })).toHaveTextContent(
+      /delete this draft/,
+    );
+    expect(outbox.getState().items).toMatchObject([{ status: 'draft' }]);
   });
 
   it('saves and counts the topic as it is typed', async () => {

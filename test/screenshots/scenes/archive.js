@@ -1,5 +1,11 @@
+import { searchEiin } from '../../e2e/pages/officer.js';
+
 function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
+}
+
+function waitForThumbnails(page) {
+  return page.getByRole('button').locator('img').nth(2).waitFor({ state: 'attached' });
 }
 
 function returnNoReports(page) {
@@ -63,10 +69,10 @@ async function playTeacherStates({ openApp, signIn, capture, stallService, failS
 async function playTeacherArchive({ openApp, capture }) {
   const { page, setOffline, restart, close } = await openApp({ user: { username: 'teacher' } });
   await page.getByRole('button', { name: /^Sent this month: \d/ }).waitFor();
-  await page.locator('img').nth(2).waitFor({ state: 'attached' });
+  await waitForThumbnails(page);
   await capture(page, 'teacher-home');
   await openTab(page, 'Archive');
-  await page.waitForTimeout(2000);
+  await waitForThumbnails(page);
   await capture(page, 'archive-teacher');
   await page.getByRole('button', { name: 'Dates: Any date' }).click();
   await capture(page, 'archive-dates');
@@ -84,13 +90,19 @@ async function playTeacherArchive({ openApp, capture }) {
 
 async function playOfficerArchive({ openApp, capture }) {
   const { page, close } = await openApp({ user: { username: 'officer' } });
+  await searchEiin(page, '108472');
+  await page.getByRole('button', { name: 'Archive' }).click();
+  await waitForThumbnails(page);
+  await capture(page, 'archive-school');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Archive');
-  await page.waitForTimeout(3000);
+  await waitForThumbnails(page);
   await capture(page, 'archive-officer');
   await page.getByRole('radio', { name: 'My area' }).click();
   await page.getByRole('button', { name: 'Status: Any status' }).click();
   await page.getByRole('radio', { name: 'Flagged' }).click();
-  await page.waitForTimeout(3000);
+  await waitForThumbnails(page);
   await capture(page, 'archive-area-flagged');
   await returnNoReports(page);
   await page.getByRole('radio', { name: 'My visits' }).click();

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { drawClassroomPicture } from '../../../dev/seed/classroom-picture.js';
 import {
   openCamera,
@@ -15,10 +17,21 @@ function pressButton(page, name) {
 }
 
 async function playPermissions({ openApp, capture }) {
-  const { page, close } = await openApp({ user: TEACHER, permissions: ['geolocation'] });
+  const { page, context, close } = await openApp({ user: TEACHER, permissions: ['geolocation'] });
   await openCamera(page);
   await page.getByRole('button', { name: 'Open settings' }).waitFor();
   await capture(page, 'capture-permission');
+
+  await page.evaluate(() => {
+    globalThis.devServices.camera.Preview = function FailingPreview({ onError }) {
+      setTimeout(onError);
+      return null;
+    };
+  });
+  await context.grantPermissions(['camera']);
+  await pressButton(page, 'Try again');
+  await page.getByText('The camera did not start').waitFor();
+  await capture(page, 'capture-camera-failed');
   await close();
 }
 
@@ -44,7 +57,8 @@ async function playGpsStates({ openApp, capture }) {
 
 async function playClassReport({ openApp, capture, failService }) {
   const { page, setOffline, close } = await openApp({ user: TEACHER });
-  await replaceCameraPicture(page, await drawClassroomPicture({ width: 1600 }));
+  const picture = await drawClassroomPicture({ width: 1600 });
+  await replaceCameraPicture(page, await sharp(picture).resize(900, 1200).toBuffer());
   await openCamera(page);
   await page.getByText('± 8 m').waitFor();
   await capture(page, 'capture-camera');

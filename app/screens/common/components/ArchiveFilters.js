@@ -1,43 +1,36 @@
-import { REPORT_KINDS } from '@pathchitra/functions/domain';
+import { CONTENT_TYPES, REPORT_KINDS } from '@pathchitra/functions/domain';
 import { useTranslation } from 'react-i18next';
 
 import ChipRow from '../../../components/ChipRow.js';
 import FilterChip from '../../../components/FilterChip.js';
 import DateRangeChip from './DateRangeChip.js';
 
-/** The chips that edit `{ fromDateKey, toDateKey, kind, status }`. A list of one kind hides that chip. */
-export default function ArchiveFilters({ value, showsKind, onChange }) {
+/** The chips that edit the archive's selection. An officer's own visits have only one type. */
+export default function ArchiveFilters({ scope, value, onChange }) {
   const { t } = useTranslation();
   const updateValue = (changes) => onChange({ ...value, ...changes });
+  const listOptions = (names, keyPrefix) =>
+    names.map((name) => ({ value: name, label: t(`${keyPrefix}.${name}`) }));
+  const typeOptions =
+    scope === 'ownReports'
+      ? listOptions(CONTENT_TYPES, 'reports.contentType')
+      : listOptions(Object.keys(REPORT_KINDS), 'reports.kind');
+  const statusOptions = listOptions(['sent', 'accepted', 'flagged'], 'status');
 
   return (
-    <ChipRow isScrollable>
+    <ChipRow>
       <DateRangeChip value={value} onChange={updateValue} />
-      {showsKind && (
+      {scope !== 'ownVisits' && (
         <FilterChip
-          icon="shape-outline"
           title={t('capture.archive.type')}
-          options={[
-            { value: null, label: t('capture.archive.allTypes') },
-            ...Object.keys(REPORT_KINDS).map((kind) => ({
-              value: kind,
-              label: t(`reports.kind.${kind}`),
-            })),
-          ]}
-          value={value.kind}
-          onChange={(kind) => updateValue({ kind })}
+          options={[{ value: null, label: t('capture.archive.allTypes') }, ...typeOptions]}
+          value={value.type}
+          onChange={(type) => updateValue({ type })}
         />
       )}
       <FilterChip
-        icon="flag-outline"
         title={t('capture.archive.status')}
-        options={[
-          { value: null, label: t('capture.archive.anyStatus') },
-          ...['sent', 'accepted', 'flagged'].map((status) => ({
-            value: status,
-            label: t(`status.${status}`),
-          })),
-        ]}
+        options={[{ value: null, label: t('capture.archive.anyStatus') }, ...statusOptions]}
         value={value.status}
         onChange={(status) => updateValue({ status })}
       />

@@ -58,7 +58,6 @@ export default function DateRangeChip({ value, onChange }) {
       <Chip
         aria-label={`${title}: ${formatRange()}`}
         aria-expanded={isOpen}
-        icon="calendar-range-outline"
         label={formatRange()}
         trailingIcon="chevron-down"
         isSelected={presetName !== 'any'}

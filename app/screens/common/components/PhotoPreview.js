@@ -6,6 +6,7 @@ import ButtonRow from '../../../components/ButtonRow.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import PhotoFrame from '../../../components/PhotoFrame.js';
 import Screen from '../../../components/Screen.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import CaptureFacts from './CaptureFacts.js';
 import GpsNotice from './GpsNotice.js';
@@ -33,8 +34,12 @@ export default function PhotoPreview({
 }) {
   const { t } = useTranslation();
   const { getName } = useFormatter();
-  const maxHeight = useWindowDimensions().height * MAX_PHOTO_HEIGHT_RATIO;
+  const windowSize = useWindowDimensions();
   const aspectRatio = photo.isStamped ? photo.width / photo.height : 1;
+  const width = Math.min(
+    windowSize.width - 2 * SPACING.md,
+    windowSize.height * MAX_PHOTO_HEIGHT_RATIO * aspectRatio,
+  );
   const isLocating = !location.isAccurate && !location.hasTimedOut;
 
   const retakeButton = (
@@ -82,7 +87,7 @@ export default function PhotoPreview({
         uri={photo.uri}
         size="full"
         resizeMode="contain"
-        style={{ alignSelf: 'center', aspectRatio, maxWidth: maxHeight * aspectRatio }}
+        style={{ alignSelf: 'center', aspectRatio, width }}
       />
       <CaptureFacts capture={capture} school={school} isLocating={isLocating} />
     </Screen>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -17,6 +17,8 @@ import { useTheme } from '../../../hooks/useTheme.js';
 import CameraFrame from './CameraFrame.js';
 import ShutterButton from './ShutterButton.js';
 
+const CAMERA_START_TIMEOUT_MS = 20_000;
+
 function getHintKey({ hasTimedOut, fix }) {
   if (!hasTimedOut) return 'capture.camera.hint';
   return fix ? 'capture.camera.weakGpsHint' : 'capture.camera.noFixHint';
@@ -32,6 +34,13 @@ export default function Viewfinder({ kind, isActive, location, isBusy, error, on
   const previewRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+
+  // A camera that another app holds can stay black without reporting an error.
+  useEffect(() => {
+    if (!isActive || isReady || hasFailed) return undefined;
+    const timer = setTimeout(() => setHasFailed(true), CAMERA_START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isActive, isReady, hasFailed]);
 
   function restartCamera() {
     setIsReady(false);

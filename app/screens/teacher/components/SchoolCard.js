@@ -25,7 +25,7 @@ export default function SchoolCard({ query: { data: school, error, refetch }, ch
           role="button"
           title={t('capture.home.unloadedTitle')}
           actionLabel={t('common.retry')}
-          onPress={() => refetch()}
+          onPress={refetch}
         />
       );
     }
