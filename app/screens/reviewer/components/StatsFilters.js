@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Chip from '../../../components/Chip.js';
 import ChipRow from '../../../components/ChipRow.js';
 import FilterChip from '../../../components/FilterChip.js';
+import IconButton from '../../../components/IconButton.js';
 import SegmentedControl from '../../../components/SegmentedControl.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useStatsText } from '../../../hooks/useStatsText.js';
