@@ -1,6 +1,6 @@
+import { isConnectionError } from '@pathchitra/functions/domain';
 import { useRef, useState } from 'react';
 
-import { isConnectionError } from '../utils/errors.js';
 import { useNoInternetDialog } from './useNoInternetDialog.js';
 
 /**
@@ -21,7 +21,7 @@ export function useOnlineAction(action) {
     try {
       await action(input);
     } catch (actionError) {
-      if (isConnectionError(actionError)) showNoInternetDialog({ onRetry: () => run(input) });
+      if (isConnectionError(actionError.code)) showNoInternetDialog({ onRetry: () => run(input) });
       else setError(actionError);
     } finally {
       isLocked.current = false;

@@ -8,6 +8,7 @@ import { fetchRecord } from '../../app/services/firebase/queries.js';
 import { setUserActive, updateUserAccount } from '../../functions/src/accounts/user-accounts.js';
 import { verifyPhonePassword } from '../../functions/src/sign-in/verify-phone-password.js';
 import { createAreaTree, createPhone, createSchool, createUser } from '../support/factories.js';
+import { endFirebaseSession } from '../support/firebase-session.js';
 import { replyWithOperatorPage, startLoopbackServer } from '../support/loopback-server.js';
 import { serverContext, waitUntil } from '../support/server.js';
 import { createEmulatorSessionServices, signInOnNewPhone } from '../support/session-services.js';
@@ -119,6 +120,13 @@ describe('an open session', () => {
     await setUserActive(serverContext, null, { userId: user.id, active: true });
     await waitUntil(() => session.getState().status === 'signedIn');
     assert.equal((await fetchSchool(firebase, school.id)).id, school.id);
+  });
+
+  it('stays signed in, and asks for a new sign-in, when Firebase ends the session', async () => {
+    const user = await createTeacher();
+    const { session } = await signInOnNewPhone(user);
+    await endFirebaseSession(user, () => waitUntil(() => session.getState().needsSignIn));
+    assert.equal(session.getState().status, 'signedIn');
   });
 
   it("leaves nothing in Firestore's memory cache for the phone's next user", async () => {

@@ -24,8 +24,8 @@ export default {
     codeMessage: '{{phone}} নম্বরে অ্যাকাউন্ট থাকলে কোড পৌঁছে যাবে। কোডের মেয়াদ ৫ মিনিট।',
     code: '৬ অঙ্কের কোড',
     resend: 'নতুন কোড পাঠান',
-    resendIn_one: 'নতুন কোড {{count}} সেকেন্ড পর',
-    resendIn_other: 'নতুন কোড {{count}} সেকেন্ড পর',
+    resendIn_one: '{{count}} সেকেন্ড পর নতুন কোড চাইতে পারবেন।',
+    resendIn_other: '{{count}} সেকেন্ড পর নতুন কোড চাইতে পারবেন।',
     changePhone: 'নম্বর পরিবর্তন করুন',
   },
   password: {

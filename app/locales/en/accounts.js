@@ -24,8 +24,8 @@ export default {
     codeMessage: 'If {{phone}} has an account, a code is on its way. It works for 5 minutes.',
     code: '6-digit code',
     resend: 'Send a new code',
-    resendIn_one: 'New code in {{count}} second',
-    resendIn_other: 'New code in {{count}} seconds',
+    resendIn_one: 'You can ask for a new code in {{count}} second.',
+    resendIn_other: 'You can ask for a new code in {{count}} seconds.',
     changePhone: 'Change number',
   },
   password: {

@@ -4,17 +4,18 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Field from '../../../components/Field.js';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../constants/theme.js';
-import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 function extractCode(text) {
   return toAsciiDigits(text).replace(/\D/g, '').slice(0, LOGIN_CODE_LENGTH);
 }
 
-/** A one-time code in boxes. One input lies over them, so that paste and SMS autofill work. */
+/**
+ * A one-time code in boxes. One input lies over them, so that paste and SMS autofill work. The
+ * digits stay ASCII in both languages, as in the SMS: a Bangla 4 looks like an ASCII 8.
+ */
 export default function CodeField({ label, error, value, onChange, ...inputProps }) {
   const { colors } = useTheme();
-  const { formatDigits } = useFormatter();
 
   // A seventh digit changes nothing, and must not submit the same code again.
   function handleTextChange(text) {
@@ -32,7 +33,7 @@ export default function CodeField({ label, error, value, onChange, ...inputProps
     };
     return (
       <View key={index} aria-hidden style={[styles.box, boxStyle]}>
-        <AppText variant="title">{formatDigits(value[index] ?? '')}</AppText>
+        <AppText variant="title">{value[index]}</AppText>
       </View>
     );
   }

@@ -7,10 +7,9 @@ import FormField from '../../../components/FormField.js';
 import Screen from '../../../components/Screen.js';
 import TextLink from '../../../components/TextLink.js';
 import { useAccountForm } from '../../../hooks/useAccountForm.js';
-import { useCountdown } from '../../../hooks/useCountdown.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useOnlineAction } from '../../../hooks/useOnlineAction.js';
 import CodeField from './CodeField.js';
+import ResendControl from './ResendControl.js';
 import StepIntro from './StepIntro.js';
 
 const schema = z.object({ code: loginCodeSchema });
@@ -19,8 +18,6 @@ const schema = z.object({ code: loginCodeSchema });
 export default function CodeStep({ title, flow }) {
   const { t } = useTranslation();
   const { formatPhone } = useFormatter();
-  const resendSeconds = useCountdown(flow.resendAtMs);
-  const resend = useOnlineAction(() => flow.requestCode(flow.phone));
   const { getFieldProps, submit, isSubmitting, error, clearError } = useAccountForm({
     schema,
     defaultValues: { code: '' },
@@ -48,20 +45,8 @@ export default function CodeStep({ title, flow }) {
         autoFocus
         onChange={handleCodeChange}
       />
-      <ErrorNotice error={error ?? resend.error} />
-      <Button
-        label={
-          resendSeconds > 0
-            ? t('accounts.code.resendIn', { count: resendSeconds })
-            : t('accounts.code.resend')
-        }
-        icon="refresh"
-        size="small"
-        variant="secondary"
-        disabled={resendSeconds > 0}
-        isLoading={resend.isRunning}
-        onPress={resend.run}
-      />
+      <ErrorNotice error={error} />
+      <ResendControl resendAtMs={flow.resendAtMs} onResend={() => flow.requestCode(flow.phone)} />
       <TextLink label={t('accounts.code.changePhone')} onPress={flow.editPhone} />
     </Screen>
   );

@@ -12,7 +12,7 @@ import { ITEM_GAP } from '../../../constants/theme.js';
 import { useAccountForm } from '../../../hooks/useAccountForm.js';
 import { useServices } from '../../../hooks/useServices.js';
 
-/** The password form and the ways to an SMS code. `user` fills in the identifier. */
+/** The password form and the ways to an SMS code. `user` fixes the identifier. */
 export default function SignInForm({ user, onSignedIn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,6 +42,7 @@ export default function SignInForm({ user, onSignedIn }) {
         autoComplete="username"
         autoCorrect={false}
         enterKeyHint="next"
+        readOnly={Boolean(user)}
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />

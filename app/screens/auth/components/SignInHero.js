@@ -21,7 +21,8 @@ export default function SignInHero() {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { language, setLanguage } = usePreferences();
-  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_HERO_WINDOW_HEIGHT;
   const otherLanguage = language === 'bn' ? 'en' : 'bn';
 
   return (
@@ -46,7 +47,12 @@ export default function SignInHero() {
           </AppText>
         </View>
         {!isCompact && (
-          <AppText variant="heading" color="onBrandSecondary" align="center">
+          <AppText
+            variant="heading"
+            color="onBrandSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+          >
             {t('accounts.signIn.tagline')}
           </AppText>
         )}
