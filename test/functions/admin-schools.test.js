@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 
-import { recomputeAreaCounts } from '../../functions/src/schools/area-counts.js';
+import { getCountChange, writeCountChanges } from '../../functions/src/schools/area-counts.js';
 import { buildSchoolDocuments } from '../../functions/src/schools/school-documents.js';
 import { writeNewSchool } from '../../functions/src/schools/school-store.js';
 import { setSchoolClosed, updateSchool } from '../../functions/src/schools/schools.js';
@@ -36,7 +36,9 @@ function setClosed(school, isClosed) {
 function writeSchoolInBulk(overrides) {
   const batch = context.db.batch();
   const fields = buildSchoolFields(upazila, overrides);
-  writeNewSchool(context.db, batch, buildSchoolDocuments({ fields, upazila, nowMs: NOW_MS }));
+  const documents = buildSchoolDocuments({ fields, upazila, nowMs: NOW_MS });
+  writeNewSchool(context.db, batch, documents);
+  writeCountChanges(context.db, batch, [getCountChange(documents.school, 1)]);
   return batch.commit();
 }
 
@@ -141,7 +143,7 @@ describe('area counts', () => {
   it('are exact on every level after concurrent saves and a bulk write', async () => {
     await Promise.all([
       ...[1, 2, 3, 4].map((mmcCount) => createSchool(upazila, { mmcCount })),
-      writeSchoolInBulk({ mmcCount: 5 }).then(() => recomputeAreaCounts(context, [upazila.id])),
+      writeSchoolInBulk({ mmcCount: 5 }),
     ]);
     for (const area of [upazila, district, division]) {
       assert.deepEqual(await fetchCounts(area), { schools: 5, classrooms: 15 });

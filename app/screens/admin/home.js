@@ -33,11 +33,15 @@ export default function AdminHomeScreen({ navigation }) {
   return (
     <HomeScreen onRefresh={refreshScreen} isRefreshing={overview.isRefreshing}>
       <QueryView query={overview} skeleton={<Skeleton count={2} />}>
-        {(counts) => (
-          <Card isRaised>
-            {counts.schoolCount > 0 ? <OverviewTiles overview={counts} /> : <NoSchools />}
-          </Card>
-        )}
+        {(counts) =>
+          counts.schoolCount > 0 ? (
+            <OverviewTiles overview={counts} />
+          ) : (
+            <Card isRaised>
+              <NoSchools />
+            </Card>
+          )
+        }
       </QueryView>
       <Section title={t('admin.home.quickActions')}>
         <QuickActions />

@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '../../components/IconButton.js';
 import TabScreen from '../../components/TabScreen.js';
+import AddButton from './components/AddButton.js';
 import SchoolBrowser from './components/SchoolBrowser.js';
 
 /** The admin's Schools tab. */
-export default function SchoolsScreen({ navigation }) {
+export default function SchoolsScreen() {
   const { t } = useTranslation();
-  const addButton = (
-    <IconButton
-      icon="plus"
-      label={t('admin.schools.add')}
-      color="onBrand"
-      fill="brand"
-      onPress={() => navigation.navigate('SchoolForm')}
-    />
-  );
+  const addButton = <AddButton label={t('admin.schools.add')} routeName="SchoolForm" />;
 
   return (
     <TabScreen title={t('tabs.Schools')} headerRight={addButton} isScrollable={false}>

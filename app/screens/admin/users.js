@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '../../components/IconButton.js';
 import QueryList from '../../components/QueryList.js';
 import TabScreen from '../../components/TabScreen.js';
 import { useUserPages } from '../../hooks/useAdminLists.js';
 import { useAssignmentText } from '../../hooks/useAssignmentText.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import AddButton from './components/AddButton.js';
 import NoMatches from './components/NoMatches.js';
 import UserFilters from './components/UserFilters.js';
 import UserRow from './components/UserRow.js';
@@ -14,7 +14,7 @@ import UserRow from './components/UserRow.js';
 const EMPTY_FILTER = { text: '', role: null, school: null, active: null };
 
 /** The admin's Users tab. */
-export default function UsersScreen({ navigation }) {
+export default function UsersScreen() {
   const { t } = useTranslation();
   const { formatAssignment } = useAssignmentText();
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -22,15 +22,7 @@ export default function UsersScreen({ navigation }) {
   const text = useDebouncedValue(filter.text);
   const query = useUserPages({ text, role, schoolId: school?.id ?? null, active });
 
-  const addButton = (
-    <IconButton
-      icon="plus"
-      label={t('admin.users.add')}
-      color="onBrand"
-      fill="brand"
-      onPress={() => navigation.navigate('NewUser')}
-    />
-  );
+  const addButton = <AddButton label={t('admin.users.add')} routeName="NewUser" />;
 
   return (
     <TabScreen title={t('tabs.Users')} headerRight={addButton} isScrollable={false}>

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import MenuGroup from '../../../components/MenuGroup.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useSetSchoolClosedMutation } from '../../../store/admin-api.js';
-import ConfirmationDialog from './ConfirmationDialog.js';
+import ManageMenu from './ManageMenu.js';
 
 const CLOSING = { textKey: 'admin.schools.close', icon: 'lock-outline', isDestructive: true };
 const REOPENING = {
@@ -20,10 +18,7 @@ export default function SchoolActions({ school }) {
   const navigation = useNavigation();
   const { getName } = useFormatter();
   const [setSchoolClosed] = useSetSchoolClosedMutation();
-  const [pendingChange, setPendingChange] = useState(null);
   const name = getName(school);
-  const change = school.isClosed ? REOPENING : CLOSING;
-  const isClosing = pendingChange === CLOSING;
 
   const rows = [
     {
@@ -31,30 +26,14 @@ export default function SchoolActions({ school }) {
       title: t('admin.audit.history'),
       onPress: () => navigation.navigate('AuditLog', { subjectId: school.id, subjectName: name }),
     },
-    {
-      icon: change.icon,
-      tone: change.isDestructive ? 'danger' : 'success',
-      title: t(`${change.textKey}.menu`),
-      onPress: () => setPendingChange(change),
-    },
   ];
+  const hasTeachers = !school.isClosed && school.teacherCount > 0;
+  const statusChange = {
+    ...(school.isClosed ? REOPENING : CLOSING),
+    name,
+    warning: hasTeachers && t('admin.schools.teachersRemain', { count: school.teacherCount }),
+    onConfirm: () => setSchoolClosed({ schoolId: school.id, isClosed: !school.isClosed }),
+  };
 
-  return (
-    <>
-      <MenuGroup title={t('admin.manage')} rows={rows} />
-      {pendingChange && (
-        <ConfirmationDialog
-          {...pendingChange}
-          name={name}
-          warning={
-            isClosing &&
-            school.teacherCount > 0 &&
-            t('admin.schools.teachersRemain', { count: school.teacherCount })
-          }
-          onConfirm={() => setSchoolClosed({ schoolId: school.id, isClosed: isClosing })}
-          onClose={() => setPendingChange(null)}
-        />
-      )}
-    </>
-  );
+  return <ManageMenu rows={rows} statusChange={statusChange} />;
 }

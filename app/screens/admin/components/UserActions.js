@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import MenuGroup from '../../../components/MenuGroup.js';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.js';
 import { useSetUserActiveMutation } from '../../../store/admin-api.js';
-import ConfirmationDialog from './ConfirmationDialog.js';
+import ManageMenu from './ManageMenu.js';
 
 const DEACTIVATION = {
   textKey: 'admin.users.deactivate',
@@ -24,8 +22,6 @@ export default function UserActions({ user }) {
   const navigation = useNavigation();
   const isOwnAccount = useCurrentUser().id === user.id;
   const [setUserActive] = useSetUserActiveMutation();
-  const [pendingChange, setPendingChange] = useState(null);
-  const change = user.active ? DEACTIVATION : REACTIVATION;
 
   function createLinkRow(icon, titleKey, routeName, params = { user }) {
     return { icon, title: t(titleKey), onPress: () => navigation.navigate(routeName, params) };
@@ -41,28 +37,13 @@ export default function UserActions({ user }) {
       subjectId: user.id,
       subjectName: user.name,
     }),
-    {
-      icon: change.icon,
-      tone: change.isDestructive ? 'danger' : 'success',
-      title: t(`${change.textKey}.menu`),
-      onPress: () => setPendingChange(change),
-    },
   ].filter(Boolean);
+  const statusChange = {
+    ...(user.active ? DEACTIVATION : REACTIVATION),
+    name: user.name,
+    warning: isOwnAccount && t('admin.users.ownAccount'),
+    onConfirm: () => setUserActive({ userId: user.id, active: !user.active }),
+  };
 
-  return (
-    <>
-      <MenuGroup title={t('admin.manage')} rows={rows} />
-      {pendingChange && (
-        <ConfirmationDialog
-          {...pendingChange}
-          name={user.name}
-          warning={isOwnAccount && t('admin.users.ownAccount')}
-          onConfirm={() =>
-            setUserActive({ userId: user.id, active: pendingChange === REACTIVATION })
-          }
-          onClose={() => setPendingChange(null)}
-        />
-      )}
-    </>
-  );
+  return <ManageMenu rows={rows} statusChange={statusChange} />;
 }
