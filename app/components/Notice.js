@@ -15,7 +15,11 @@ export default function Notice({ tone = 'warning', icon, title, message, actionL
   const backgroundColor = tone === 'warning' ? colors.tintedPanel : fill;
 
   return (
-    <Container {...props} style={[styles.notice, { backgroundColor, borderColor: colors.divider }]}>
+    <Container
+      accessible
+      {...props}
+      style={[styles.notice, { backgroundColor, borderColor: colors.divider }]}
+    >
       <Icon name={icon ?? TONE_ICONS[tone]} size={22} color={text} />
       <View style={styles.text}>
         {Boolean(title) && <AppText variant="label">{title}</AppText>}

@@ -14,6 +14,7 @@ export default function StatTile({ gradient, value, suffix, label, caption, icon
   const tile = useTheme().colors.tiles[gradient];
   const Container = onPress ? Touchable : View;
   const textStyle = { color: tile.text };
+  const hasRoomForIcon = String(value).length <= 6;
   const spokenValue = [value, suffix, caption].filter(Boolean).join(' ');
 
   return (
@@ -35,7 +36,7 @@ export default function StatTile({ gradient, value, suffix, label, caption, icon
             </AppText>
           )}
         </View>
-        <Icon name={icon} color={tile.text} style={styles.icon} />
+        {hasRoomForIcon && <Icon name={icon} color={tile.text} style={styles.icon} />}
       </View>
       <AppText variant="label" maxFontSizeMultiplier={1.6} style={textStyle}>
         {label}
