@@ -3,9 +3,14 @@ import { before, describe, it } from 'node:test';
 
 import { sendReport } from '../../dev/seed/send-report.js';
 import { signInAs } from '../support/client.js';
+import { createUser } from '../support/factories.js';
 import { assertStatsAreExact } from '../support/recount-stats.js';
-import { createSchoolWithTeacher, fetchStatValues } from '../support/reporting-school.js';
-import { buildReport, getTestPhoto, parseLocalTime, sendClassReport } from '../support/reports.js';
+import {
+  createSchoolWithTeacher,
+  fetchStatValues,
+  sendCapture,
+} from '../support/reporting-school.js';
+import { buildReport, getTestPhoto } from '../support/reports.js';
 import { waitUntil } from '../support/server.js';
 
 describe('one uuid sent ten times at once', () => {
@@ -48,12 +53,11 @@ describe('a backlog of 15 reports from five days', () => {
   let setup;
   before(async () => {
     setup = await createSchoolWithTeacher();
-    const receivedAtMs = parseLocalTime('2027-01-11 18:00');
     const localTimes = DATE_KEYS.flatMap((dateKey) =>
       ['10:00', '11:00', '12:00'].map((time) => `${dateKey} ${time}`),
     );
     for (const localTime of localTimes) {
-      await sendClassReport({ ...setup, capturedAtMs: parseLocalTime(localTime), receivedAtMs });
+      await sendCapture(setup, localTime);
     }
   });
 
@@ -72,5 +76,71 @@ describe('a backlog of 15 reports from five days', () => {
       timeoutMs: 120_000,
       intervalMs: 500,
     });
+  });
+});
+
+describe('a teacher’s limits', () => {
+  let setup;
+  before(async () => {
+    setup = await createSchoolWithTeacher();
+    await sendCapture(setup, '2027-01-10 10:00:00');
+    await sendCapture(setup, '2027-01-10 23:58');
+  });
+
+  for (const [description, localTime] of [
+    ['299 s after a received one', '2027-01-10 10:04:59'],
+    ['2 minutes before a received one', '2027-01-10 09:58'],
+    ['at 00:01 after one at 23:58', '2027-01-11 00:01'],
+  ]) {
+    it(`rejects a report captured ${description}`, async () => {
+      await assert.rejects(sendCapture(setup, localTime), { code: 'duplicate_report' });
+    });
+  }
+
+  it('stores a report 5 minutes after a received one, whatever was rejected between them', async () => {
+    await assert.rejects(sendCapture(setup, '2027-01-10 10:03'));
+    assert.equal((await sendCapture(setup, '2027-01-10 10:05:00')).status, 'sent');
+  });
+
+  it('stores a colleague’s report of the same minute', async () => {
+    const teacher = await createUser({ role: 'teacher', schoolId: setup.school.id });
+    assert.equal((await sendCapture({ ...setup, teacher }, '2027-01-10 10:00')).status, 'sent');
+  });
+
+  it('stores ten of eleven reports of one day that are sent at once', async () => {
+    const sends = Array.from({ length: 11 }, (_, index) =>
+      sendCapture(setup, `2027-01-13 ${10 + index}:00`),
+    );
+    const errorCodes = (await Promise.allSettled(sends)).flatMap(
+      ({ reason }) => reason?.code ?? [],
+    );
+    assert.deepEqual(errorCodes, ['daily_limit_reached']);
+  });
+
+  it('stores one of two duplicates that are sent at once', async () => {
+    const sends = [sendCapture(setup, '2027-01-12 10:00'), sendCapture(setup, '2027-01-12 10:01')];
+    const errorCodes = (await Promise.allSettled(sends)).flatMap(
+      ({ reason }) => reason?.code ?? [],
+    );
+    assert.deepEqual(errorCodes, ['duplicate_report']);
+  });
+});
+
+describe('four teachers of a school with three classrooms, sending at once', () => {
+  it('are all counted, with the active count capped', async () => {
+    const { school, upazila } = await createSchoolWithTeacher();
+    const grades = ['6', '7', '8', '9'];
+    const teachers = await Promise.all(
+      grades.map(() => createUser({ role: 'teacher', schoolId: school.id })),
+    );
+
+    await Promise.all(
+      teachers.map((teacher, index) =>
+        sendCapture({ teacher, school }, '2027-01-10 10:00', { fields: { grade: grades[index] } }),
+      ),
+    );
+
+    const { classReports, activeMmc } = await fetchStatValues(upazila, '2027-01', 'month');
+    assert.deepEqual([classReports, activeMmc], [4, 3]);
   });
 });

@@ -4,14 +4,12 @@ import { before, describe, it } from 'node:test';
 import { adoptVisitLocation } from '../../functions/src/reports/adopt-visit-location.js';
 import { reviewReports } from '../../functions/src/reports/review-reports.js';
 import { createSchool, createUser, fetchStoredRecord } from '../support/factories.js';
-import { createSchoolWithTeacher, fetchStatValues } from '../support/reporting-school.js';
 import {
-  fetchReport,
-  parseLocalTime,
-  reviewReport,
-  sendClassReport,
-  sendVisitReport,
-} from '../support/reports.js';
+  createSchoolWithTeacher,
+  fetchStatValues,
+  sendCapture,
+} from '../support/reporting-school.js';
+import { fetchReport, reviewReport, sendVisitReport } from '../support/reports.js';
 import { serverContext } from '../support/server.js';
 
 let setup;
@@ -26,11 +24,6 @@ before(async () => {
   otherReviewer = await createUser({ role: 'reviewer', areaIds, name: 'Nasrin Sultana' });
 });
 
-function sendAt(localTime, fields) {
-  const capturedAtMs = parseLocalTime(localTime);
-  return sendClassReport({ ...setup, capturedAtMs, receivedAtMs: capturedAtMs, fields });
-}
-
 /** Decides reports as a reviewer who saw them unreviewed. */
 function decide(reports, decision, caller = reviewer) {
   const targets = reports.map(({ kind, reportId }) => ({ kind, reportId, expectedReviewCount: 0 }));
@@ -40,7 +33,7 @@ function decide(reports, decision, caller = reviewer) {
 describe('refusing a review', () => {
   let report;
   before(async () => {
-    report = await sendAt('2027-01-03 10:00');
+    report = await sendCapture(setup, '2027-01-03 10:00');
   });
 
   for (const [description, reason] of [
@@ -69,7 +62,7 @@ describe('refusing a review', () => {
 
 describe('reviewing', () => {
   it('stores a flag with its trimmed reason', async () => {
-    const report = await sendAt('2027-01-04 10:00');
+    const report = await sendCapture(setup, '2027-01-04 10:00');
     const { status, flagReason, reviewerId } = await reviewReport({
       reviewer,
       report,
@@ -80,9 +73,9 @@ describe('reviewing', () => {
   });
 
   it('takes a flagged report out of the active count but not out of the total', async () => {
-    await sendAt('2027-01-05 10:00', { grade: '6' });
-    await sendAt('2027-01-05 11:00', { grade: '7' });
-    const report = await sendAt('2027-01-05 12:00', { grade: '8' });
+    await sendCapture(setup, '2027-01-05 10:00', { fields: { grade: '6' } });
+    await sendCapture(setup, '2027-01-05 11:00', { fields: { grade: '7' } });
+    const report = await sendCapture(setup, '2027-01-05 12:00', { fields: { grade: '8' } });
 
     await reviewReport({ reviewer, report, status: 'flagged' });
 
@@ -94,7 +87,7 @@ describe('reviewing', () => {
   });
 
   it('keeps every decision when a flagged report is accepted', async () => {
-    const report = await sendAt('2027-01-06 10:00');
+    const report = await sendCapture(setup, '2027-01-06 10:00');
     await reviewReport({ reviewer, report, status: 'flagged', reason: 'Blurred' });
 
     const { flagReason, reviewHistory } = await reviewReport({
@@ -114,7 +107,7 @@ describe('reviewing', () => {
   });
 
   it('accepts a batch except the report that another reviewer decided first', async () => {
-    const reports = [await sendAt('2027-01-07 10:00'), await sendVisitReport(setup)];
+    const reports = [await sendCapture(setup, '2027-01-07 10:00'), await sendVisitReport(setup)];
     await decide([reports[0]], { status: 'flagged', reason: 'Blurred' }, otherReviewer);
 
     const { results } = await decide(reports, { status: 'accepted' });
@@ -141,7 +134,7 @@ describe('reviewing', () => {
   });
 
   it('records a repeated request once and reports success', async () => {
-    const report = await sendAt('2027-01-08 10:00');
+    const report = await sendCapture(setup, '2027-01-08 10:00');
     await decide([report], { status: 'accepted' });
 
     const { results } = await decide([report], { status: 'accepted' });

@@ -1,6 +1,9 @@
 import { STATS_COLLECTIONS, sumStats } from '@pathchitra/functions/domain';
 
 import { createAreaTree, createSchool, createUser, fetchStoredRecord } from './factories.js';
+import { parseLocalTime, sendClassReport } from './reports.js';
+
+export const RECEIVED_AT_MS = parseLocalTime('2027-01-14 12:00');
 
 /** Creates a school with one teacher in a new division. Returns all five records. */
 export async function createSchoolWithTeacher(schoolOverrides) {
@@ -14,4 +17,10 @@ export async function createSchoolWithTeacher(schoolOverrides) {
 export async function fetchStatValues(area, periodKey, periodType = 'day') {
   const record = await fetchStoredRecord(STATS_COLLECTIONS[periodType], `${area.id}_${periodKey}`);
   return sumStats(record ? [record] : []);
+}
+
+/** Sends a class report captured at `localTime`. By default it arrives at `RECEIVED_AT_MS`. */
+export function sendCapture({ teacher, school }, localTime, options) {
+  const times = { capturedAtMs: parseLocalTime(localTime), receivedAtMs: RECEIVED_AT_MS };
+  return sendClassReport({ teacher, school, ...times, ...options });
 }
