@@ -2,40 +2,31 @@ import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { before, describe, test } from 'node:test';
 
-import {
-  buildLoginEmail,
-  chooseSuggestedAreas,
-  IMPORT_BATCH_SIZES,
-  IMPORT_LIMITS,
-  toRecord,
-} from '@pathchitra/functions/domain';
-import { signInWithEmailAndPassword } from 'firebase/auth';
+import { chooseSuggestedAreas, IMPORT_BATCH_SIZES } from '@pathchitra/functions/domain';
 
 import { createImportsService } from '../../app/services/firebase/imports.js';
-import {
-  loadList,
-  planImport,
-  readList,
-  writeImport,
-} from '../../functions/src/imports/import-list.js';
+import { writeImport } from '../../functions/src/imports/import-list.js';
 import { fetchAuditEntries } from '../support/administration.js';
 import { createClient, signInAs } from '../support/client.js';
 import {
   createArea,
   createAreaTree,
   createEiin,
-  createPhone,
   createSchool,
   createUser,
   fetchStoredRecord,
 } from '../support/factories.js';
 import { runListCommand } from '../support/import-commands.js';
-import { buildCsv, NO_ANSWERS } from '../support/import-lists.js';
+import { buildCsv } from '../support/import-lists.js';
+import {
+  fetchMatches,
+  HEADERS,
+  importLines,
+  OPTIONS,
+  planLines,
+  REQUEST,
+} from '../support/import-runs.js';
 import { serverContext } from '../support/server.js';
-
-const HEADERS = { schools: 'EIIN,Name,District,Upazila,MMC', users: 'Name,Mobile,EIIN,Password' };
-const OPTIONS = { ...NO_ANSWERS, defaults: { mmcCount: 1, level: 'combined' } };
-const REQUEST = { actor: null, fileName: 'list.csv' };
 
 let district;
 let upazila;
@@ -53,20 +44,6 @@ function buildSchoolLine({
   upazilaName = upazila.name,
 }) {
   return [eiin, name, districtName, upazilaName].join(',');
-}
-
-async function planLines(subject, lines, options) {
-  const rows = await readList(subject, buildCsv(HEADERS[subject], ...lines), IMPORT_LIMITS.app);
-  return planImport(await loadList(serverContext, subject, rows), { ...OPTIONS, ...options });
-}
-
-async function importLines(subject, lines, options) {
-  return writeImport(serverContext, await planLines(subject, lines, options), REQUEST);
-}
-
-async function fetchMatches(collection, field, value) {
-  const snapshot = await serverContext.db.collection(collection).where(field, '==', value).get();
-  return snapshot.docs.map(toRecord);
 }
 
 describe('the import functions', () => {
@@ -194,54 +171,6 @@ test('an upazila created from a Bangla list gets its English name from a later m
   assert.deepEqual([name, nameBn], ['Dhamrai', 'ধামরাই']);
 });
 
-describe('a user import', () => {
-  async function importTeacher(phone) {
-    await importLines('users', [`Rahima,${phone},${school.eiin},listed-password`]);
-    const [user] = await fetchMatches('users', 'phone', phone);
-    return serverContext.auth.getUser(user.id);
-  }
-
-  test('creates a teacher with claims and without any password', async () => {
-    const { customClaims, passwordHash } = await importTeacher(createPhone());
-    assert.deepEqual(
-      [customClaims.role, customClaims.schoolId, passwordHash],
-      ['teacher', school.id, undefined],
-    );
-  });
-
-  test('completes an account whose creation was interrupted', async () => {
-    const phone = createPhone();
-    const { uid, customClaims } = await importTeacher(phone);
-    await serverContext.auth.deleteUser(uid);
-
-    const account = await importTeacher(phone);
-    assert.deepEqual([account.uid, account.customClaims], [uid, customClaims]);
-  });
-
-  test('transfers an existing user without resetting their password', async () => {
-    const user = await createUser({ role: 'teacher', schoolId: (await createSchool(upazila)).id });
-    await importLines('users', [`Rahima,${user.phone},${school.eiin},listed-password`], {
-      updatesExisting: true,
-    });
-
-    const credential = await signInWithEmailAndPassword(
-      createClient().auth,
-      buildLoginEmail(user),
-      user.password,
-    );
-    assert.equal((await credential.user.getIdTokenResult()).claims.schoolId, school.id);
-  });
-
-  test('rejects a phone number that was registered after the plan was made', async () => {
-    const phone = createPhone();
-    const plan = await planLines('users', [`Rahima,${phone},${school.eiin}`]);
-    await createUser({ role: 'teacher', schoolId: school.id, phone });
-
-    const [{ cause }] = await writeImport(serverContext, plan, REQUEST);
-    assert.equal(cause.code, 'phone_taken');
-  });
-});
-
 describe('the commands', () => {
   const runSchoolCommand = (lines, args) =>
     runListCommand('import-schools', buildCsv(HEADERS.schools, ...lines), ['--write', ...args]);
@@ -275,15 +204,5 @@ describe('the commands', () => {
       ({ name }) => name === 'Dohar',
     );
     assert.deepEqual([dohar.aliases, dohar.registeredMmcCount.primary], [['Joypara'], 4]);
-  });
-
-  test('only preview without --write', async () => {
-    const phone = createPhone();
-    const { stdout } = await runListCommand(
-      'import-users',
-      buildCsv(HEADERS.users, `Rahima,${phone},${school.eiin}`),
-    );
-    assert.match(stdout, /1 new/);
-    assert.deepEqual(await fetchMatches('users', 'phone', phone), []);
   });
 });

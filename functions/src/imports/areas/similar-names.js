@@ -40,7 +40,7 @@ const SOUND_RULES = [
   ]),
   [/(?<!^[bdgjkt])h|[^bcdfghjklmnprst\d]/g, ''],
   [/(?<!^)n/g, ''],
-  [/ks/g, 'k'],
+  [/ks+/g, 'k'],
   [/(\D)\1+/g, '$1'],
 ];
 

@@ -1,0 +1,34 @@
+import { IMPORT_LIMITS, toRecord } from '@pathchitra/functions/domain';
+
+import {
+  loadList,
+  planImport,
+  readList,
+  writeImport,
+} from '../../functions/src/imports/import-list.js';
+import { buildCsv, NO_ANSWERS } from './import-lists.js';
+import { serverContext } from './server.js';
+
+export const HEADERS = {
+  schools: 'EIIN,Name,District,Upazila,MMC',
+  users: 'Name,Mobile,EIIN,Password',
+};
+export const OPTIONS = { ...NO_ANSWERS, defaults: { mmcCount: 1, level: 'combined' } };
+export const REQUEST = { actor: null, fileName: 'list.csv' };
+
+/** Plans the import of CSV `lines` under the subject's header, against the emulators. */
+export async function planLines(subject, lines, options) {
+  const rows = await readList(subject, buildCsv(HEADERS[subject], ...lines), IMPORT_LIMITS.app);
+  return planImport(await loadList(serverContext, subject, rows), { ...OPTIONS, ...options });
+}
+
+/** Plans and writes CSV `lines`, and returns the entries. */
+export async function importLines(subject, lines, options) {
+  return writeImport(serverContext, await planLines(subject, lines, options), REQUEST);
+}
+
+/** Returns the records of a collection whose `field` equals `value`. */
+export async function fetchMatches(collection, field, value) {
+  const snapshot = await serverContext.db.collection(collection).where(field, '==', value).get();
+  return snapshot.docs.map(toRecord);
+}
