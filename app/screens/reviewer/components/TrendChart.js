@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import AppText from '../../../components/AppText.js';
@@ -12,6 +12,7 @@ const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.72;
 const LABEL_SIZE = { width: 56, height: 20 };
 const MAX_LABELLED_DAY_COUNT = 14;
+const MIN_LABEL_DISTANCE = 18;
 
 /** A bar for each day of `trend`. Touching a bar selects its day; `label` is the text alternative. */
 export default function TrendChart({ trend, selectedDay, label, onSelect }) {
@@ -64,17 +65,20 @@ export default function TrendChart({ trend, selectedDay, label, onSelect }) {
 
   function renderDateLabel(day) {
     const dayOfMonth = Number(day.dateKey.slice(-2));
-    const isLabelled =
-      trend.length <= MAX_LABELLED_DAY_COUNT || dayOfMonth === 1 || dayOfMonth % 5 === 0;
+    const distance = Math.abs(getCenterX(day) - getCenterX(selectedDay));
+    const isTick = (dayOfMonth === 1 || dayOfMonth % 5 === 0) && distance >= MIN_LABEL_DISTANCE;
+    const isLabelled = trend.length <= MAX_LABELLED_DAY_COUNT || day === selectedDay || isTick;
     return isLabelled && renderLabel(day, dayOfMonth, LABEL_SIZE.height + PLOT_HEIGHT);
   }
 
   return (
-    <Pressable
+    <View
+      accessible
       role="img"
       aria-label={label}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onPressIn={selectTouchedDay}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={selectTouchedDay}
     >
       <View aria-hidden style={styles.content}>
         <Svg width={width} height={PLOT_HEIGHT}>
@@ -88,7 +92,7 @@ export default function TrendChart({ trend, selectedDay, label, onSelect }) {
         {renderLabel(selectedDay, selectedDay.activeMmc, 0)}
         {trend.map(renderDateLabel)}
       </View>
-    </Pressable>
+    </View>
   );
 }
 
