@@ -19,6 +19,9 @@ import { buildServerFields } from './server-fields.js';
 import { checkLimits, listLimitReferences, writeRedatedCapture } from './teacher-limits.js';
 import { validateEvaluation, validateReportFields } from './validate-fields.js';
 
+// Reports of one school that arrive together abort each other, and may need more than the SDK's 5.
+const TRANSACTION_OPTIONS = { maxAttempts: 8 };
+
 /**
  * Receives a report whose photo and documents the phone has already written, and returns its
  * receipt. One transaction stores the report, its evaluation and its statistics, or none of them.
@@ -32,7 +35,7 @@ export async function submitReport({ db, clock }, author, { kind, reportId, devi
     const submission = await readSubmission(db, transaction, request);
     if (isReceived(submission.report)) return submission.report;
     return receiveReport(db, transaction, request, validateSubmission(submission));
-  });
+  }, TRANSACTION_OPTIONS);
   return { reportId, status, receivedAtMs, dateKey, badges };
 }
 
