@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../constants/theme.js';
 import { useSession } from '../hooks/useSession.js';
 import Notice from './Notice.js';
+
+// The notice does not scroll, so with larger text it keeps only its title.
+const MAX_MESSAGE_FONT_SCALE = 1.3;
 
 /** Offers a new sign-in when the server no longer accepts the session. The app stays usable. */
 export default function SessionNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { needsSignIn } = useSession();
+  const { fontScale } = useWindowDimensions();
   if (!needsSignIn) return null;
 
   return (
@@ -18,7 +22,7 @@ export default function SessionNotice() {
       <Notice
         icon="account-key-outline"
         title={t('accounts.signInAgain.title')}
-        message={t('accounts.signInAgain.notice')}
+        message={fontScale <= MAX_MESSAGE_FONT_SCALE && t('accounts.signInAgain.notice')}
         onPress={() => navigation.navigate('SignInAgain')}
       />
     </View>
@@ -26,5 +30,5 @@ export default function SessionNotice() {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  container: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 });

@@ -1,43 +1,36 @@
-import { CodedError, MINUTE_MS } from '@pathchitra/functions/domain';
+import { MINUTE_MS } from '@pathchitra/functions/domain';
 
 const INITIAL_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
+const RESUBSCRIBE_DELAY_MS = 5000;
+
+// Firestore ends a listener that the server refuses. After a network error it reconnects by itself.
+const REFUSAL_CODES = ['forbidden', 'unauthenticated', 'rate_limited'];
 
 /**
- * Returns profile reads that deliver an active user's profile only once the ID token has the same
+ * Returns a watch that delivers an active user's profile only once the ID token has the same
  * `claimsVersion`. Screens query by the profile's role and areas, and the rules deny an older token.
  */
 export function createProfileSync({ authClient, profileSource, appState }) {
-  async function ensureCurrentClaims(profile) {
-    if (!profile?.active) return;
+  async function syncClaims(profile) {
+    if (!profile?.active) return true;
     for (const forceRefresh of [false, true]) {
-      if ((await authClient.readClaimsVersion({ forceRefresh })) === profile.claimsVersion) return;
+      const claimsVersion = await authClient.readClaimsVersion({ forceRefresh });
+      if (claimsVersion === profile.claimsVersion) return true;
     }
-    throw new CodedError(
-      'stale_claims',
-      `The refreshed token does not have claimsVersion ${profile.claimsVersion}.`,
-    );
-  }
-
-  async function loadProfile(uid) {
-    const profile = await profileSource.fetchProfile(uid);
-    if (!profile) throw new CodedError('invalid_credentials', `User ${uid} has no user document.`);
-    await ensureCurrentClaims(profile);
-    return profile;
+    return false;
   }
 
   function watchProfile(uid, onProfile) {
     let latestProfile;
     let retryTimer;
+    let unsubscribeFromProfile;
 
     // The document and the claims are separate writes, so a refresh can come too early, or fail.
     async function deliverProfile(profile, retryDelayMs) {
-      const isReady = await ensureCurrentClaims(profile).then(
-        () => true,
-        () => false,
-      );
+      const areClaimsCurrent = await syncClaims(profile).catch(() => false);
       if (profile !== latestProfile) return;
-      if (isReady) {
+      if (areClaimsCurrent) {
         onProfile(profile);
         return;
       }
@@ -51,20 +44,33 @@ export function createProfileSync({ authClient, profileSource, appState }) {
       deliverProfile(profile, INITIAL_RETRY_DELAY_MS);
     }
 
-    let unsubscribeFromProfile = profileSource.subscribeToProfile(uid, handleSnapshot);
-    const unsubscribeFromAppState = appState.subscribe((isActive) => {
-      if (!isActive) return;
-      unsubscribeFromProfile();
-      unsubscribeFromProfile = profileSource.subscribeToProfile(uid, handleSnapshot);
-    });
+    function handleError({ code }) {
+      if (!REFUSAL_CODES.includes(code)) return;
+      endSubscription();
+      retryTimer = setTimeout(renewSubscription, RESUBSCRIBE_DELAY_MS);
+    }
 
-    return () => {
+    function endSubscription() {
       latestProfile = undefined;
       clearTimeout(retryTimer);
-      unsubscribeFromProfile();
+      unsubscribeFromProfile?.();
+    }
+
+    function renewSubscription() {
+      endSubscription();
+      unsubscribeFromProfile = profileSource.subscribeToProfile(uid, handleSnapshot, handleError);
+    }
+
+    renewSubscription();
+    const unsubscribeFromAppState = appState.subscribe(
+      (isActive) => isActive && renewSubscription(),
+    );
+
+    return function stopWatching() {
+      endSubscription();
       unsubscribeFromAppState();
     };
   }
 
-  return { loadProfile, watchProfile };
+  return { watchProfile };
 }

@@ -1,3 +1,6 @@
+import { CodedError } from '@pathchitra/functions/domain';
+
+import { runRequest } from '../firebase/requests.js';
 import { createSessionState } from './session-state.js';
 
 /**
@@ -11,17 +14,31 @@ export function createSession({ authClient, profileSync, profileCache }) {
   // Undefined until Firebase Auth first reports; null while it has no user.
   let authUid;
   let pendingChangeCount = 0;
-  let stopWatching = null;
+  let profileWatch = null;
 
   function stopWatchingProfile() {
-    stopWatching?.();
-    stopWatching = null;
+    profileWatch?.stop();
+    profileWatch = null;
   }
 
-  function handleProfile(profile) {
-    const user = profile ?? { ...getState().user, active: false };
-    profileCache.write(user);
-    publishUser(user);
+  function applyProfile(uid, profile) {
+    const { user } = getState();
+    if (!profile && user?.id !== uid) return;
+    const nextUser = profile ?? { ...user, active: false };
+    profileCache.write(nextUser);
+    publishUser(nextUser);
+  }
+
+  /** Applies every version of the profile of `uid`, and resolves to the first. */
+  function startWatchingProfile(uid) {
+    stopWatchingProfile();
+    return new Promise((resolve) => {
+      const stop = profileSync.watchProfile(uid, (profile) => {
+        applyProfile(uid, profile);
+        resolve(profile);
+      });
+      profileWatch = { uid, stop };
+    });
   }
 
   // Not awaited, because it queues behind Firebase's start-up. If it fails or the app is killed
@@ -31,14 +48,17 @@ export function createSession({ authClient, profileSync, profileCache }) {
   }
 
   function reconcileWithAuth() {
-    stopWatchingProfile();
     if (authUid === undefined || pendingChangeCount > 0) return;
 
     const { user } = getState();
     const isAuthenticated = authUid === user?.id;
     if (user) publishUser(user, { needsSignIn: !isAuthenticated });
-    if (isAuthenticated) stopWatching = profileSync.watchProfile(user.id, handleProfile);
-    else if (authUid) discardAuthUser();
+    if (isAuthenticated) {
+      if (profileWatch?.uid !== authUid) startWatchingProfile(authUid);
+      return;
+    }
+    stopWatchingProfile();
+    if (authUid) discardAuthUser();
   }
 
   // Firebase and the cache disagree while a sign-in or sign-out runs, so reconciling waits for it.
@@ -72,9 +92,8 @@ export function createSession({ authClient, profileSync, profileCache }) {
       const uid = await authenticate();
       authUid = uid;
       if (newPassword) await authClient.setPassword(newPassword);
-      const user = await profileSync.loadProfile(uid);
-      await profileCache.write(user);
-      publishUser(user);
+      const profile = await runRequest(startWatchingProfile(uid));
+      if (!profile) throw new CodedError('invalid_credentials', `User ${uid} has no document.`);
     });
   }
 

@@ -16,19 +16,25 @@ async function issueLoginCodeWithPadding(context, input) {
 
 /** Returns the functions that are called before sign-in. Each takes a `phone`. */
 export function createSignInFunctions(context) {
-  function definePublicCallable(fields, handler) {
+  function definePublicCallable({ fields, secrets = [] }, handler) {
     const schema = z.object({ phone: phoneSchema, ...fields });
-    const options = { secrets: context.secrets.signIn };
-    return defineCallable(context, { roles: PUBLIC, schema, options }, (_context, _caller, input) =>
+    const definition = { roles: PUBLIC, schema, options: { secrets } };
+    return defineCallable(context, definition, (_context, _caller, input) =>
       handler(context, input),
     );
   }
 
   return {
-    issueLoginCode: definePublicCallable({}, issueLoginCodeWithPadding),
-    verifyLoginCode: definePublicCallable({ code: loginCodeSchema }, verifyLoginCode),
+    issueLoginCode: definePublicCallable(
+      { secrets: context.secrets.sms },
+      issueLoginCodeWithPadding,
+    ),
+    verifyLoginCode: definePublicCallable(
+      { fields: { code: loginCodeSchema }, secrets: context.secrets.signIn },
+      verifyLoginCode,
+    ),
     verifyPhonePassword: definePublicCallable(
-      { password: currentPasswordSchema },
+      { fields: { password: currentPasswordSchema } },
       verifyPhonePassword,
     ),
   };

@@ -32,6 +32,6 @@ export function createSignInServices() {
       getApiKey: () => readSetting(authApiKey),
     }),
     getLoginCodeKey: () => readSetting(loginCodeKey),
-    secrets: [gatewaySecret, loginCodeKey],
+    secrets: { signIn: [loginCodeKey], sms: [loginCodeKey, gatewaySecret] },
   };
 }

@@ -43,7 +43,7 @@ describe('Settings', () => {
     services.session.signOut.mockRejectedValue({ code: 'storage_failed' });
     await pressButton('Sign out');
     await pressButton('Sign out anyway');
-    expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/Free some space/);
   });
 
   it('offers a new sign-in when Firebase has dropped the session', async () => {

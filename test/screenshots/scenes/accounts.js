@@ -120,7 +120,7 @@ async function captureQueuedSession({ capture, failService }, page, teacher) {
   await capture(page, 'sign-in-again');
   await page.getByRole('textbox', { name: 'Password' }).fill(teacher.password);
   await pressButton(page, 'Sign in');
-  await page.getByRole('tablist').waitFor();
+  await page.getByText('Queued').first().waitFor();
 
   await setUserActive(serverContext, null, { userId: teacher.id, active: false });
   await page.getByText('is kept on this phone').waitFor();

@@ -10,8 +10,8 @@ import { createMemoryStorage } from '../../support/memory-storage.js';
 export const TEACHER = { id: 'rahima', role: 'teacher', active: true, claimsVersion: 1 };
 
 /**
- * Returns a real session on a fake Firebase, which stays silent until the test emits `uid`,
- * `profile` or `appState`. A forced token refresh copies `claims.serverVersion` to the token.
+ * Returns a real session on a fake Firebase, which the test drives by emitting `uid`, `profile`,
+ * `profileError` or `appState`. A forced token refresh copies `claims.serverVersion` to the token.
  */
 export function createSessionHarness(storage = createMemoryStorage()) {
   const events = new EventEmitter();
@@ -40,8 +40,12 @@ export function createSessionHarness(storage = createMemoryStorage()) {
     },
   };
   const profileSource = {
-    fetchProfile: async () => TEACHER,
-    subscribeToProfile: mock.fn((_uid, listener) => subscribe('profile', listener)),
+    storedProfile: TEACHER,
+    subscribeToProfile: mock.fn((_uid, onProfile, onError) => {
+      queueMicrotask(() => onProfile(profileSource.storedProfile));
+      events.once('profileError', onError);
+      return subscribe('profile', onProfile);
+    }),
   };
   const appState = { subscribe: (listener) => subscribe('appState', listener) };
   const session = createSession({

@@ -12,7 +12,7 @@ import { ITEM_GAP } from '../../../constants/theme.js';
 import { useAccountForm } from '../../../hooks/useAccountForm.js';
 import { useServices } from '../../../hooks/useServices.js';
 
-/** The password form and the ways to an SMS code. `user` fixes the identifier. */
+/** The password form and the ways to an SMS code. With `user`, it asks only for the password. */
 export default function SignInForm({ user, onSignedIn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,18 +34,19 @@ export default function SignInForm({ user, onSignedIn }) {
 
   return (
     <View style={styles.form}>
-      <FormField
-        {...getFieldProps('identifier')}
-        label={t('accounts.signIn.identifier')}
-        icon="account-outline"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        enterKeyHint="next"
-        readOnly={Boolean(user)}
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      {!user && (
+        <FormField
+          {...getFieldProps('identifier')}
+          label={t('accounts.signIn.identifier')}
+          icon="account-outline"
+          autoCapitalize="none"
+          autoComplete="username"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+      )}
       <View>
         <FormField
           {...getFieldProps('password')}
