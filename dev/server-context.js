@@ -19,5 +19,5 @@ export const serverContext = createContext({
   clock: { now: Date.now },
   photoStorage: createDirectoryPhotoStorage(path.join(DATA_DIRECTORY, 'photos')),
   ...createDevSignInServices(),
-  secrets: { photos: [], signIn: [] },
+  secrets: { photos: [], signIn: [], sms: [] },
 });

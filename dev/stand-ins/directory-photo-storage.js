@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Returns a photo storage that keeps each object as a file in `directory`. */
@@ -25,5 +25,11 @@ export function createDirectoryPhotoStorage(directory) {
     },
 
     remove: (key) => rm(getFilePath(key), { force: true }),
+
+    async list(prefix) {
+      await mkdir(directory, { recursive: true });
+      const keys = (await readdir(directory)).map(decodeURIComponent);
+      return keys.filter((key) => key.startsWith(prefix));
+    },
   };
 }

@@ -1,9 +1,8 @@
-import { REPORT_KINDS } from '@pathchitra/functions/domain';
+import { RECEIVED_STATUSES, REPORT_KINDS } from '@pathchitra/functions/domain';
 import { collection, documentId, orderBy, query, where } from 'firebase/firestore';
 
 import { buildAreaConstraints } from './queries.js';
 
-const RECEIVED_STATUSES = ['sent', 'accepted', 'flagged'];
 const DEFAULT_ORDER_FIELD = 'capturedAt';
 
 /**

@@ -3,6 +3,8 @@ export const REPORT_KINDS = {
   visit: { collection: 'visitReports', authorField: 'officerId', authorRole: 'officer' },
 };
 
+export const RECEIVED_STATUSES = ['sent', 'accepted', 'flagged'];
+
 export const CONTENT_TYPES = ['slides', 'video', 'animation', 'other'];
 
 export const EQUIPMENT_STATUSES = ['working', 'partly_working', 'not_working'];

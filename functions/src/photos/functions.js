@@ -1,13 +1,27 @@
 import { onRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { onSchedule } from 'firebase-functions/scheduler';
 
 import { CodedError, idSchema, PHOTO_SIZES, z } from '../../domain/index.js';
 import { authorizeCaller } from '../authorization.js';
 import { createErrorReply } from '../error-reply.js';
 import { parseInput } from '../input.js';
+import {
+  removeAbandonedDocuments,
+  removeAbandonedUploads,
+  removeOrphanedPhotos,
+} from './clean-up.js';
 import { PHOTO_HANDLERS } from './photo-handlers.js';
 
-// Each upload holds its decoded pixels in memory, so the default of 80 requests would not fit.
-const MAX_CONCURRENT_REQUESTS = 16;
+// 2,000 requests at once: 100 uploads a second that take up to 20 s each on a slow connection.
+const REQUEST_OPTIONS = { cors: true, memory: '1GiB', concurrency: 40, maxInstances: 50 };
+
+const CLEAN_UP_OPTIONS = {
+  schedule: 'every day 02:00',
+  timeZone: 'Asia/Dhaka',
+  timeoutSeconds: 540,
+  maxInstances: 1,
+};
 
 const requestSchema = z.object({
   method: z.enum(Object.keys(PHOTO_HANDLERS)),
@@ -16,18 +30,25 @@ const requestSchema = z.object({
 });
 
 /**
- * Returns the `photos` function: PUT, GET and DELETE of `/{uid}/{reportId}`, with the ID token in
- * the Authorization header. GET takes `?size=thumbnail`. Errors have the body of a callable's.
+ * Returns the nightly `cleanUpUploads` and the `photos` function: PUT, GET and DELETE of
+ * `/{uid}/{reportId}`, with the ID token in the Authorization header. GET takes `?size=thumbnail`.
+ * Errors have the body of a callable's.
  */
 export function createPhotoFunctions(context) {
-  const options = {
-    cors: true,
-    concurrency: MAX_CONCURRENT_REQUESTS,
-    secrets: context.secrets.photos,
-  };
+  const secrets = context.secrets.photos;
   return {
-    photos: onRequest(options, (request, response) => handleRequest(context, request, response)),
+    photos: onRequest({ ...REQUEST_OPTIONS, secrets }, (request, response) =>
+      handleRequest(context, request, response),
+    ),
+    cleanUpUploads: onSchedule({ ...CLEAN_UP_OPTIONS, secrets }, () => cleanUpUploads(context)),
   };
+}
+
+async function cleanUpUploads(context) {
+  const uploadCount = await removeAbandonedUploads(context);
+  const orphanedPhotoCount = await removeOrphanedPhotos(context);
+  const documentCount = await removeAbandonedDocuments(context);
+  logger.info('Uploads cleaned up', { uploadCount, orphanedPhotoCount, documentCount });
 }
 
 async function handleRequest(context, request, response) {

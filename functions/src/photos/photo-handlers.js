@@ -1,6 +1,6 @@
-import { CodedError } from '../../domain/index.js';
+import { CodedError, getPhotoKey } from '../../domain/index.js';
 import { requirePhotoOwner, requirePhotoReader } from './photo-access.js';
-import { getPhotoKey, readPhoto, removePhoto, storePhoto } from './store-photo.js';
+import { readPhoto, removePhoto, storePhoto } from './store-photo.js';
 
 async function uploadPhoto(context, caller, photo, { request, response }) {
   requirePhotoOwner(caller, photo);

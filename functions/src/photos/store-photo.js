@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
+
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { CodedError, FORMAT_VERSION, getPhotoKey, PHOTO_SIZES } from '../../domain/index.js';
+
+import { CodedError, FORMAT_VERSION, getPhotoKey } from '../../domain/index.js';
 import { encodePhoto } from './encode-photo.js';
+import { getObjectKey, putObjects, removeObjects } from './photo-objects.js';
+import { deleteUnreceivedDocuments } from './unreceived-documents.js';
+import { runJournaled } from './upload-journal.js';
 import { consumeUploadQuota } from './upload-quota.js';
 
-export { getPhotoKey };
+export const UPLOADS_COLLECTION = 'photoUploads';
 
 /** Returns the marker of an upload. `submitReport` sets its `isReceived`, which locks the photo. */
 export function getUploadReference(db, uid, reportId) {
-  return db.collection('photoUploads').doc(`${uid}_${reportId}`);
+  return db.collection(UPLOADS_COLLECTION).doc(`${uid}_${reportId}`);
 }
 
 /**
@@ -20,34 +25,18 @@ export function getUploadReference(db, uid, reportId) {
  * overwrite or delete the objects of another upload, whatever the order of events.
  */
 export async function storePhoto(context, { uid, reportId, bytes }) {
-  const { db, clock, photoStorage } = context;
+  const { db, photoStorage } = context;
   const photoKey = getPhotoKey(uid, reportId);
-  const markerReference = getUploadReference(db, uid, reportId);
-  if ((await markerReference.get()).exists) return { photoKey };
+  if ((await getUploadReference(db, uid, reportId).get()).exists) return { photoKey };
 
   await consumeUploadQuota(context, uid);
   const images = await encodePhoto(bytes);
-  const objectPrefix = `${photoKey}/${randomUUID()}`;
-  await Promise.all(
-    PHOTO_SIZES.map((size) => photoStorage.put(getObjectKey(objectPrefix, size), images[size])),
-  );
-
-  try {
-    await markerReference.create({
-      formatVersion: FORMAT_VERSION,
-      uid,
-      reportId,
-      objectPrefix,
-      uploadedAt: new Date(clock.now()),
-      isReceived: false,
-    });
-  } catch (error) {
-    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
-    // The SDK repeats a commit whose reply was lost, so the existing marker can be this upload's own.
-    const marker = await markerReference.get();
-    if (marker.get('objectPrefix') !== objectPrefix)
-      await removeObjects(photoStorage, objectPrefix);
-  }
+  const upload = { uid, reportId, objectPrefix: `${photoKey}/${randomUUID()}` };
+  await runJournaled(context, upload, async () => {
+    await putObjects(photoStorage, upload.objectPrefix, images);
+    const isFirstUpload = await createMarker(context, upload);
+    if (!isFirstUpload) await removeObjects(photoStorage, upload.objectPrefix);
+  });
   return { photoKey };
 }
 
@@ -57,27 +46,53 @@ export async function readPhoto({ db, photoStorage }, { uid, reportId, size }) {
   return marker.exists ? photoStorage.get(getObjectKey(marker.get('objectPrefix'), size)) : null;
 }
 
-/** Removes an upload, if there is one. Throws `photo_locked` once its report is received. */
-export async function removePhoto({ db, photoStorage }, { uid, reportId }) {
-  const markerReference = getUploadReference(db, uid, reportId);
-  const objectPrefix = await db.runTransaction(async (transaction) => {
-    const marker = await transaction.get(markerReference);
-    if (!marker.exists) return null;
-    if (marker.get('isReceived')) {
-      throw new CodedError('photo_locked', `Report ${reportId} is received, so its photo is kept`);
-    }
-    transaction.delete(markerReference);
-    return marker.get('objectPrefix');
+/**
+ * Removes an upload, if there is one, and the documents that its user wrote for the report. Throws
+ * `photo_locked` once the report is received.
+ */
+export async function removePhoto(context, { uid, reportId }) {
+  const { db, photoStorage } = context;
+  const marker = await getUploadReference(db, uid, reportId).get();
+  if (!marker.exists) return;
+  requireUnreceived(marker);
+
+  const upload = { uid, reportId, objectPrefix: marker.get('objectPrefix') };
+  await runJournaled(context, upload, async () => {
+    await db.runTransaction((transaction) => deleteMarkerAndDocuments(db, transaction, upload));
+    await removeObjects(photoStorage, upload.objectPrefix);
   });
-  if (objectPrefix) await removeObjects(photoStorage, objectPrefix);
 }
 
-function getObjectKey(objectPrefix, size) {
-  return `${objectPrefix}-${size}.jpg`;
+/** Returns whether the report's marker names this upload. */
+async function createMarker({ db, clock }, upload) {
+  const markerReference = getUploadReference(db, upload.uid, upload.reportId);
+  try {
+    await markerReference.create({
+      formatVersion: FORMAT_VERSION,
+      ...upload,
+      uploadedAt: new Date(clock.now()),
+      isReceived: false,
+    });
+    return true;
+  } catch (error) {
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    // The SDK repeats a commit whose reply was lost, so the existing marker can be this upload's own.
+    return (await markerReference.get()).get('objectPrefix') === upload.objectPrefix;
+  }
 }
 
-function removeObjects(photoStorage, objectPrefix) {
-  return Promise.all(
-    PHOTO_SIZES.map((size) => photoStorage.remove(getObjectKey(objectPrefix, size))),
-  );
+async function deleteMarkerAndDocuments(db, transaction, upload) {
+  const marker = await transaction.get(getUploadReference(db, upload.uid, upload.reportId));
+  if (marker.get('objectPrefix') !== upload.objectPrefix) return;
+  requireUnreceived(marker);
+
+  await deleteUnreceivedDocuments(db, transaction, upload);
+  transaction.delete(marker.ref);
+}
+
+function requireUnreceived(marker) {
+  const { isReceived, reportId } = marker.data();
+  if (isReceived) {
+    throw new CodedError('photo_locked', `Report ${reportId} is received, so its photo is kept`);
+  }
 }

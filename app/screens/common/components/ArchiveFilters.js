@@ -1,4 +1,4 @@
-import { CONTENT_TYPES, REPORT_KINDS } from '@pathchitra/functions/domain';
+import { CONTENT_TYPES, RECEIVED_STATUSES, REPORT_KINDS } from '@pathchitra/functions/domain';
 import { useTranslation } from 'react-i18next';
 
 import ChipRow from '../../../components/ChipRow.js';
@@ -15,7 +15,7 @@ export default function ArchiveFilters({ scope, value, onChange }) {
     scope === 'ownReports'
       ? listOptions(CONTENT_TYPES, 'reports.contentType')
       : listOptions(Object.keys(REPORT_KINDS), 'reports.kind');
-  const statusOptions = listOptions(['sent', 'accepted', 'flagged'], 'status');
+  const statusOptions = listOptions(RECEIVED_STATUSES, 'status');
 
   return (
     <ChipRow>
