@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
+import Chip from '../../../components/Chip.js';
 import FadeIn from '../../../components/FadeIn.js';
 import Logo from '../../../components/Logo.js';
 import { LANGUAGE_NAMES } from '../../../constants/languages.js';
 import { ITEM_GAP, RADIUS, SPACING } from '../../../constants/theme.js';
 import { usePreferences } from '../../../hooks/usePreferences.js';
 import { useTheme } from '../../../hooks/useTheme.js';
-import HeroButton from './HeroButton.js';
 
 // Below this window height the full hero would push the Sign in button off the screen.
 const MIN_FULL_HERO_WINDOW_HEIGHT = 740;
@@ -28,12 +28,12 @@ export default function SignInHero() {
   return (
     <LinearGradient colors={colors.heroGradient} style={styles.hero}>
       <View style={styles.buttons}>
-        <HeroButton
+        <Chip
           icon="help-circle-outline"
           label={t('accounts.help.title')}
           onPress={() => navigation.navigate('Help')}
         />
-        <HeroButton
+        <Chip
           icon="translate"
           label={LANGUAGE_NAMES[otherLanguage]}
           onPress={() => setLanguage(otherLanguage)}
