@@ -138,6 +138,22 @@ describe('reports service', () => {
     );
   });
 
+  it('keeps a later page within the time bounds', async () => {
+    const filter = { ownAreaIds: [district.id], fromMs: SHARED_TIME_MS, toMs: SHARED_TIME_MS + 1 };
+    const { nextCursor } = await reviewerReports.fetchPage(filter, { pageSize: 3 });
+    const { items } = await reviewerReports.fetchPage(filter, { cursor: nextCursor });
+    assert.deepEqual(listIds(items), allIds.slice(4, 6));
+  });
+
+  it('counts only the reports within the time bounds', async () => {
+    const filter = {
+      ownAreaIds: [district.id],
+      fromMs: SHARED_TIME_MS,
+      toMs: newestVisit.capturedAtMs,
+    };
+    assert.equal(await reviewerReports.countReports(filter), 5);
+  });
+
   it('orders by receipt on request', async () => {
     const [firstId] = await fetchAreaIds({ orderField: 'receivedAt' });
     assert.equal(firstId, equalTimeReports.at(-1).id);

@@ -40,8 +40,8 @@ export default function Archive({ navigation, route }) {
     return scopes.length === 1 ? t(`capture.archive.${scope}`) : undefined;
   }
 
-  function getRowDetail({ authorName, contentType, topic }) {
-    if (scope === 'ownReports') return `${topic} · ${t(`reports.contentType.${contentType}`)}`;
+  function getRowDetail({ authorName, contentType }) {
+    if (scope === 'ownReports') return t(`reports.contentType.${contentType}`);
     return scope === 'school' ? authorName : null;
   }
 

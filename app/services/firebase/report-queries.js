@@ -1,5 +1,13 @@
 import { RECEIVED_STATUSES, REPORT_KINDS } from '@pathchitra/functions/domain';
-import { collection, documentId, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  documentId,
+  endAt,
+  orderBy,
+  query,
+  startAfter,
+  where,
+} from 'firebase/firestore';
 
 import { buildAreaConstraints } from './queries.js';
 
@@ -59,18 +67,23 @@ function buildScopeConstraints({ ownAreaIds, area, status }) {
   return status ? [] : [where('status', 'in', RECEIVED_STATUSES)];
 }
 
+// Cursors, because Firestore does not document index merging for range filters. A page's own
+// `startAfter` replaces this one.
+function buildTimeCursors({ fromMs, toMs }) {
+  const cursors = [];
+  if (Number.isFinite(toMs)) cursors.push(startAfter(new Date(toMs)));
+  if (Number.isFinite(fromMs)) cursors.push(endAt(new Date(fromMs)));
+  return cursors;
+}
+
 /** Builds the query for the received reports of one kind that match a filter, newest first. */
 export function buildReportQuery(db, kind, filter) {
-  const orderField = filter.orderField ?? DEFAULT_ORDER_FIELD;
-  const constraints = [...buildScopeConstraints(filter), ...buildEqualityConstraints(filter)];
-  if (Number.isFinite(filter.fromMs))
-    constraints.push(where(orderField, '>=', new Date(filter.fromMs)));
-  if (Number.isFinite(filter.toMs)) constraints.push(where(orderField, '<', new Date(filter.toMs)));
-
   return query(
     collection(db, REPORT_KINDS[kind].collection),
-    ...constraints,
-    orderBy(orderField, 'desc'),
+    ...buildScopeConstraints(filter),
+    ...buildEqualityConstraints(filter),
+    orderBy(filter.orderField ?? DEFAULT_ORDER_FIELD, 'desc'),
     orderBy(documentId(), 'desc'),
+    ...buildTimeCursors(filter),
   );
 }
