@@ -78,12 +78,16 @@ service cloud.firestore {
     }
 
     match /evaluations/{visitId} {
+      // Nobody adds scores to a colleague's visit, or to their own once it is received.
+      function isOwnUnreceivedVisit() {
+        let visit = getAfter(/databases/$(database)/documents/visitReports/$(visitId)).data;
+        return visit.officerId == request.auth.uid && !('status' in visit);
+      }
+
       allow read: if canReadReport('officer', 'officerId');
-      // Only together with the officer's own visit, so nobody adds scores to a colleague's visit.
       allow create: if hasRole(['officer']) && writesOwnDocument('officerId')
         && request.resource.data.visitId == visitId
-        && getAfter(/databases/$(database)/documents/visitReports/$(visitId)).data.officerId
-          == request.auth.uid
+        && isOwnUnreceivedVisit()
         && writesExactly(
           ['formatVersion', 'visitId', 'officerId', 'scores', 'strengths', 'suggestions', 'comment']);
       allow update: if hasRole(['officer']) && writesOwnDocument('officerId') && changesNothing();
@@ -102,6 +106,7 @@ service cloud.firestore {
       allow read: if hasRole(['admin']);
       allow create: if hasRole(['teacher', 'officer', 'reviewer', 'admin'])
         && writesOwnDocument('userId')
+        && request.resource.data.role == request.auth.token.role
         && request.resource.data.createdAt == request.time
         && request.resource.data.errorCodes.size() <= 20
         && writesExactly(['formatVersion', 'userId', 'userName', 'role', 'appVersion', 'platform',
