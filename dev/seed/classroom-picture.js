@@ -20,7 +20,7 @@ function drawWindow(x, curtainColor) {
     <rect width="116" height="180" fill="#dff2ff"/><circle cx="34" cy="150" r="30" fill="#8fce8a"/>
     <circle cx="80" cy="144" r="36" fill="#74bd74"/>
     <path d="M0 0h116v180H0zM58 0v180M0 66h116" fill="none" stroke="#8a7458" stroke-width="7"/>
-    <path d="M-12-8h42q-2 110-26 196h-16z" fill="${curtainColor}" opacity=".8"/>
+    <path d="M-12-8h42q-2 110-26 196h-16z" fill="${curtainColor}" fill-opacity=".8"/>
     <rect x="-20" y="-14" width="156" height="8" rx="4" fill="#5d4a36"/></g>`;
 }
 
@@ -35,7 +35,7 @@ function drawClockAndNotices(x, [primary, secondary]) {
 
 function drawScreen(x, slideSvg) {
   return `<g transform="translate(${x} 62)">
-    <rect x="-4" y="2" width="380" height="216" rx="8" opacity=".12"/>
+    <rect x="-4" y="2" width="380" height="216" rx="8" fill-opacity=".12"/>
     <rect x="-7" y="-7" width="374" height="214" rx="6" fill="#33363d"/>
     <svg width="360" height="200"><rect width="360" height="200" fill="#fffffa"/>${slideSvg}</svg>
     <rect x="-18" y="-18" width="396" height="14" rx="7" fill="#f2f2f2"/>
@@ -48,7 +48,7 @@ function drawTeacher(random, { x, direction, outfit }) {
   const body =
     outfit === 'sari'
       ? `<circle cx="22" cy="-8" r="13" fill="#241f1f"/><path d="M-30 44q30-24 60 0l16 172h-92z" fill="${clothes}"/>
-       <path d="M24 36l10 30-72 92 2-36z" fill="#ffd54f" opacity=".85"/>`
+       <path d="M24 36l10 30-72 92 2-36z" fill="#ffd54f" fill-opacity=".85"/>`
       : `<path d="M-28 130h56l-2 86H5l-5-58-5 58h-21z" fill="#3a3f4b"/><path d="M-32 44q32-24 64 0v94h-64z" fill="${clothes}"/>`;
   return `<g transform="translate(${x} 204) scale(${direction} 1)" stroke-linecap="round">
     <path d="M-84 30l-44-42" stroke="#5d4a36" stroke-width="4"/>
@@ -97,14 +97,14 @@ function drawScene({ seed, roomSeed, slide, outfit, hasClass }) {
     drawStudentRow(random, { y: 462, scale: 1.08, studentCount: hasClass ? 4 : 0, uniform }),
   ];
   return `<rect width="800" height="600" fill="${random.drawItem(WALL_COLORS)}"/>
-    <rect y="310" width="800" height="80" opacity=".08"/><rect y="388" width="800" height="212" fill="#9c8a76"/>
+    <rect y="310" width="800" height="80" fill-opacity=".08"/><rect y="388" width="800" height="212" fill="#9c8a76"/>
     ${drawWindow(342 - direction * 300, room.drawItem(CLOTHES_COLORS))}
     ${drawClockAndNotices(342 + direction * 322, accents)}
     ${drawScreen(220 + random.drawInteger(-14, 14), hasClass ? drawSlide(accents) : '')}${people.join('')}`;
 }
 
 function drawStamp(stampText) {
-  return `<rect y="552" width="800" height="48" opacity=".66"/>
+  return `<rect y="552" width="800" height="48" fill-opacity=".66"/>
     <text x="20" y="584" font-family="sans-serif" font-size="23" fill="#fff">${stampText}</text>`;
 }
 
