@@ -193,6 +193,12 @@ describe('listSchoolStats', () => {
     });
   });
 
+  it('lists a school once when one of the areas contains another', async () => {
+    const divisionReviewer = await signInWithAreas([fixture.division]);
+    const schools = await listSchools(divisionReviewer, [fixture.division.id, fixture.district.id]);
+    assert.equal(schools.length, 7);
+  });
+
   it('rejects an unknown area like a foreign one', async () => {
     await assert.rejects(listSchools(reviewer, ['unknown-area']), { code: 'forbidden' });
   });

@@ -1,13 +1,18 @@
 // A school's month document holds every day of the month, and a client SDK cannot select fields.
 // The server selects the totals, so a phone downloads one short row for each school.
-import { CodedError, MAX_LISTED_SCHOOL_COUNT, toRecord } from '../../domain/index.js';
+import {
+  CodedError,
+  MAX_LISTED_SCHOOL_COUNT,
+  removeContainedAreas,
+  toRecord,
+} from '../../domain/index.js';
 import { getActivityReference } from '../reports/school-activity.js';
 import { CONTRIBUTIONS_COLLECTION } from '../stats/contribution-store.js';
 
 const SCHOOL_FIELDS = ['eiin', 'name', 'nameBn', 'level', 'mmcCount', 'areaPath', 'isClosed'];
 const FINDING_FIELDS = ['lastReportAt', 'lastVisit.equipmentStatus'];
 
-async function checkAreas(db, caller, areaIds) {
+async function fetchPermittedAreas(db, caller, areaIds) {
   const references = areaIds.map((areaId) => db.collection('areas').doc(areaId));
   const areas = (await db.getAll(...references)).map(toRecord);
   const isOwnArea = (area) => area?.areaPath.some((areaId) => caller.areaIds.includes(areaId));
@@ -22,6 +27,16 @@ async function checkAreas(db, caller, areaIds) {
     const message = `areaIds hold ${schoolCount} schools; the limit is ${MAX_LISTED_SCHOOL_COUNT}.`;
     throw new CodedError('invalid_input', message);
   }
+  return removeContainedAreas(areas);
+}
+
+async function fetchInAreas(query, areas) {
+  const restrictQuery = ({ id, type }) =>
+    type === 'division'
+      ? query.where('areaPath', 'array-contains', id)
+      : query.where(`${type}Id`, '==', id);
+  const results = await Promise.all(areas.map((area) => restrictQuery(area).get()));
+  return results.flatMap(({ docs }) => docs);
 }
 
 // Their findings now belong to another area, so those fields are not read.
@@ -54,26 +69,25 @@ function buildSchoolEntry(activity, contribution, areaIds) {
  * `isRegistered` false, so that the schools add up to the areas' totals.
  */
 export async function listSchoolStats({ db }, caller, { areaIds, periodKey }) {
-  await checkAreas(db, caller, areaIds);
+  const areas = await fetchPermittedAreas(db, caller, areaIds);
 
-  const queryAreas = (name) => db.collection(name).where('areaPath', 'array-contains-any', areaIds);
+  const activityQuery = db.collection('schoolActivity').select(...SCHOOL_FIELDS, ...FINDING_FIELDS);
+  const contributionQuery = db
+    .collection(CONTRIBUTIONS_COLLECTION)
+    .where('periodKey', '==', periodKey)
+    .select('schoolId', 'upazilaId', 'level', 'values');
   const [activities, contributions] = await Promise.all([
-    queryAreas('schoolActivity')
-      .select(...SCHOOL_FIELDS, ...FINDING_FIELDS)
-      .get(),
-    queryAreas(CONTRIBUTIONS_COLLECTION)
-      .where('periodKey', '==', periodKey)
-      .select('schoolId', 'upazilaId', 'level', 'values')
-      .get(),
+    fetchInAreas(activityQuery, areas),
+    fetchInAreas(contributionQuery, areas),
   ]);
 
   const contributionsBySchoolId = new Map(
-    contributions.docs.map((snapshot) => [snapshot.get('schoolId'), snapshot.data()]),
+    contributions.map((snapshot) => [snapshot.get('schoolId'), snapshot.data()]),
   );
-  const presentIds = new Set(activities.docs.map((snapshot) => snapshot.id));
+  const presentIds = new Set(activities.map((snapshot) => snapshot.id));
   const movedIds = [...contributionsBySchoolId.keys()].filter((id) => !presentIds.has(id));
 
-  const schools = [...activities.docs, ...(await fetchMovedSchools(db, movedIds))]
+  const schools = [...activities, ...(await fetchMovedSchools(db, movedIds))]
     .map(toRecord)
     .filter(({ id, isClosed }) => !isClosed || contributionsBySchoolId.has(id))
     .map((activity) =>
