@@ -1,8 +1,13 @@
 import { normalizeSearchText } from './text.js';
 
+// A spreadsheet cell can be a number. Anything else that is not text matches nothing.
+function normalizeCell(value) {
+  return ['string', 'number'].includes(typeof value) ? normalizeSearchText(String(value)) : '';
+}
+
 /** Returns the six ASCII digits of an institution number, or null. */
 export function parseEiin(text) {
-  const digits = normalizeSearchText(String(text));
+  const digits = normalizeCell(text);
   return /^\d{6}$/.test(digits) ? digits : null;
 }
 
@@ -11,7 +16,7 @@ export function parseEiin(text) {
  * because spreadsheets drop it.
  */
 export function normalizePhoneNumber(text) {
-  const compactText = normalizeSearchText(String(text)).replace(/[\s().\u2010-\u2015-]/g, '');
+  const compactText = normalizeCell(text).replace(/[\s().\u2010-\u2015-]/g, '');
   const match = /^(?:(?:\+|00)?880)?0?(1[3-9]\d{8})$/.exec(compactText);
   return match ? `+880${match[1]}` : null;
 }

@@ -9,6 +9,8 @@ function convertTimestamps(value) {
   if (isTimestamp(value)) return Math.floor(value.toMillis());
   if (Array.isArray(value)) return value.map(convertTimestamps);
   if (value === null || typeof value !== 'object') return value;
+  // No format has other classes, but a client can store a reference, whose graph is circular.
+  if (Object.getPrototypeOf(value) !== Object.prototype) return null;
   return Object.fromEntries(
     Object.entries(value).map(([name, fieldValue]) => [
       name.endsWith('At') ? `${name}Ms` : name,

@@ -1,5 +1,8 @@
 const BANGLA_DIGITS = '০১২৩৪৫৬৭৮৯';
 
+// A field's length limit can cut an emoji in half, and Firestore refuses the half that is left.
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
 /** Replaces each Bangla digit with its ASCII digit. */
 export function toAsciiDigits(text) {
   return text.replace(/[০-৯]/g, (digit) => BANGLA_DIGITS.indexOf(digit));
@@ -17,7 +20,7 @@ export function removeInvisibleCharacters(text) {
 
 /** Returns text as it is stored: trimmed, and in one Unicode form (য় has two). */
 export function cleanText(text) {
-  return text.normalize('NFC').trim();
+  return text.replace(LONE_SURROGATES, '').normalize('NFC').trim();
 }
 
 /** Returns text as it is compared: lower case, ASCII digits and single spaces. */
