@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import Dialog from './Dialog.js';
 
-/** Asks before typed text is lost. `guard` comes from `useDiscardGuard`. */
-export default function DiscardDialog({ guard }) {
+/** Asks, in the strings under `keyPrefix`, before work is lost. See `useDiscardGuard`. */
+export default function DiscardDialog({ guard, keyPrefix = 'discard' }) {
   const { t } = useTranslation();
   return (
     <Dialog
       isVisible={guard.isAsking}
       tone="warning"
-      title={t('discard.title')}
-      message={t('discard.message')}
+      title={t(`${keyPrefix}.title`)}
+      message={t(`${keyPrefix}.message`)}
       actions={[
-        { label: t('discard.keep'), onPress: guard.keepEditing },
-        { label: t('discard.discard'), variant: 'danger', onPress: guard.discardChanges },
+        { label: t(`${keyPrefix}.keep`), onPress: guard.keepEditing },
+        { label: t(`${keyPrefix}.discard`), variant: 'danger', onPress: guard.discardChanges },
       ]}
       onClose={guard.keepEditing}
     />

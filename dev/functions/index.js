@@ -1,11 +1,7 @@
 import { createFunctions } from '../../functions/src/create-functions.js';
 import { serverContext } from '../server-context.js';
-import { createWriteBaseline } from './write-baseline.js';
 
-const functions = {
-  ...createFunctions(serverContext),
-  writeBaseline: createWriteBaseline(serverContext),
-};
+const functions = createFunctions(serverContext);
 
 // The emulator loads this file with require(), which returns the export of this name.
 export { functions as 'module.exports' };

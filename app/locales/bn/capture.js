@@ -58,15 +58,17 @@ export default {
     saveWeak: 'দুর্বল জিপিএসেই সংরক্ষণ করুন',
     saveMissing: 'অবস্থান ছাড়াই সংরক্ষণ করুন',
   },
+  discard: {
+    title: 'ছবিটি বাদ দেবেন?',
+    message: 'পরের ধাপে না যাওয়া পর্যন্ত ছবিটি সংরক্ষিত হয় না।',
+    keep: 'ছবি রাখুন',
+    discard: 'ছবি বাদ দিন',
+  },
   preview: {
     title: 'ছবিটি দেখে নিন',
     time: 'তোলার সময়',
     coordinates: 'অবস্থান',
     retake: 'আবার তুলুন',
-    discardTitle: 'ছবিটি বাদ দেবেন?',
-    discardMessage: 'পরের ধাপে না যাওয়া পর্যন্ত ছবিটি সংরক্ষিত হয় না।',
-    keepPhoto: 'ছবি রাখুন',
-    discardPhoto: 'ছবি বাদ দিন',
   },
   home: {
     report: 'চলমান ক্লাসের প্রতিবেদন',

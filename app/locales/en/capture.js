@@ -60,15 +60,17 @@ export default {
     saveWeak: 'Save with weak GPS',
     saveMissing: 'Save without a location',
   },
+  discard: {
+    title: 'Discard this photo?',
+    message: 'It is not saved until you continue.',
+    keep: 'Keep photo',
+    discard: 'Discard photo',
+  },
   preview: {
     title: 'Check the photo',
     time: 'Captured',
     coordinates: 'Location',
     retake: 'Retake',
-    discardTitle: 'Discard this photo?',
-    discardMessage: 'It is not saved until you continue.',
-    keepPhoto: 'Keep photo',
-    discardPhoto: 'Discard photo',
   },
   home: {
     report: 'Report ongoing class',

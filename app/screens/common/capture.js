@@ -1,8 +1,7 @@
 import { buildCapture, formatStampText } from '@pathchitra/functions/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
-import Dialog from '../../components/Dialog.js';
+import DiscardDialog from '../../components/DiscardDialog.js';
 import { useCaptureLocation } from '../../hooks/useCaptureLocation.js';
 import { useCapturePermissions } from '../../hooks/useCapturePermissions.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
@@ -18,7 +17,6 @@ import Viewfinder from './components/Viewfinder.js';
 /** Takes the photo of a class or a visit, saves it as a draft, and gives way to that draft's form. */
 export default function Capture({ navigation, route }) {
   const { kind, school } = route.params;
-  const { t } = useTranslation();
   const { createDraft } = useUserOutbox();
   const formRoute = useDraftRoute({ kind });
   const permissions = useCapturePermissions();
@@ -75,21 +73,7 @@ export default function Capture({ navigation, route }) {
         onSave={() => savePhoto(saveDraft)}
         {...statusProps}
       />
-      <Dialog
-        isVisible={guard.isAsking}
-        tone="warning"
-        title={t('capture.preview.discardTitle')}
-        message={t('capture.preview.discardMessage')}
-        actions={[
-          { label: t('capture.preview.keepPhoto'), onPress: guard.keepEditing },
-          {
-            label: t('capture.preview.discardPhoto'),
-            variant: 'danger',
-            onPress: guard.discardChanges,
-          },
-        ]}
-        onClose={guard.keepEditing}
-      />
+      <DiscardDialog guard={guard} keyPrefix="capture.discard" />
     </>
   );
 }
