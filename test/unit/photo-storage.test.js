@@ -9,6 +9,7 @@ import { PHOTO_LIMITS } from '@pathchitra/functions/domain';
 import pMap from 'p-map';
 
 import { createDirectoryPhotoStorage } from '../../dev/stand-ins/directory-photo-storage.js';
+import { createPhotoServices } from '../../functions/src/photos/production-services.js';
 import { startLoopbackServer } from '../support/loopback-server.js';
 import { createTestS3Storage } from '../support/storage-server.js';
 
@@ -117,6 +118,24 @@ describe('the S3 photo storage', { timeout: 60_000 }, () => {
     );
     await storage.put('key', BYTES);
     assert.deepEqual(statuses, []);
+  });
+
+  it("addresses and signs a request with the deployment's settings", async (t) => {
+    let receivedRequest;
+    const port = await startLoopbackServer(t, (request, response) => {
+      receivedRequest = request;
+      response.end();
+    });
+    Object.assign(process.env, {
+      PHOTO_STORAGE_ENDPOINT: `http://127.0.0.1:${port}`,
+      PHOTO_STORAGE_REGION: 'dhaka-1',
+      PHOTO_STORAGE_BUCKET: 'photos',
+      PHOTO_STORAGE_ACCESS_KEY_ID: 'key-id',
+      PHOTO_STORAGE_SECRET_ACCESS_KEY: 'secret',
+    });
+    await createPhotoServices().photoStorage.put('key', BYTES);
+    assert.match(receivedRequest.url, /^\/photos\/key\b/);
+    assert.match(receivedRequest.headers.authorization, /Credential=key-id\/\d+\/dhaka-1\//);
   });
 
   it('sends no checksum header, which some compatible servers reject', async (t) => {
