@@ -1,5 +1,6 @@
 // The emulator enforces no index, but records the one that each query with two or more fields
 // needs. Clearing the project keeps that record, so it also holds the queries of earlier suites.
+// A test's own query on two fields therefore needs an index too, or must filter on one.
 import '../support/mute-request-log.js';
 
 import assert from 'node:assert/strict';
@@ -48,9 +49,10 @@ const configuration = JSON.parse(
 const { indexes, fieldOverrides } = configuration;
 
 function listUncoveredQueries(changes) {
-  return queries
+  const descriptions = queries
     .filter((query) => !isQueryCovered({ ...configuration, ...changes }, query, rangeFields))
     .map(({ collection, fields }) => `${collection}: ${fields.join(', ')}`);
+  return [...new Set(descriptions)];
 }
 
 describe('firestore.indexes.json', () => {

@@ -1,7 +1,7 @@
 // A query and an index are both `{ collection, fields }`. A field is written `name` when it is
 // ascending, `-name` when descending and `name[]` for array-contains.
 
-const DOCUMENT_ID = '__name__';
+export const DOCUMENT_ID = '__name__';
 
 // The emulator does not say whether a query's last field is a filter or an ascending sort. Any
 // field but these counts as a sort, which is the stricter reading.

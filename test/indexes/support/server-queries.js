@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
 import { mock } from 'node:test';
 
+import { DAY_MS } from '@pathchitra/functions/domain';
 import { Query, Transaction } from 'firebase-admin/firestore';
 
+import { createContextAt } from '../../../dev/seed/send-report.js';
+import { createFunctions } from '../../../functions/src/create-functions.js';
+import { ID_RANGES } from '../../../functions/src/photos/unreceived-documents.js';
+import { listSchoolStats } from '../../../functions/src/school-stats/list-school-stats.js';
 import { rebuildStats } from '../../../functions/src/stats/rebuild.js';
-import { deployedFunctions, runCallable } from '../../support/function-calls.js';
+import { runCallable } from '../../support/function-calls.js';
 import { serverContext } from '../../support/server.js';
 import { VALID_REQUESTS } from '../../support/valid-requests.js';
+import { DOCUMENT_ID } from './index-coverage.js';
 
 /** For each method that derives a query, the index fields that its arguments add. */
 const FIELD_LISTERS = {
@@ -48,6 +54,10 @@ async function recordSingleFieldQueries(task) {
   return queries
     .filter((query) => query instanceof Query)
     .map(describeQuery)
+    .map(({ collection, fields }) => ({
+      collection,
+      fields: fields.filter((field) => field !== DOCUMENT_ID),
+    }))
     .filter(({ fields }) => fields.length === 1);
 }
 
@@ -61,8 +71,18 @@ export function runServerQueries(scenario) {
       const outcome = await runCallable(name, scenario[role], await buildInput(scenario));
       assert.equal(outcome, 'success', `${name} failed with ${outcome}.`);
     }
-    await deployedFunctions.cleanUpUploads.run();
+    const { division, district, upazila } = scenario;
+    const areaIds = [division.id, district.id, upazila.id];
+    await listSchoolStats(
+      serverContext,
+      { areaIds },
+      { areaIds, periodKey: scenario.visit.dateKey },
+    );
+    // Each night searches another range of ids, and only a range with reports is searched fully.
+    for (const dayCount of ID_RANGES.keys()) {
+      await createFunctions(createContextAt(Date.now() - dayCount * DAY_MS)).cleanUpUploads.run();
+    }
     const monthKey = scenario.visit.dateKey.slice(0, 7);
-    await rebuildStats(serverContext, { areaId: scenario.division.id, monthKey });
+    await rebuildStats(serverContext, { areaId: division.id, monthKey });
   });
 }
