@@ -40,6 +40,15 @@ export const BANGLA_UPAZILA_HEADERS = [
 
 export const UPAZILA_HEADERS = [
   ...addNameForms(['Upazila', 'Upazilla', 'Upazila/Thana', 'Thana', 'Upazilla/Thana']),
-  ...addNameForms(['Upazila En', 'Upozila', 'Police Station', 'Sub-district']),
+  ...addNameForms([
+    'Upazila En',
+    'Upozila',
+    'Upzila',
+    'Upzilla',
+    'Upajila',
+    'Police Station',
+    'PS',
+    'Sub-district',
+  ]),
   ...BANGLA_UPAZILA_HEADERS,
 ];

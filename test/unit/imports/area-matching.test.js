@@ -51,8 +51,24 @@ describe('the built-in geography', () => {
     }
   });
 
-  test('takes a metropolitan area for its district', () => {
-    assert.equal(findBuiltInDistrict('DHAKA MAHANAGARI').id, 'dhaka');
+  const DISTRICT_IDS_BY_NAME = {
+    'DHAKA MAHANAGARI': 'dhaka',
+    'Khulna City Corporation': 'khulna',
+    'Comilla Zila': 'cumilla',
+    'Dist. Bogra': 'bogura',
+    'জেলাঃ ঢাকা': 'dhaka',
+    'রাঙ্গামাটি পার্বত্য জেলা': 'rangamati',
+    'Bandarban Hill District': 'bandarban',
+    'যশোর (Jessore)': 'jashore',
+  };
+  for (const [name, expectedId] of Object.entries(DISTRICT_IDS_BY_NAME)) {
+    test(`reads "${name}" as ${expectedId}`, () => {
+      assert.equal(findBuiltInDistrict(name)?.id, expectedId);
+    });
+  }
+
+  test('finds no district for a cell that names two', () => {
+    assert.equal(findBuiltInDistrict('Dhaka (Gazipur)'), null);
   });
 });
 

@@ -39,6 +39,33 @@ describe('a CSV file gives the same cells', () => {
     'with truncated headers': ['EIIN,COLLEGE_NA,DIST_NAME,THANA_NAME', ROW],
     'with typed headers': ['E.I.I.N No.,Name of the Institution,Zilla,Thana / Upazila', ROW],
     'with Bangla headers': ['ই.আই.আই.এন নং,বিদ্যাল\u09dfের নাম,জেলা (District),উপজেলা/থানা', ROW],
+    'with bilingual headers': ['EIIN,নাম Name,জেলা District,Upazila - উপজেলা,জেলা Code', ROW],
+    'with plural and possessive headers': [
+      "EIIN,Institution's Name,Districts,Thana or Upazila",
+      ROW,
+    ],
+    'with a name and address header': [
+      'EIIN,Name & Address of Educational Institute,Dist.,P.S.',
+      ROW,
+    ],
+    'with a merged cell above two headers': ['EIIN,Name,Location,', ',,District,Upazila', ROW],
+    'with headers that wrap into a second row': [
+      'EIIN,Name of,Name of,Name of',
+      'No.,Institution,District,Upazila',
+      ROW,
+    ],
+    'with a two-row header on each page': [
+      'EIIN,Name,Location,',
+      ',,District,Upazila',
+      ROW,
+      'EIIN,Name,Location,',
+      ',,District,Upazila',
+    ],
+    'with subheadings of another subject': [
+      `${HEADER},Head Teacher,`,
+      ',,,,নাম,Mobile',
+      `${ROW},রহিমা,01712345678`,
+    ],
     'with code columns beside the names': [`DISTRICT_ID,THANA_ID,${HEADER}`, `26,72,${ROW}`],
   };
   for (const [form, lines] of Object.entries(LINES_BY_FORM)) {
@@ -64,6 +91,20 @@ test('follows a later header that orders the columns differently', async () => {
     'Savar,Dhaka,Shapla School,900101',
   );
   assert.deepEqual(await readCells(bytes), [CELLS, CELLS]);
+});
+
+test('reads both names below one merged header', async () => {
+  const bytes = buildCsv(
+    'EIIN,Name of Institution,,District,Upazila',
+    ',Bangla,English,,',
+    '900101,শাপলা,Shapla School,Dhaka,Savar',
+  );
+  assert.deepEqual(await readCells(bytes), [{ ...CELLS, nameBn: 'শাপলা' }]);
+});
+
+test('does not take a first row without an EIIN for a second header row', async () => {
+  const [row] = await readSchools(buildCsv(HEADER, ',Padma School,,', ROW));
+  assert.deepEqual(row.cells, { name: 'Padma School' });
 });
 
 test('rejects a row that an unquoted comma has shifted', async () => {
@@ -141,6 +182,11 @@ describe('a file is rejected', () => {
 
   const CASES = [
     ['when it is UTF-16', Buffer.from(`\ufeff${HEADER}\n${ROW}`, 'utf16le'), 'import_not_utf8'],
+    [
+      'when it is UTF-16 without a byte order mark',
+      Buffer.from(`${HEADER}\n${ROW}`, 'utf16le'),
+      'import_not_utf8',
+    ],
     [
       'when it is in a Windows code page',
       Buffer.from(`${HEADER}\n${ROW}é`, 'latin1'),

@@ -46,6 +46,9 @@ describe('the level', () => {
     ['Technical', 'H.S.C. (Vocational)', 'higher_secondary'],
     ['Technical', 'Diploma', null],
     ['School', '', null],
+    ['Govt. College', '', 'higher_secondary'],
+    ['ডিগ্রী কলেজ', '', 'higher_secondary'],
+    ['উচ্চ বিদ্যালয় ও কলেজ', '', 'combined'],
     ['', 'উচ্চ মাধ্যমিক', 'higher_secondary'],
     ['স্কুল অ্যান্ড কলেজ', '', 'combined'],
   ];
@@ -145,6 +148,12 @@ describe('a registered school', () => {
   test('is not overwritten by a primary school that has the same number', async () => {
     const { cause } = await planLine('900100,Kadam Primary School,Dhaka,Savar,Primary', UPDATE);
     assert.deepEqual(cause, { code: 'another_school', value: 'Shapla School' });
+  });
+
+  test('is not overwritten by a school that is primary by default', async () => {
+    const options = { ...UPDATE, defaults: { mmcCount: 1, level: 'primary' } };
+    const { cause } = await planLine('900100,Padma School,Dhaka,Savar', options);
+    assert.equal(cause.code, 'another_school');
   });
 
   test('is not overwritten by a school of another name and district', async () => {

@@ -28,12 +28,22 @@ export function createAreaIndex(storedAreas = []) {
     );
   }
 
-  function matchArea(query) {
+  function matchWholeName(query) {
     const candidates = listCandidates(query);
     return (
       findOnlyMatch(candidates, query.name, buildNameKey) ??
       findOnlyMatch(candidates, query.name, (name) => buildAreaKey(name, query.district))
     );
+  }
+
+  // "Cumilla (Comilla)" and "ঢাকা / Dhaka" match only if every part names the same area.
+  function matchArea(query) {
+    const partNames = query.name
+      .split(/[()/]/)
+      .map((part) => part.trim())
+      .filter(Boolean);
+    const partAreas = [...new Set(partNames.map((name) => matchWholeName({ ...query, name })))];
+    return matchWholeName(query) ?? (partAreas.length === 1 ? partAreas[0] : null);
   }
 
   return {

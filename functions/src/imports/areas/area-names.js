@@ -1,11 +1,14 @@
 import { buildNameKey, isBangla } from '../name-key.js';
 
 // Fixed-width exports cut "Upazila" anywhere after its second letter.
-const TYPE_SUFFIX_PATTERN = new RegExp(
-  '[\\s,(]+(?:up(?:[ao](?:[zj](?:[ie](?:ll?a?)?)?)?)?|thana|district|zill?a|division|' +
-    'm[ao]han[ao]g[ao]ri?|metro(?:politan)?|city|উপজেলা|থানা|জেলা|বিভাগ|মহানগরী?)[.)]*$',
-  'i',
-);
+const TYPE_WORDS = [
+  'up(?:[ao](?:[zj](?:[ie](?:ll?a?)?)?)?)?|thana|উপজেলা|থানা',
+  '(?:hill |parbatya |পার্বত্য )?(?:dist(?:rict)?|[zj][ie]ll?a|জেলা)',
+  'division|বিভাগ',
+  'm[ao]han[ao]g[ao]ri?|metro(?:politan)?|city(?: corporation)?|মহানগরী?|সিটি কর্?পোরেশন',
+].join('|');
+const TYPE_PREFIX_PATTERN = new RegExp(`^(?:${TYPE_WORDS})\\s*[.:ঃ-]+\\s*`, 'i');
+const TYPE_SUFFIX_PATTERN = new RegExp(`[\\s,(]+(?:${TYPE_WORDS})[.)]*$`, 'i');
 
 // Ways to write one Bangla sound. None of them turns one upazila's name into a neighbour's.
 const SPELLING_RULES = [
@@ -26,9 +29,9 @@ const SPELLING_RULES = [
 /** The key of a district's headquarters upazila, with or without the district's name. */
 export const SADAR_KEY = 'sadar';
 
-/** Returns an area's name without a word for its type: "Savar Upazila" gives "Savar". */
-export function removeTypeSuffix(name) {
-  return name.replace(TYPE_SUFFIX_PATTERN, '');
+/** Returns an area's name without a word for its type, as in "Savar Upazila" or "Thana: Savar". */
+export function removeTypeWord(name) {
+  return name.replace(TYPE_PREFIX_PATTERN, '').replace(TYPE_SUFFIX_PATTERN, '');
 }
 
 /** Lists every name under which an area is known. */
@@ -39,7 +42,7 @@ export function listAreaNames({ name, nameBn, aliases = [] }) {
 function buildSpellingKey(name) {
   return SPELLING_RULES.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    buildNameKey(removeTypeSuffix(name)),
+    buildNameKey(removeTypeWord(name)),
   );
 }
 
@@ -56,7 +59,7 @@ export function buildAreaKey(name, district) {
 
 /** Returns the name to store for an upazila that a list spells as `name`. */
 export function formatUpazilaName(name, district) {
-  const shortName = removeTypeSuffix(name);
+  const shortName = removeTypeWord(name);
   if ([SADAR_KEY, 'সদর'].includes(buildSpellingKey(shortName))) {
     return isBangla(shortName) ? `${district.nameBn} সদর` : `${district.name} Sadar`;
   }

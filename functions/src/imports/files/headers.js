@@ -2,7 +2,9 @@ import { CodedError, splitIntoWords } from '../../../domain/index.js';
 import { isBangla } from '../name-key.js';
 
 // Words that lists add to a header freely: "EIIN No.", "Name of the District", "জেলার নাম".
-const FILLER_WORDS = new Set(splitIntoWords('of the in no num number নং নম্বর নাম্বার'));
+const FILLER_WORDS = new Set(
+  splitIntoWords('of the in and or educational no num number ও নং নম্বর নাম্বার'),
+);
 
 // In their order, the words of "E.I.I.N" match "EIIN". Sorted, "Name of Institute" matches
 // "INSTITUTE_NAME".
@@ -11,9 +13,15 @@ function listHeaderKeys(header) {
   return [words.join(''), words.toSorted().join('')];
 }
 
-// "eiinNo" is also read as two words, and "জেলা (District)" also as its first part.
+// "eiinNo" is also read as two words, "জেলা (District)" as its first part, and "Districts" or
+// "District's" as "District".
 function listCellKeys(text) {
-  const readings = [text, text.replace(/([a-z])([A-Z])/g, '$1 $2'), text.split(/[(/\n]/)[0]];
+  const readings = [
+    text,
+    text.replace(/([a-z])([A-Z])/g, '$1 $2'),
+    text.split(/[(/\n]/)[0],
+    text.replace(/(?<=[a-rt-z])['’]?s\b/gi, ''),
+  ];
   return readings.flatMap(listHeaderKeys);
 }
 
@@ -35,8 +43,18 @@ export function createHeaderMatcher(columns) {
   const knownKeys = new Set(keysByColumn.flatMap(([, keys]) => keys));
   const requiredColumns = Object.keys(columns).filter((column) => columns[column].isRequired);
 
-  function findKnownKey(text) {
+  function findListedKey(text) {
     return listCellKeys(text).find((key) => knownKeys.has(key));
+  }
+
+  // "জেলা District" is a header only because each half is one; "জেলা Code" is not.
+  function findBilingualKey(text) {
+    const banglaKey = findListedKey(text.replace(/[a-z]/gi, ''));
+    return banglaKey && findListedKey(text.replace(/\p{Script=Bengali}/gu, ''));
+  }
+
+  function findKnownKey(text) {
+    return findListedKey(text) ?? findBilingualKey(text);
   }
 
   function locateColumns(texts) {
@@ -66,6 +84,7 @@ export function createHeaderMatcher(columns) {
 
   return {
     countHeaders,
+    isKnownHeader: (text) => findKnownKey(text) !== undefined,
 
     /** Returns a Map of each column's cell index, or null unless `texts` is a complete header. */
     matchHeader(texts) {

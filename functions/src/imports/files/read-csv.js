@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import Papa from 'papaparse';
 
 import { CodedError } from '../../../domain/index.js';
@@ -7,11 +9,11 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 
 function decodeText(bytes) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+  // English text in UTF-16 without a byte order mark is valid UTF-8, with a zero byte per letter.
+  if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new CodedError('import_not_utf8', 'The file is neither UTF-8 text nor an XLSX workbook.');
   }
+  return new TextDecoder().decode(bytes);
 }
 
 // Papa Parse guesses from the cell counts of the first rows, which a title above the header skews.

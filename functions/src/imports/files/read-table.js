@@ -1,6 +1,7 @@
 import { checkImportFileSize, cleanText, CodedError } from '../../../domain/index.js';
 import { createHeaderMatcher } from './headers.js';
 import { checkDataRowCount } from './row-limit.js';
+import { joinHeaderRows } from './two-row-headers.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const HEADER_SEARCH_ROW_COUNT = 100;
@@ -47,21 +48,33 @@ function readCells(texts, { indexByColumn, cellCount }) {
   return hasExtraCells ? { cells, cause: { code: 'extra_cells' } } : { cells };
 }
 
+function findHeader(texts, upperTexts, headerMatcher) {
+  const indexByColumn = headerMatcher.matchHeader(texts);
+  if (indexByColumn) return { indexByColumn, cellCount: texts.length };
+
+  const joinedTexts = upperTexts && joinHeaderRows(upperTexts, texts, headerMatcher);
+  return joinedTexts ? findHeader(joinedTexts, null, headerMatcher) : null;
+}
+
 // Each header applies until the next, so lists joined end to end may order their columns differently.
 function readSheet({ name, rows }, headerMatcher) {
   const titles = new Set();
   const dataRows = [];
   let header = null;
+  // The previous row, unless it holds data.
+  let upperTexts = null;
 
   for (const { rowNumber, texts } of rows) {
     if (!hasIdentifier(texts)) {
-      const indexByColumn = headerMatcher.matchHeader(texts);
-      if (indexByColumn) header = { indexByColumn, cellCount: texts.length };
+      const nextHeader = findHeader(texts, upperTexts, headerMatcher);
+      header = nextHeader ?? header;
+      upperTexts = texts;
       if (!header) titles.add(texts.join(''));
-      if (indexByColumn || titles.has(texts.join('')) || isNumberingRow(texts)) continue;
+      if (nextHeader || titles.has(texts.join('')) || isNumberingRow(texts)) continue;
     }
     const content = header ? readCells(texts, header) : { cells: {}, cause: { code: 'no_header' } };
     dataRows.push({ rowNumber, ...content });
+    upperTexts = null;
   }
   return { name, dataRows, hasHeader: header !== null };
 }

@@ -44,7 +44,11 @@ function planExistingSchool({ cells, fields: listedFields }, school, areaResolve
       ? areaResolver.resolveArea(query, school.areaId)
       : areaResolver.findArea(query),
   );
-  if (options.updatesExisting && isAnotherSchool(school, listedFields, district)) {
+  const listedSchool = {
+    name: listedFields.name,
+    level: listedFields.level ?? options.defaults.level,
+  };
+  if (options.updatesExisting && isAnotherSchool(school, listedSchool, district)) {
     return planRejection({ code: 'another_school', value: school.name });
   }
   if (options.updatesExisting && cause) return planRejection(cause);

@@ -4,11 +4,11 @@ import { buildNameKey } from '../name-key.js';
 const LEVEL_PATTERNS = [
   [
     'combined',
-    /combined|school(?:and)?college|alim|fa[zj]il|kamil|স্কুল.*কলেজ|সমন্বিত|সম্মিলিত|আলিম|ফা[জয]িল|কামিল/,
+    /combined|school(?:and)?college|alim|fa[zj]il|kamil|(?:স্কুল|(?<!মহা|বিশ্ব)বিদ্যাল).*কলেজ|সমন্বিত|সম্মিলিত|আলিম|ফা[জয]িল|কামিল/,
   ],
   [
     'higher_secondary',
-    /highersecondary|^hsc|intermediate|^(?:degree)?college$|উচ্চমাধ্যমিক|এইচএসসি|^(?:ডিগ্রি)?কলেজ$|মহাবিদ্যাল/,
+    /highersecondary|^hsc|intermediate|^(?:(?:non)?gov(?:t|ernment)|private)?(?:degree)?college$|উচ্চমাধ্যমিক|এইচএসসি|^(?:(?:বে)?সরকার[িী])?(?:ডিগ্র[িী])?কলেজ$|মহাবিদ্যাল/,
   ],
   ['secondary', /secondary|^ssc|dakhil|highschool|juniorschool|মাধ্যমিক|এসএসসি|দাখিল|উচ্চবিদ্যাল/],
   ['primary', /primary|[ei]bt[ei]da|প্রাথমিক|[ইএ]বতেদা/],

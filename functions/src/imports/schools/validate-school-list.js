@@ -1,5 +1,5 @@
 import { buildAreaCause, findBuiltInDistrict } from '../areas/area-cells.js';
-import { removeTypeSuffix } from '../areas/area-names.js';
+import { removeTypeWord } from '../areas/area-names.js';
 import { readTable } from '../files/read-table.js';
 import { parseSchoolRows } from './parse-school-rows.js';
 import { SCHOOL_COLUMNS } from './school-columns.js';
@@ -18,7 +18,7 @@ export async function validateSchoolList(bytes, limits) {
     const district = cause ? null : findBuiltInDistrict(cells.district);
     if (district) {
       const { eiin, name, level } = fields;
-      const upazilaName = removeTypeSuffix(cells.upazila);
+      const upazilaName = removeTypeWord(cells.upazila);
       schools.push({ eiin, name, level, districtId: district.id, upazilaName });
     } else {
       const districtCause = buildAreaCause({ type: 'district', name: cells.district });
