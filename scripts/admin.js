@@ -1,4 +1,4 @@
-// Operator commands. Each is a module in commands/ that exports `usage`, `options` and `run`.
+// Operator commands. Each module in commands/ exports `usage`, `options` and `runCommand`.
 import { parseArgs } from 'node:util';
 
 const COMMAND_NAMES = [
@@ -28,19 +28,19 @@ async function formatUsage() {
   );
 }
 
-async function runCommand([name, ...args]) {
+async function dispatchCommand([name, ...args]) {
   if (name === '--help') return console.log(await formatUsage());
   if (!COMMAND_NAMES.includes(name)) throw new Error(await formatUsage());
 
-  const { usage, options, run } = await loadCommand(name);
+  const { usage, options, runCommand } = await loadCommand(name);
   if (args.includes('--help')) return console.log(usage);
 
   const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
-  return run({ values, positionals, createContext });
+  return runCommand({ values, positionals, createContext });
 }
 
 try {
-  await runCommand(process.argv.slice(2));
+  await dispatchCommand(process.argv.slice(2));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

@@ -1,5 +1,6 @@
 export * from './accounts/index.js';
 export * from './admin/index.js';
+export * from './areas.js';
 export * from './capture/index.js';
 export * from './curriculum/index.js';
 export * from './dates.js';

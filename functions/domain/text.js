@@ -13,8 +13,8 @@ export function toBanglaDigits(text) {
   return text.replace(/[0-9]/g, (digit) => BANGLA_DIGITS[digit]);
 }
 
-/** Removes zero-width and direction marks, which keyboards and contact lists insert unseen. */
-export function removeInvisibleCharacters(text) {
+// Keyboards and contact lists insert zero-width and direction marks.
+function removeInvisibleCharacters(text) {
   return text.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
 }
 

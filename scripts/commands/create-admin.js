@@ -4,8 +4,7 @@ import {
   MIN_PASSWORD_LENGTH,
   passwordSchema,
   userProfileSchema,
-} from '@pathchitra/functions/domain';
-
+} from '../../functions/domain/index.js';
 import { createUserAccount } from '../../functions/src/accounts/user-accounts.js';
 import { ensureGeography } from '../../functions/src/schools/area-documents.js';
 import { fetchKeyOwners } from '../../functions/src/unique-keys.js';
@@ -75,7 +74,7 @@ async function findIncompleteAdminId({ auth, db }, profile) {
 }
 
 /** Creates the geography and one administrator. */
-export async function run({ values, createContext }) {
+export async function runCommand({ values, createContext }) {
   const profile = parseProfile(values);
   const password = await readPassword();
 

@@ -23,7 +23,7 @@ function parseOption(values, name, schema, expectation) {
   return data;
 }
 
-export function run(command) {
+export function runCommand(command) {
   const { mmcCount, level } = schoolFieldsSchema.shape;
   return runImport('schools', command, {
     mmcCount: parseOption(command.values, 'mmc-count', mmcCount, MMC_COUNT_RANGE),

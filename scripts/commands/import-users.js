@@ -6,6 +6,6 @@ ${IMPORT_USAGE}`;
 
 export const options = IMPORT_OPTIONS;
 
-export function run(command) {
+export function runCommand(command) {
   return runImport('users', command);
 }

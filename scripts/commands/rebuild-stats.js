@@ -4,7 +4,7 @@ export const usage = `rebuild-stats --area AREA_ID --month YYYY-MM
 
 export const options = { area: { type: 'string' }, month: { type: 'string' } };
 
-export async function run({ values, createContext }) {
+export async function runCommand({ values, createContext }) {
   const { area: areaId, month: monthKey } = values;
   if (!areaId || !monthKey) throw new Error(`--area and --month are required.\n\n${usage}`);
   if (!/^2\d{3}-(0[1-9]|1[0-2])$/.test(monthKey)) {

@@ -31,7 +31,7 @@ function formatResult({ schools, errors }) {
   return [...lines, `Valid schools: ${schools.length}. Errors: ${errors.length}.`].join('\n');
 }
 
-export async function run({ values, positionals }) {
+export async function runCommand({ values, positionals }) {
   const result = await validateFile(positionals);
   console.log(values.json ? JSON.stringify(result) : formatResult(result));
   if (result.errors.length > 0) process.exitCode = 1;

@@ -11,8 +11,7 @@ export const MAX_MMC_COUNT = 200;
 const LATITUDE_RANGE = { min: 20.3, max: 26.8, message: 'admin.validation.latitude' };
 const LONGITUDE_RANGE = { min: 87.9, max: 92.8, message: 'admin.validation.longitude' };
 
-/** The id of a record that the user must pick. */
-export const selectedIdSchema = z.string('validation.required').pipe(idSchema);
+const selectedIdSchema = z.string('validation.required').pipe(idSchema);
 
 function parseTypedDecimal(value) {
   if (typeof value !== 'string') return value ?? null;

@@ -10,12 +10,6 @@ export const MAX_AREA_COUNT = 10;
 /** The roles that are assigned areas. A teacher is assigned a school, and an admin neither. */
 export const AREA_ROLES = ['officer', 'reviewer'];
 
-/** Returns `areas` without those that lie inside another of them, which would count twice. */
-export function removeContainedAreas(areas) {
-  const areaIds = new Set(areas.map((area) => area.id));
-  return areas.filter((area) => !area.areaPath.slice(0, -1).some((id) => areaIds.has(id)));
-}
-
 function allowBlank(schema) {
   const replaceBlank = (value) => (typeof value === 'string' && !value.trim() ? null : value);
   return z.preprocess(replaceBlank, schema.nullable()).default(null);

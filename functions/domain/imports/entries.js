@@ -1,5 +1,5 @@
-/** What an import does with a row. `skipped` differs from a stored record that is left as it is. */
-export const IMPORT_STATUSES = ['new', 'changed', 'unchanged', 'skipped', 'rejected'];
+// What an import does with a row. `skipped` differs from a stored record that is left as it is.
+const IMPORT_STATUSES = ['new', 'changed', 'unchanged', 'skipped', 'rejected'];
 
 /** Tells whether an import writes anything for one of its entries. */
 export function needsWrite({ status }) {

@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 
-import { buildLoginEmail, toRecord } from '../../domain/index.js';
+import { buildLoginEmail, splitIntoBatches, toRecord } from '../../domain/index.js';
 import { pickAssignment } from './user-documents.js';
 
 // `getUsers` takes at most 100 identifiers.
@@ -67,8 +67,7 @@ function isAccountCurrent(account, user) {
 
 /** Restores the Auth account of each of the user records whose last write was interrupted. */
 export async function repairAuthAccounts(context, users) {
-  for (let start = 0; start < users.length; start += LOOKUP_BATCH_SIZE) {
-    const batch = users.slice(start, start + LOOKUP_BATCH_SIZE);
+  for (const batch of splitIntoBatches(users, LOOKUP_BATCH_SIZE)) {
     const lookup = await context.auth.getUsers(batch.map((user) => ({ uid: user.id })));
     const accounts = new Map(lookup.users.map((account) => [account.uid, account]));
     await pMap(

@@ -1,7 +1,5 @@
 import { FORMAT_VERSION } from '../../domain/index.js';
 
-export { listChanges } from '../../domain/index.js';
-
 /**
  * Builds an audit log entry. `actor` is a user record, or null for the command line.
  * `subjectType` is `user`, `school` or `area`, and `changes` lists `{ field, from, to }`. Names

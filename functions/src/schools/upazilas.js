@@ -1,7 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { CodedError, listChanges, splitIntoWords, toRecord } from '../../domain/index.js';
+import { CodedError, listChanges, toRecord } from '../../domain/index.js';
 import { buildAuditEntry, writeAuditEntry } from '../audit/audit-log.js';
+import { buildNameKey } from '../imports/name-key.js';
 import { fetchRequiredRecord } from '../required-record.js';
 import { buildAreaDocument } from './area-documents.js';
 import { createRandomId } from './random-id.js';
@@ -14,7 +15,7 @@ export async function fetchAreaOfType(db, areaId, type) {
 }
 
 function listNameKeys({ name, nameBn }) {
-  return [name, nameBn].filter(Boolean).map((text) => splitIntoWords(text).join(''));
+  return [name, nameBn].filter(Boolean).map(buildNameKey);
 }
 
 async function assertNamesAreFree(db, transaction, upazila) {
