@@ -6,7 +6,6 @@ import { readFile } from 'node:fs/promises';
 import { createServices } from '../../app/services/create-services.js';
 import { createNetworkState } from '../../app/services/network-state.js';
 import { createObservable } from '../../app/utils/observable.js';
-import { runWithoutTriggers } from '../../dev/emulator-control.js';
 import { writeDocuments } from '../../dev/seed/send-report.js';
 import { createClient } from '../support/client.js';
 import { createMemoryFiles } from '../support/memory-files.js';
@@ -33,9 +32,7 @@ export async function loadServerFixture() {
   const { auth, photoStorage } = serverContext;
   const { documents, claims, objectKeys } = SERVER_FIXTURE;
   await clearProject();
-  await runWithoutTriggers(() =>
-    writeDocuments(Object.entries(documents).map(([path, data]) => ({ path, data }))),
-  );
+  await writeDocuments(Object.entries(documents).map(([path, data]) => ({ path, data })));
   await auth.importUsers(
     Object.entries(claims).map(([uid, customClaims]) => ({ uid, customClaims })),
   );

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { after } from 'node:test';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel, writeBatch } from 'firebase/firestore';
 
 import { HOST, PORTS } from '../../../dev/environment.js';
 import { CLAIMS_BY_UID } from './documents.js';
@@ -11,6 +11,11 @@ const RULES_URL = new URL('../../../firestore.rules', import.meta.url);
 
 // The SDK prints each denied write.
 setLogLevel('silent');
+
+/** Reads a document from the server, so that the rules decide and not the cache. */
+export function fetchDocument(db, path) {
+  return getDocFromServer(doc(db, path));
+}
 
 /** Merges `{ path, data }` documents into the database in one batch. */
 export function mergeDocuments(db, documents) {

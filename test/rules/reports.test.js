@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { ROLES } from '@pathchitra/functions/domain';
 import {
   collection,
   collectionGroup,
   doc,
   getCountFromServer,
-  getDocFromServer,
   getDocsFromServer,
   query,
   setDoc,
@@ -15,15 +15,10 @@ import {
   where,
 } from 'firebase/firestore';
 
-import {
-  buildClientDocuments,
-  buildDiagnosticsDocument,
-  buildReceiptDocuments,
-  CLAIMS_BY_UID,
-} from './support/documents.js';
-import { createRulesProject, mergeDocuments } from './support/rules-project.js';
+import { buildClientDocuments, buildReceiptDocuments, CLAIMS_BY_UID } from './support/documents.js';
+import { createRulesProject, fetchDocument, mergeDocuments } from './support/rules-project.js';
 
-const { clients, createClient, storeDocuments } = await createRulesProject('policies');
+const { clients, createClient, storeDocuments } = await createRulesProject('reports');
 await storeDocuments(
   ['class', 'visit'].flatMap((kind) => [
     ...buildClientDocuments(kind, 'unreceived'),
@@ -32,7 +27,6 @@ await storeDocuments(
   ]),
 );
 
-const fetchDocument = (db, path) => getDocFromServer(doc(db, path));
 const fetchList = (db, name, ...constraints) =>
   getDocsFromServer(query(collection(db, name), ...constraints));
 const filterByAreas = (...areaIds) => where('areaPath', 'array-contains-any', areaIds);
@@ -63,6 +57,15 @@ for (const [name, { kind, owner, colleague, edit }] of Object.entries(REPORT_COL
     it("is created in its author's name, not in a colleague's", async () => {
       await assertSucceeds(createDocument());
       await assertFails(createDocument((data) => ({ ...data, [ownerField]: colleague })));
+    });
+
+    it(`is created by any ${owner}, and by no other role`, async () => {
+      const createOwnDocuments = (authorId) =>
+        mergeDocuments(clients[authorId], buildClientDocuments(kind, randomUUID(), { authorId }));
+      await assertSucceeds(createOwnDocuments(colleague));
+      for (const uid of ROLES.filter((role) => role !== owner)) {
+        await assertFails(createOwnDocuments(uid));
+      }
     });
 
     it('is created with all of its client fields, not with fewer', async () => {
@@ -129,6 +132,37 @@ for (const [name, { kind, owner, colleague, edit }] of Object.entries(REPORT_COL
   });
 }
 
+describe('an evaluation', () => {
+  async function storeVisit() {
+    const visitId = randomUUID();
+    await storeDocuments(buildClientDocuments('visit', visitId).slice(0, 1));
+    return visitId;
+  }
+
+  function addEvaluation(authorId, visitId, changes) {
+    const [, { path, data }] = buildClientDocuments('visit', visitId, { authorId });
+    return setDoc(doc(clients[authorId], path), { ...data, ...changes });
+  }
+
+  it("is added to the officer's own visit, not to a colleague's", async () => {
+    await assertSucceeds(addEvaluation('officer', await storeVisit()));
+    await assertFails(addEvaluation('areaOfficer', await storeVisit()));
+  });
+
+  it('is added to a visit only until the visit is received', async () => {
+    const receivedVisitId = await storeVisit();
+    await storeDocuments(buildReceiptDocuments('visit', receivedVisitId).slice(0, 1));
+    await assertSucceeds(addEvaluation('officer', await storeVisit()));
+    await assertFails(addEvaluation('officer', receivedVisitId));
+  });
+
+  it('needs a visit of its own id', async () => {
+    await assertSucceeds(addEvaluation('officer', await storeVisit()));
+    await assertFails(addEvaluation('officer', randomUUID()));
+    await assertFails(addEvaluation('officer', await storeVisit(), { visitId: 'unreceived' }));
+  });
+});
+
 describe("a district's reviewer", () => {
   const db = clients.reviewer;
 
@@ -162,60 +196,4 @@ describe("a district's reviewer", () => {
     await assertSucceeds(fetchList(db, 'dailyStats', areaFilter));
     await assertFails(getDocsFromServer(query(collectionGroup(db, 'dailyStats'), areaFilter)));
   });
-});
-
-describe('a user document', () => {
-  const CHANGED_RIGHTS = {
-    role: 'reviewer',
-    areaIds: ['dhaka-division'],
-    schoolId: 'school-3',
-    active: false,
-    claimsVersion: 2,
-  };
-
-  for (const [field, value] of Object.entries(CHANGED_RIGHTS)) {
-    it(`is read by its user, who cannot write its ${field} even as an admin`, async () => {
-      for (const uid of ['teacher', 'officer', 'reviewer', 'admin']) {
-        await assertSucceeds(fetchDocument(clients[uid], `users/${uid}`));
-        await assertFails(updateDoc(doc(clients[uid], 'users', uid), { [field]: value }));
-      }
-    });
-  }
-
-  it('is read by its deactivated user, who cannot reactivate it', async () => {
-    await storeDocuments([{ path: 'users/retired', data: { active: false, claimsVersion: 2 } }]);
-    const db = createClient('retired', CLAIMS_BY_UID.admin);
-    await assertSucceeds(fetchDocument(db, 'users/retired'));
-    await assertFails(updateDoc(doc(db, 'users/retired'), { active: true, claimsVersion: 1 }));
-  });
-
-  it('is looked up, but not created, by an account without claims', async () => {
-    const db = createClient('unregistered');
-    await assertSucceeds(fetchDocument(db, 'users/unregistered'));
-    await assertFails(setDoc(doc(db, 'users/unregistered'), { role: 'admin', active: true }));
-  });
-});
-
-describe('diagnostics', () => {
-  const sendDiagnostics = (uid, changes) =>
-    mergeDocuments(clients[uid], [buildDiagnosticsDocument(uid, randomUUID(), changes)]);
-
-  it("are sent by every role in the user's own name only", async () => {
-    for (const uid of ['teacher', 'officer', 'reviewer', 'admin']) {
-      await assertSucceeds(sendDiagnostics(uid));
-      await assertFails(sendDiagnostics(uid, { userId: 'colleague' }));
-    }
-  });
-
-  for (const [description, changes] of Object.entries({
-    "a role that is not the user's": { role: 'reviewer' },
-    "a time that is not the server's": { createdAt: new Date(0) },
-    'more than 20 error codes': { errorCodes: Array(21).fill('timeout') },
-    'a position': { lat: 23.85, lng: 90.26 },
-  })) {
-    it(`cannot hold ${description}`, async () => {
-      await assertSucceeds(sendDiagnostics('teacher', { errorCodes: Array(20).fill('timeout') }));
-      await assertFails(sendDiagnostics('teacher', changes));
-    });
-  }
 });
