@@ -30,6 +30,8 @@ const SUITES = {
   functions: { servers: [ensureEmulators], concurrency: 4 },
   e2e: { servers: [ensureEmulators, ensureWebBundle], concurrency: 3 },
   exclusive: { servers: [ensureEmulators, ensureWebBundle], concurrency: 1 },
+  // Last, because it also checks the queries that the other suites made.
+  indexes: { servers: [ensureEmulators], concurrency: 1 },
 };
 
 async function runSuite(name) {
