@@ -14,12 +14,12 @@ export async function encodePhoto(bytes) {
   if (bytes.length > maxBytes) {
     throw new CodedError(
       'photo_too_large',
-      `The photo has ${bytes.length} bytes, over ${maxBytes}`,
+      `The photo has ${bytes.length} bytes, over ${maxBytes}.`,
     );
   }
   // Checked first, so that an upload never reaches the decoders of other formats.
   if (!JPEG_SIGNATURE.equals(bytes.subarray(0, JPEG_SIGNATURE.length))) {
-    throw new CodedError('invalid_photo', 'The photo does not start with the JPEG signature');
+    throw new CodedError('invalid_photo', 'The photo does not start with the JPEG signature.');
   }
 
   const { default: sharp } = await import('sharp');
@@ -28,7 +28,7 @@ export async function encodePhoto(bytes) {
   if (width * height > maxPixels) {
     throw new CodedError(
       'photo_too_large',
-      `The photo is ${width}x${height}, over ${maxPixels} pixels`,
+      `The photo is ${width}x${height}, over ${maxPixels} pixels.`,
     );
   }
 

@@ -1,7 +1,10 @@
-import { CodedError, getPhotoKey, REPORT_KINDS } from '../../domain/index.js';
-
-const AUTHOR_ROLES = { class: 'teacher', visit: 'officer' };
-const AREA_READER_ROLES = ['officer', 'reviewer'];
+import {
+  AREA_ROLES,
+  CodedError,
+  getPhotoKey,
+  isInAreas,
+  REPORT_KINDS,
+} from '../../domain/index.js';
 
 /** Throws `forbidden` unless the photo's key is the caller's own. */
 export function requirePhotoOwner(caller, { uid }) {
@@ -16,20 +19,19 @@ export function requirePhotoOwner(caller, { uid }) {
  */
 export async function requirePhotoReader({ db }, caller, { uid, reportId }) {
   const report = await findReceivedReport(db, { uid, reportId });
-  const isAuthor = caller.id === uid && (!report || caller.role === AUTHOR_ROLES[report.kind]);
+  const isAuthor = caller.id === uid && (!report || caller.role === report.authorRole);
   const isAreaReader =
-    AREA_READER_ROLES.includes(caller.role) &&
-    report?.areaPath.some((areaId) => caller.areaIds.includes(areaId));
+    AREA_ROLES.includes(caller.role) && report && isInAreas(report, caller.areaIds);
   if (!isAuthor && !isAreaReader) {
     throw new CodedError('forbidden', `User ${caller.id} cannot read report ${reportId}.`);
   }
 }
 
 async function findReceivedReport(db, { uid, reportId }) {
-  for (const [kind, { collection }] of Object.entries(REPORT_KINDS)) {
+  for (const { collection, authorRole } of Object.values(REPORT_KINDS)) {
     const report = await db.collection(collection).doc(reportId).get();
     if (report.get('photoKey') === getPhotoKey(uid, reportId)) {
-      return { kind, areaPath: report.get('areaPath') };
+      return { authorRole, areaPath: report.get('areaPath') };
     }
   }
   return null;

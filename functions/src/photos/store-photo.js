@@ -93,6 +93,6 @@ async function deleteMarkerAndDocuments(db, transaction, upload) {
 function requireUnreceived(marker) {
   const { isReceived, reportId } = marker.data();
   if (isReceived) {
-    throw new CodedError('photo_locked', `Report ${reportId} is received, so its photo is kept`);
+    throw new CodedError('photo_locked', `Report ${reportId} is received, so its photo is kept.`);
   }
 }

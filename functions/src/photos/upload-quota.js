@@ -24,7 +24,7 @@ export async function consumeUploadQuota({ db, clock }, uid) {
   if (uploadCount > PHOTO_LIMITS.maxDailyUploads) {
     throw new CodedError(
       'rate_limited',
-      `uploadCount ${uploadCount} is over ${PHOTO_LIMITS.maxDailyUploads} a day`,
+      `uploadCount ${uploadCount} is over ${PHOTO_LIMITS.maxDailyUploads} a day.`,
     );
   }
 }
