@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
 import { useFormatter } from '../hooks/useFormatter.js';
-import Pill from './Pill.js';
+import PillRow from './PillRow.js';
 
 export const BADGE_ICONS = {
   late_clock: 'clock-alert-outline',
@@ -28,20 +26,12 @@ export default function BadgePills({ report }) {
   }
 
   return (
-    <View style={styles.pills}>
-      {report.badges.map((badge) => (
-        <Pill key={badge} tone="warning" icon={BADGE_ICONS[badge]} label={formatLabel(badge)} />
-      ))}
-    </View>
+    <PillRow
+      pills={report.badges.map((badge) => ({
+        tone: 'warning',
+        icon: BADGE_ICONS[badge],
+        label: formatLabel(badge),
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  pills: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    flexWrap: 'wrap',
-    gap: SPACING.xs,
-    maxWidth: '100%',
-  },
-});

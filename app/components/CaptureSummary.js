@@ -1,5 +1,5 @@
+import { useOutboxNote } from '../hooks/outbox/useOutboxNote.js';
 import { useFormatter } from '../hooks/useFormatter.js';
-import { useOutboxNote } from '../hooks/useOutboxNote.js';
 import AccuracyPill from './AccuracyPill.js';
 import ListRow from './ListRow.js';
 import OutboxPhoto from './OutboxPhoto.js';

@@ -4,7 +4,7 @@ import { SPACING } from '../constants/theme.js';
 
 /** Chips on as many lines as they need or, when `isScrollable`, on one line from edge to edge. */
 export default function ChipRow({ isScrollable = false, children }) {
-  if (!isScrollable) return <View style={styles.lines}>{children}</View>;
+  if (!isScrollable) return <View style={styles.wrappingRow}>{children}</View>;
 
   return (
     <ScrollView
@@ -12,7 +12,7 @@ export default function ChipRow({ isScrollable = false, children }) {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
-      contentContainerStyle={styles.line}
+      contentContainerStyle={styles.scrollContent}
     >
       {children}
     </ScrollView>
@@ -20,7 +20,7 @@ export default function ChipRow({ isScrollable = false, children }) {
 }
 
 const styles = StyleSheet.create({
-  lines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
-  line: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  scrollContent: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

@@ -7,17 +7,19 @@ import { useFormatter } from '../hooks/useFormatter.js';
 import { useServices } from '../hooks/useServices.js';
 import { useTheme } from '../hooks/useTheme.js';
 import { useTodayKey } from '../hooks/useTodayKey.js';
+import Button from './Button.js';
 import SelectField from './SelectField.js';
 import Sheet from './Sheet.js';
 
 /** A date, chosen in the platform's calendar. `value` and both limits are `YYYY-MM-DD` or null. */
 export default function DateField({ value, minDateKey, maxDateKey, onChange, ...fieldProps }) {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { DatePicker } = useServices();
   const theme = useTheme();
   const { formatDate } = useFormatter();
   const todayKey = useTodayKey();
   const [isOpen, setIsOpen] = useState(false);
+  const shownDateKey = value ?? maxDateKey ?? todayKey;
   const closePicker = () => setIsOpen(false);
 
   function selectDate(dateKey) {
@@ -27,7 +29,7 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
 
   const picker = isOpen && (
     <DatePicker
-      dateKey={value ?? maxDateKey ?? todayKey}
+      dateKey={shownDateKey}
       minDateKey={minDateKey}
       maxDateKey={maxDateKey}
       language={i18n.language}
@@ -36,6 +38,8 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
       onCancel={closePicker}
     />
   );
+  // iOS reports no change for a tap on the date that its calendar opened on.
+  const doneButton = <Button label={t('common.done')} onPress={() => selectDate(shownDateKey)} />;
 
   return (
     <>
@@ -49,7 +53,12 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
       {Platform.OS === 'android' ? (
         picker
       ) : (
-        <Sheet isVisible={isOpen} title={fieldProps.label} onClose={closePicker}>
+        <Sheet
+          isVisible={isOpen}
+          title={fieldProps.label}
+          footer={doneButton}
+          onClose={closePicker}
+        >
           {picker}
         </Sheet>
       )}

@@ -2,7 +2,7 @@ import { Component } from 'react';
 
 import CrashScreen from './CrashScreen.js';
 
-/** Replaces a screen that failed to render with a way back. React requires a class for this. */
+/** Replaces a screen that failed to render with CrashScreen. React requires a class for this. */
 export default class ErrorBoundary extends Component {
   state = { hasFailed: false };
 

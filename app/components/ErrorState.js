@@ -5,7 +5,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useErrorMessage } from '../hooks/useErrorMessage.js';
 import EmptyState from './EmptyState.js';
 
-/** Stands for content that could not be loaded, with the cause and Retry. */
+/** Replaces content that could not be loaded, with the cause and Retry. */
 export default function ErrorState({ error, isRetrying, onRetry }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

@@ -6,10 +6,11 @@ import { useTheme } from '../hooks/useTheme.js';
 
 const FADE_UP = { from: { opacity: 0, translateY: 12 }, to: { opacity: 1, translateY: 0 } };
 
-/** Fades its children up when they appear, unless the system asks for reduced motion. */
-export default function FadeIn(props) {
+/** Fades its children in, and up unless `isStationary`. Reduced motion shows them at once. */
+export default function FadeIn({ isStationary = false, ...props }) {
   const { animationOptions } = useServices();
   const { isMotionReduced } = useTheme();
-  const [animation] = useState(isMotionReduced ? undefined : FADE_UP);
+  const keyframes = isStationary ? 'fadeIn' : FADE_UP;
+  const [animation] = useState(isMotionReduced ? undefined : keyframes);
   return <Animatable.View animation={animation} duration={300} {...animationOptions} {...props} />;
 }

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ITEM_GAP, RADIUS, SPACING } from '../constants/theme.js';
+import { ITEM_GAP, MAX_FIXED_TEXT_SCALE, RADIUS, SPACING } from '../constants/theme.js';
 import { useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import FocusedStatusBar from './FocusedStatusBar.js';
 import IconButton from './IconButton.js';
 
-// The header does not scroll, so it must leave room for the content at large text sizes.
-const FIXED_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+const FIXED_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE };
 
 /** The yellow header of a pushed screen. */
 export default function Header({ title, subtitle, right, onBack }) {

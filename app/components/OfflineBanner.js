@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../constants/theme.js';
+import { MAX_FIXED_TEXT_SCALE, RADIUS, SPACING } from '../constants/theme.js';
 import { useIsOffline } from '../hooks/useIsOffline.js';
 import { useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
-
-// The banner stays for days and does not scroll, so it must leave room for a form and the keyboard.
-const MAX_TEXT_SCALE = 1.3;
 
 /** A strip below the header while the phone has no connection. */
 export default function OfflineBanner() {
@@ -19,7 +16,7 @@ export default function OfflineBanner() {
   return (
     <View role="status" style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name="wifi-off" size={18} color={text} />
-      <AppText variant="label" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={{ color: text }}>
+      <AppText variant="label" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} style={{ color: text }}>
         {t('outbox.offline.banner')}
       </AppText>
     </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { ITEM_GAP } from '../constants/theme.js';
-import { useDraftRoute } from '../hooks/useDraftRoute.js';
+import { useDraftRoute } from '../hooks/outbox/useDraftRoute.js';
 import Card from './Card.js';
 import OutboxRowContent from './OutboxRowContent.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOutboxNote } from '../hooks/outbox/useOutboxNote.js';
 import { useFormatter } from '../hooks/useFormatter.js';
-import { useOutboxNote } from '../hooks/useOutboxNote.js';
 import { useReportTitle } from '../hooks/useReportTitle.js';
 import OutboxPhoto from './OutboxPhoto.js';
 import RowContent from './RowContent.js';

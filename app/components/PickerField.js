@@ -49,7 +49,7 @@ export default function PickerField({ options, value, onChange, ...fieldProps })
     );
   }
 
-  // On Android it opens its own dialog but cannot be styled, so it lies unseen over the field.
+  // On Android it opens its own dialog but cannot be styled, so it is a transparent overlay.
   return (
     <Field {...fieldProps}>
       <View>

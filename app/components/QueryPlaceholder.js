@@ -1,7 +1,7 @@
 import ErrorState from './ErrorState.js';
 import Skeleton from './Skeleton.js';
 
-/** Stands for a query that has no data yet: its error, or else a skeleton. */
+/** The placeholder of a query that has no data yet: its error, or else a skeleton. */
 export default function QueryPlaceholder({ query, skeleton = <Skeleton /> }) {
   if (!query.error) return skeleton;
   return <ErrorState error={query.error} isRetrying={query.isRefreshing} onRetry={query.refetch} />;

@@ -3,9 +3,13 @@ import { View } from 'react-native';
 import Field from './Field.js';
 import Touchable from './Touchable.js';
 
-/** The roles and selection of a single choice. `renderOption(option, isSelected)` draws each. */
+/**
+ * The roles and selection of a single choice. `renderOption(option, isSelected)` draws each.
+ * A group without a visible `label` needs an `aria-label`.
+ */
 export default function RadioGroup({
   label,
+  'aria-label': groupName = label,
   hint,
   error,
   options,
@@ -17,7 +21,7 @@ export default function RadioGroup({
 }) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <View role="radiogroup" aria-label={label} style={style}>
+      <View role="radiogroup" aria-label={groupName} style={style}>
         {options.map((option) => (
           <Touchable
             key={String(option.value)}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useOutbox } from '../hooks/outbox/useOutbox.js';
 import { useFormatter } from '../hooks/useFormatter.js';
-import { useOutbox } from '../hooks/useOutbox.js';
 import StatTile from './StatTile.js';
 import TileGrid from './TileGrid.js';
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ITEM_GAP, SPACING } from '../constants/theme.js';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen.js';
 import { useTheme } from '../hooks/useTheme.js';
 import Header from './Header.js';
 import ScreenFrame from './ScreenFrame.js';
@@ -13,13 +14,15 @@ import ScreenFrame from './ScreenFrame.js';
 export default function Screen({ title, subtitle, headerRight, onBack, footer, ...frameProps }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const footerStyle = { borderTopColor: colors.divider, paddingBottom: insets.bottom + ITEM_GAP };
+  // The keyboard covers the home indicator, and a small phone needs that height for the form.
+  const bottomInset = useIsKeyboardOpen() ? 0 : insets.bottom;
+  const footerStyle = { borderTopColor: colors.divider, paddingBottom: bottomInset + ITEM_GAP };
 
   return (
     <ScreenFrame
       header={<Header title={title} subtitle={subtitle} right={headerRight} onBack={onBack} />}
       footer={footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
-      bottomInset={footer ? 0 : insets.bottom}
+      bottomInset={footer ? 0 : bottomInset}
       {...frameProps}
     />
   );

@@ -1,14 +1,20 @@
+import { useImperativeHandle, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BottomInsetContext } from '../contexts/BottomInsetContext.js';
 import { useScrollProps } from '../hooks/useScrollProps.js';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput.js';
 import { useTheme } from '../hooks/useTheme.js';
 import OfflineBanner from './OfflineBanner.js';
 
 function ScrollingContent({ scrollRef, onRefresh, isRefreshing, children }) {
   const scrollProps = useScrollProps({ onRefresh, isRefreshing });
+  const scrollViewRef = useRef(null);
+  const keyboardProps = useScrollToFocusedInput(scrollViewRef);
+  useImperativeHandle(scrollRef, () => scrollViewRef.current, []);
+
   return (
-    <ScrollView ref={scrollRef} {...scrollProps}>
+    <ScrollView ref={scrollViewRef} {...scrollProps} {...keyboardProps}>
       {children}
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import TextField from './TextField.js';
 
-/** A TextField for searching. Its `label` stands inside it, as the default placeholder. */
+/** A TextField for searching. Its `label` is also the default placeholder. */
 export default function SearchField({ label, ...props }) {
   const { t } = useTranslation();
   const clearAction = {

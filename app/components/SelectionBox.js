@@ -6,7 +6,7 @@ import AppText from './AppText.js';
 import FieldBox from './FieldBox.js';
 import Icon from './Icon.js';
 
-/** A FieldBox that shows the chosen value, or an invitation to choose one. */
+/** A FieldBox that shows the chosen value, or a placeholder. */
 export default function SelectionBox({ text, placeholder, ...props }) {
   const { t } = useTranslation();
   return (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOutbox } from '../hooks/outbox/useOutbox.js';
 import { useIsOffline } from '../hooks/useIsOffline.js';
 import { useOnlineAction } from '../hooks/useOnlineAction.js';
-import { useOutbox } from '../hooks/useOutbox.js';
 import { useServices } from '../hooks/useServices.js';
 import Dialog from './Dialog.js';
 import ErrorNotice from './ErrorNotice.js';

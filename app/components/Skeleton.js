@@ -9,7 +9,7 @@ import Card from './Card.js';
 
 const PULSE = { 0: { opacity: 1 }, 0.5: { opacity: 0.5 }, 1: { opacity: 1 } };
 
-/** Stands for content that is loading: `count` of 'rows' or 'tiles', or a 'block' of `height`. */
+/** A loading placeholder: `count` of 'rows' or 'tiles', or a 'block' of `height`. */
 export default function Skeleton({ variant = 'rows', count = 4, height = 160 }) {
   const { t } = useTranslation();
   const { animationOptions } = useServices();

@@ -15,12 +15,12 @@ export default function StatTile({ gradient, value, suffix, label, caption, icon
   const Container = onPress ? Touchable : View;
   const textStyle = { color: tile.text };
   const hasRoomForIcon = String(value).length <= 6;
-  const spokenValue = [value, suffix, caption].filter(Boolean).join(' ');
+  const accessibleValue = [value, suffix, caption].filter(Boolean).join(' ');
 
   return (
     <Container
       accessible
-      aria-label={`${label}: ${spokenValue}`}
+      aria-label={`${label}: ${accessibleValue}`}
       onPress={onPress}
       style={styles.tile}
     >

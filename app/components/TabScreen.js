@@ -3,19 +3,16 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ITEM_GAP, SPACING } from '../constants/theme.js';
+import { ITEM_GAP, MAX_FIXED_TEXT_SCALE, SPACING } from '../constants/theme.js';
 import AppText from './AppText.js';
 import ProfileButton from './ProfileButton.js';
 import ScreenFrame from './ScreenFrame.js';
 import SessionNotice from './SessionNotice.js';
 
-// The header does not scroll, so it must leave room for the content at large text sizes.
-const MAX_TEXT_SCALE = 1.3;
-
 function renderSecondaryLine(line) {
   if (typeof line !== 'string') return line;
   return (
-    <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+    <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
       {line}
     </AppText>
   );

@@ -28,9 +28,9 @@ export default function TextField({
   const { colors, isDark } = useTheme();
   const { formatDigits } = useFormatter();
   const [isFocused, setIsFocused] = useState(false);
-  const { maxLength, multiline, inputMode, keyboardType } = inputProps;
+  const { maxLength, multiline, inputMode, enterKeyHint } = inputProps;
   const text = String(value ?? '');
-  const showsCounter = Boolean(maxLength) && !inputMode && !keyboardType;
+  const showsCounter = Boolean(maxLength) && !inputMode;
 
   function handleBlur() {
     setIsFocused(false);
@@ -50,6 +50,8 @@ export default function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textHint}
+          // By default the keyboard would close and open again on its way to the next field.
+          submitBehavior={enterKeyHint === 'next' ? 'submit' : undefined}
           style={[styles.input, multiline && styles.multiline, { color: colors.text }]}
           {...inputProps}
         />

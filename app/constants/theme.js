@@ -8,6 +8,9 @@ export const RADIUS = { sm: 12, md: 16, lg: 20, xl: 24, xxl: 30, full: 999 };
 export const MIN_TOUCH_SIZE = 48;
 export const CONTROL_HEIGHT = 56;
 
+/** Text that does not scroll grows only this far, which leaves room for a form and the keyboard. */
+export const MAX_FIXED_TEXT_SCALE = 1.3;
+
 export const FONT_FAMILIES = {
   regular: 'NotoSansBengali_400Regular',
   semibold: 'NotoSansBengali_600SemiBold',

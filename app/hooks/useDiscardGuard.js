@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 /**
- * Holds back any way of leaving the screen while `hasChanges` is true. Pass the result to
+ * Prevents the removal of the screen while `hasChanges` is true. Pass the result to
  * DiscardDialog as `guard`, and call `allowLeaving()` before navigating away after a save.
  */
 export function useDiscardGuard(hasChanges) {
@@ -16,7 +16,7 @@ export function useDiscardGuard(hasChanges) {
   });
 
   return {
-    isAsking: pendingAction !== null,
+    isConfirming: pendingAction !== null,
     keepEditing: () => setPendingAction(null),
     discardChanges() {
       setPendingAction(null);

@@ -1,8 +1,8 @@
 import { formatDateKey, getPeriodKey } from '@pathchitra/functions/domain';
 
+import { useOutbox } from './outbox/useOutbox.js';
 import { useCurrentUser } from './useCurrentUser.js';
 import { useMonthlyReportCount } from './useMonthlyReportCount.js';
-import { useOutbox } from './useOutbox.js';
 import { useTodayKey } from './useTodayKey.js';
 
 /** Returns a query of the officer's visits this month: those received and those still queued. */

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from '../components/TabBar.js';
+import { useOutbox } from '../hooks/outbox/useOutbox.js';
 import { useCurrentUser } from '../hooks/useCurrentUser.js';
-import { useOutbox } from '../hooks/useOutbox.js';
 import AdminHome from '../screens/admin/home.js';
 import Schools from '../screens/admin/schools.js';
 import Users from '../screens/admin/users.js';

@@ -1,5 +1,6 @@
 import { FORMAT_VERSION } from '@pathchitra/functions/domain';
 
+import { ignoreError } from '../utils/ignore-error.js';
 import { createObservable } from '../utils/observable.js';
 
 const STORAGE_KEY = `preferences:v${FORMAT_VERSION}`;
@@ -25,7 +26,7 @@ export function createPreferences({ storage, systemLanguage }) {
 
   async function saveChoices(changes) {
     applyChoices(changes);
-    await storage.setItem(STORAGE_KEY, JSON.stringify(choices)).catch(() => {});
+    await storage.setItem(STORAGE_KEY, JSON.stringify(choices)).catch(ignoreError);
   }
 
   return {

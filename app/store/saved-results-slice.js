@@ -24,7 +24,11 @@ export const savedResultsSlice = createSlice({
   initialState: {},
   reducers: {
     saveResult(results, { payload: { cacheKey, ...result } }) {
-      results[cacheKey] = { ...result, jsonLength: JSON.stringify(result.data).length };
+      const jsonLength = JSON.stringify(result.data).length;
+      // Such a result would evict every other one, and then itself.
+      if (jsonLength > MAX_TOTAL_LENGTH) return;
+
+      results[cacheKey] = { ...result, jsonLength };
       evictOldestResults(results);
     },
   },

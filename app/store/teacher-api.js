@@ -4,12 +4,13 @@ import {
   readSeenFlagIds,
   writeOwnSchool,
 } from '../services/teacher-storage.js';
+import { ignoreError } from '../utils/ignore-error.js';
 import { api } from './api.js';
 
 async function fetchOwnSchool({ schools, storage }, { uid, schoolId }) {
   const school = schoolId ? await schools.fetchSchool(schoolId) : null;
   // A full disk only costs the offline copy.
-  await writeOwnSchool(storage, uid, school).catch(() => {});
+  await writeOwnSchool(storage, uid, school).catch(ignoreError);
   return school;
 }
 

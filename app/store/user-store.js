@@ -1,6 +1,7 @@
 import { FORMAT_VERSION } from '@pathchitra/functions/domain';
 import { persistReducer, persistStore } from 'redux-persist';
 
+import { ignoreError } from '../utils/ignore-error.js';
 import { api } from './api.js';
 import { createStore, rootReducer } from './create-store.js';
 import { connectOutbox } from './outbox-slice.js';
@@ -19,7 +20,7 @@ function createPersistedReducer(storage, { id, claimsVersion }) {
     migrate: async (state) => (state?._persist.version === claimsVersion ? state : undefined),
     throttle: 250,
     // A full disk only costs the offline copy.
-    writeFailHandler: () => {},
+    writeFailHandler: ignoreError,
   };
   return persistReducer(configuration, rootReducer);
 }

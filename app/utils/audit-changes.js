@@ -22,11 +22,11 @@ function createValueFormatters({ t, formatter, assignmentText }) {
 
 /**
  * Puts an audit entry's changes into words, as `{ label, from, to }`. For a new record, `from` is
- * null. `wording` holds `t`, the `formatter` and the `assignmentText` functions.
+ * null. `textContext` holds `t`, the `formatter` and the `assignmentText` functions.
  */
-export function formatAuditChanges({ action, changes }, wording) {
-  const { t } = wording;
-  const valueFormatters = createValueFormatters(wording);
+export function formatAuditChanges({ action, changes }, textContext) {
+  const { t } = textContext;
+  const valueFormatters = createValueFormatters(textContext);
   const isCreation = action === 'created';
   const hiddenFields = isCreation ? [...IMPLIED_FIELDS, 'name'] : IMPLIED_FIELDS;
 

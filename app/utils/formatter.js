@@ -101,6 +101,7 @@ export function createFormatter(t, language, clock) {
     formatDigits,
     formatDistance,
     formatDuration,
+    formatEiin: (eiin) => t('common.eiin', { eiin: formatDigits(eiin) }),
     formatLongDate: (epochMs) => formatDatePattern(epochMs, 'long'),
     formatMonth: (epochMs) => formatDatePattern(epochMs, 'month'),
     formatMonthName: (epochMs) => formatDatePattern(epochMs, 'monthName'),

@@ -10,7 +10,6 @@ export default {
     continue: 'এগিয়ে যান',
     delete: 'মুছে ফেলুন',
     done: 'ঠিক আছে',
-    edit: 'সম্পাদনা',
     eiin: 'ইআইআইএন {{eiin}}',
     hidePassword: 'পাসওয়ার্ড লুকান',
     loading: 'লোড হচ্ছে',

@@ -100,6 +100,7 @@ export default {
     incomplete: 'এখনো বাকি: {{fields}}',
   },
   archive: {
+    scope: 'কার প্রতিবেদন',
     ownReports: 'আমার প্রতিবেদন',
     ownVisits: 'আমার পরিদর্শন',
     ownArea: 'আমার এলাকা',

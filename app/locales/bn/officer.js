@@ -9,7 +9,6 @@ export default {
   },
   home: {
     monthVisits: 'এ মাসের পরিদর্শন',
-    waiting: 'পাঠানোর অপেক্ষায়',
     unfinishedVisits: 'অসমাপ্ত পরিদর্শন',
     mySchools: 'আমার প্রতিষ্ঠানসমূহ',
     recentSchools: 'সম্প্রতি দেখা প্রতিষ্ঠান',
@@ -25,6 +24,7 @@ export default {
   },
   list: {
     searchLabel: 'নাম বা ইআইআইএন',
+    order: 'সাজানোর ক্রম',
     orderByName: 'নাম অনুযায়ী',
     orderByLastVisit: 'দীর্ঘদিন পরিদর্শন হয়নি',
     matchCount_one: '{{count}}টি প্রতিষ্ঠান পাওয়া গেছে',

@@ -9,6 +9,7 @@ export default {
     subtitle: 'যেসব প্রতিবেদন এখনো দেখা হয়নি',
     count_one: '{{count}}টি প্রতিবেদন দেখা বাকি',
     count_other: '{{count}}টি প্রতিবেদন দেখা বাকি',
+    layout: 'দেখার ধরন',
     list: 'একটি একটি করে',
     grid: 'একসঙ্গে ছবি',
     filter: 'যা দেখবেন',
@@ -51,7 +52,7 @@ export default {
   field: {
     class: 'শ্রেণি',
     contentType: 'কনটেন্টের ধরন',
-    equipment: 'সরঞ্জাম',
+    equipment: 'যন্ত্রপাতি',
     classInProgress: 'ক্লাস চলছিল',
     activeClassrooms_one: '{{count}}টির মধ্যে {{activeMmcCount}}টি মাল্টিমিডিয়া ক্লাসরুম সক্রিয়',
     activeClassrooms_other: '{{count}}টির মধ্যে {{activeMmcCount}}টি মাল্টিমিডিয়া ক্লাসরুম সক্রিয়',

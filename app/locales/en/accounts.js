@@ -27,6 +27,12 @@ export default {
     resendIn_one: 'You can ask for a new code in {{count}} second.',
     resendIn_other: 'You can ask for a new code in {{count}} seconds.',
     changePhone: 'Change number',
+    discard: {
+      title: 'Leave without finishing?',
+      message: 'You will need a new code, and a number gets only 5 a day.',
+      keep: 'Stay',
+      discard: 'Leave',
+    },
   },
   password: {
     change: 'Change password',

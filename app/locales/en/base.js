@@ -10,7 +10,6 @@ export default {
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',
-    edit: 'Edit',
     eiin: 'EIIN {{eiin}}',
     hidePassword: 'Hide password',
     loading: 'Loading',

@@ -103,6 +103,7 @@ export default {
     incomplete: 'Still needed: {{fields}}',
   },
   archive: {
+    scope: 'Whose reports',
     ownReports: 'My reports',
     ownVisits: 'My visits',
     ownArea: 'My area',

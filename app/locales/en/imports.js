@@ -71,8 +71,8 @@ export default {
     title: 'Leave this import?',
     message: 'Nothing is saved yet, and your answers will be lost.',
     startedMessage: 'The finished rows stay saved. Import the same file again to add the rest.',
-    stay: 'Stay',
-    leave: 'Leave',
+    keep: 'Stay',
+    discard: 'Leave',
   },
   result: {
     title: 'Import finished',

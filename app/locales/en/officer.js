@@ -9,7 +9,6 @@ export default {
   },
   home: {
     monthVisits: 'Visits this month',
-    waiting: 'Waiting to send',
     unfinishedVisits: 'Unfinished visits',
     mySchools: 'My schools',
     recentSchools: 'Recent schools',
@@ -25,6 +24,7 @@ export default {
   },
   list: {
     searchLabel: 'Name or EIIN',
+    order: 'Sort order',
     orderByName: 'By name',
     orderByLastVisit: 'Longest unvisited',
     matchCount_one: '{{count}} school found',

@@ -9,6 +9,7 @@ export default {
     subtitle: 'Reports that nobody has checked yet',
     count_one: '{{count}} report to check',
     count_other: '{{count}} reports to check',
+    layout: 'Layout',
     list: 'One by one',
     grid: 'Photo grid',
     filter: 'Show',

@@ -5,8 +5,8 @@ import ChipGroup from '../../components/ChipGroup.js';
 import EmptyState from '../../components/EmptyState.js';
 import QueryList from '../../components/QueryList.js';
 import Screen from '../../components/Screen.js';
-import { useAuditPages } from '../../hooks/useAdminLists.js';
-import { useAssignmentText } from '../../hooks/useAssignmentText.js';
+import { useAuditPages } from '../../hooks/admin/useAdminLists.js';
+import { useAssignmentText } from '../../hooks/admin/useAssignmentText.js';
 import AuditRow from './components/AuditRow.js';
 
 const SUBJECT_TYPES = ['user', 'school', 'area'];

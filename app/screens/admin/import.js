@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Dialog from '../../components/Dialog.js';
+import DiscardDialog from '../../components/DiscardDialog.js';
+import { useImportPreview } from '../../hooks/admin/useImportPreview.js';
+import { useImportRun } from '../../hooks/admin/useImportRun.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useImportPreview } from '../../hooks/useImportPreview.js';
-import { useImportRun } from '../../hooks/useImportRun.js';
 import ImportAreasStep from './components/ImportAreasStep.js';
 import ImportDefaultsStep from './components/ImportDefaultsStep.js';
 import ImportFileStep from './components/ImportFileStep.js';
@@ -60,16 +60,10 @@ export default function ImportScreen({ navigation, route }) {
   return (
     <>
       {renderStep()}
-      <Dialog
-        isVisible={guard.isAsking}
-        tone="warning"
-        title={t('imports.leave.title')}
-        message={t(progress ? 'imports.leave.startedMessage' : 'imports.leave.message')}
-        actions={[
-          { label: t('imports.leave.stay'), onPress: guard.keepEditing },
-          { label: t('imports.leave.leave'), variant: 'danger', onPress: guard.discardChanges },
-        ]}
-        onClose={guard.keepEditing}
+      <DiscardDialog
+        guard={guard}
+        keyPrefix="imports.leave"
+        message={progress ? t('imports.leave.startedMessage') : undefined}
       />
     </>
   );

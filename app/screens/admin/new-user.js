@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import FormField from '../../components/FormField.js';
 import PasswordField from '../../components/PasswordField.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
+import { useRecordEditor } from '../../hooks/admin/useRecordEditor.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useCreateUserMutation } from '../../store/admin-api.js';
 import AssignmentFields from './components/AssignmentFields.js';

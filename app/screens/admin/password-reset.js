@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import FormField from '../../components/FormField.js';
 import Notice from '../../components/Notice.js';
 import PasswordField from '../../components/PasswordField.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
+import { useRecordEditor } from '../../hooks/admin/useRecordEditor.js';
 import { useResetUserPasswordMutation } from '../../store/admin-api.js';
 import EditorScreen from './components/EditorScreen.js';
 
@@ -38,6 +38,7 @@ export default function PasswordResetScreen({ route }) {
         hint={t('admin.users.passwordLength', { min: MIN_PASSWORD_LENGTH })}
         autoComplete="off"
         enterKeyHint="done"
+        onSubmitEditing={editor.submit}
       />
       <Notice message={t('admin.users.resetHint', { name: user.name })} />
       {Boolean(user.phone) && (

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import FormField from '../../components/FormField.js';
 import OptionTiles from '../../components/OptionTiles.js';
+import { useRecordEditor } from '../../hooks/admin/useRecordEditor.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useCreateSchoolMutation, useUpdateSchoolMutation } from '../../store/admin-api.js';
 import EditorScreen from './components/EditorScreen.js';
 import NameFields from './components/NameFields.js';

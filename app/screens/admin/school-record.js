@@ -14,7 +14,7 @@ import SchoolTeachers from './components/SchoolTeachers.js';
 export default function SchoolRecordScreen({ navigation, route }) {
   const { schoolId } = route.params;
   const { t } = useTranslation();
-  const { formatDigits } = useFormatter();
+  const { formatEiin } = useFormatter();
   const query = useSavedQuery(
     ['registeredSchool', schoolId],
     useGetRegisteredSchoolQuery(schoolId),
@@ -24,7 +24,7 @@ export default function SchoolRecordScreen({ navigation, route }) {
   return (
     <Screen
       title={t('admin.field.school')}
-      subtitle={query.data && t('common.eiin', { eiin: formatDigits(query.data.eiin) })}
+      subtitle={query.data && formatEiin(query.data.eiin)}
       footer={
         query.data && (
           <Button icon="pencil-outline" label={t('admin.schools.edit')} onPress={openForm} />

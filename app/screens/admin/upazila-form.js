@@ -2,8 +2,8 @@ import { areaNamesSchema, NAME_LIMITS } from '@pathchitra/functions/domain';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../components/Notice.js';
-import { useAssignmentText } from '../../hooks/useAssignmentText.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
+import { useAssignmentText } from '../../hooks/admin/useAssignmentText.js';
+import { useRecordEditor } from '../../hooks/admin/useRecordEditor.js';
 import { useCreateUpazilaMutation, useRenameUpazilaMutation } from '../../store/admin-api.js';
 import EditorScreen from './components/EditorScreen.js';
 import NameFields from './components/NameFields.js';

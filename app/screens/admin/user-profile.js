@@ -1,8 +1,8 @@
 import { pickChangedFields, userProfileSchema } from '@pathchitra/functions/domain';
 import { useTranslation } from 'react-i18next';
 
+import { useRecordEditor } from '../../hooks/admin/useRecordEditor.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useUpdateUserMutation } from '../../store/admin-api.js';
 import EditorScreen from './components/EditorScreen.js';
 import ProfileFields from './components/ProfileFields.js';

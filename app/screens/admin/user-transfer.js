@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../components/ListRow.js';
 import Notice from '../../components/Notice.js';
-import { useAssignmentText } from '../../hooks/useAssignmentText.js';
+import { useAssignmentText } from '../../hooks/admin/useAssignmentText.js';
+import { useRecordEditor } from '../../hooks/admin/useRecordEditor.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useUpdateUserMutation } from '../../store/admin-api.js';
 import AssignmentFields from './components/AssignmentFields.js';
 import EditorScreen from './components/EditorScreen.js';

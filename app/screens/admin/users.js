@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import QueryList from '../../components/QueryList.js';
 import TabScreen from '../../components/TabScreen.js';
-import { useUserPages } from '../../hooks/useAdminLists.js';
-import { useAssignmentText } from '../../hooks/useAssignmentText.js';
+import { useUserPages } from '../../hooks/admin/useAdminLists.js';
+import { useAssignmentText } from '../../hooks/admin/useAssignmentText.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import AddButton from './components/AddButton.js';
 import NoMatches from './components/NoMatches.js';
@@ -37,7 +37,7 @@ export default function UsersScreen() {
         }
         empty={<NoMatches onClear={() => setFilter(EMPTY_FILTER)} />}
         renderItem={({ item: user }) => (
-          <UserRow user={user} assignmentText={formatAssignment(user)} />
+          <UserRow user={user} assignmentLabel={formatAssignment(user)} />
         )}
       />
     </TabScreen>

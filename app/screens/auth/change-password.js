@@ -1,14 +1,17 @@
 import { currentPasswordSchema, passwordSchema, z } from '@pathchitra/functions/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.js';
+import DiscardDialog from '../../components/DiscardDialog.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import FormField from '../../components/FormField.js';
 import Notice from '../../components/Notice.js';
 import PasswordField from '../../components/PasswordField.js';
 import Screen from '../../components/Screen.js';
-import { useAccountForm } from '../../hooks/useAccountForm.js';
+import { useAccountForm } from '../../hooks/accounts/useAccountForm.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useServices } from '../../hooks/useServices.js';
 import { showToast } from '../../utils/toast.js';
 import NewPasswordField from './components/NewPasswordField.js';
@@ -27,9 +30,13 @@ export default function ChangePassword({ navigation }) {
     async onSubmit(passwords) {
       await account.changePassword(passwords);
       showToast(t('accounts.password.saved'));
+      guard.allowLeaving();
       navigation.goBack();
     },
   });
+  // A reset by SMS code closes this screen from above, which needs no confirmation.
+  const isFocused = useIsFocused();
+  const guard = useDiscardGuard(form.formState.isDirty && isFocused);
 
   const footer = (
     <Button label={t('accounts.password.save')} isLoading={isSubmitting} onPress={submit} />
@@ -41,7 +48,7 @@ export default function ChangePassword({ navigation }) {
         as={PasswordField}
         label={t('accounts.password.current')}
         enterKeyHint="next"
-        submitBehavior="submit"
+
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormField {...getFieldProps('newPassword')} as={NewPasswordField} onSubmitEditing={submit} />
@@ -54,6 +61,7 @@ export default function ChangePassword({ navigation }) {
           onPress={() => navigation.navigate('CodeSignIn', { phone, resetsPassword: true })}
         />
       )}
+      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

@@ -7,10 +7,10 @@ import Notice from '../../components/Notice.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import SessionNotice from '../../components/SessionNotice.js';
 import SignOutButton from '../../components/SignOutButton.js';
+import { useOutbox } from '../../hooks/outbox/useOutbox.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useOutbox } from '../../hooks/useOutbox.js';
 
-/** Replaces the app while the account is deactivated. It gives way by itself on reactivation. */
+/** Replaces the app while the account is deactivated. It unmounts on reactivation. */
 export default function Deactivated() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import Screen from '../../components/Screen.js';
+import { useReturnAfterSignIn } from '../../hooks/accounts/useReturnAfterSignIn.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
-import { useReturnAfterSignIn } from '../../hooks/useReturnAfterSignIn.js';
 import SignInForm from './components/SignInForm.js';
 import StepIntro from './components/StepIntro.js';
 

@@ -11,7 +11,7 @@ import { useTheme } from '../../hooks/useTheme.js';
 import SignInForm from './components/SignInForm.js';
 import SignInHero from './components/SignInHero.js';
 
-/** The first screen of a signed-out phone. The hero gives way to the keyboard. */
+/** The first screen of a signed-out phone. The hero is hidden while the keyboard is open. */
 export default function SignIn() {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -49,6 +49,7 @@ export default function Archive({ navigation, route }) {
     <>
       {scopes.length > 1 && (
         <SegmentedControl
+          aria-label={t('capture.archive.scope')}
           options={scopes.map((value) => ({ value, label: t(`capture.archive.${value}`) }))}
           value={scope}
           onChange={selectScope}

@@ -1,33 +1,31 @@
 import { buildCapture, formatStampText } from '@pathchitra/functions/domain';
-import { useIsFocused } from '@react-navigation/native';
 
 import DiscardDialog from '../../components/DiscardDialog.js';
-import { useCaptureLocation } from '../../hooks/useCaptureLocation.js';
-import { useCapturePermissions } from '../../hooks/useCapturePermissions.js';
+import { useCaptureLocation } from '../../hooks/capture/useCaptureLocation.js';
+import { useCapturePermissions } from '../../hooks/capture/useCapturePermissions.js';
+import { useStampedPhoto } from '../../hooks/capture/useStampedPhoto.js';
+import { useDraftRoute } from '../../hooks/outbox/useDraftRoute.js';
+import { useUserOutbox } from '../../hooks/outbox/useUserOutbox.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useDraftRoute } from '../../hooks/useDraftRoute.js';
-import { useIsAppActive } from '../../hooks/useIsAppActive.js';
-import { useStampedPhoto } from '../../hooks/useStampedPhoto.js';
-import { useUserOutbox } from '../../hooks/useUserOutbox.js';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive.js';
 import PermissionExplainer from './components/PermissionExplainer.js';
 import PhotoPreview from './components/PhotoPreview.js';
 import StampView from './components/StampView.js';
 import Viewfinder from './components/Viewfinder.js';
 
-/** Takes the photo of a class or a visit, saves it as a draft, and gives way to that draft's form. */
+/** Takes the photo of a class or a visit, saves it as a draft, and opens that draft's form. */
 export default function Capture({ navigation, route }) {
   const { kind, school } = route.params;
   const { createDraft } = useUserOutbox();
   const formRoute = useDraftRoute({ kind });
   const permissions = useCapturePermissions();
-  const isFocused = useIsFocused();
-  const isInFront = useIsAppActive() && isFocused;
-  const isActive = isInFront && permissions.areGranted;
+  const isScreenActive = useIsScreenActive();
+  const isActive = isScreenActive && permissions.areGranted;
   const { photo, stampJob, isBusy, error, takePhoto, retryStamp, savePhoto, discardPhoto } =
     useStampedPhoto();
   const location = useCaptureLocation({
     // A photo must reach its GPS timeout even if location is turned off after the shot.
-    isEnabled: photo ? isInFront : isActive,
+    isEnabled: photo ? isScreenActive : isActive,
     capturedAtMs: photo?.capturedAtMs ?? null,
   });
   const guard = useDiscardGuard(photo !== null);

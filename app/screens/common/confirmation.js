@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import NoInternetDialog from '../../components/NoInternetDialog.js';
 import Screen from '../../components/Screen.js';
-import { useDraftRoute } from '../../hooks/useDraftRoute.js';
+import { useDraftRoute } from '../../hooks/outbox/useDraftRoute.js';
+import { useOutbox } from '../../hooks/outbox/useOutbox.js';
+import { useOutboxItem } from '../../hooks/outbox/useOutboxItem.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useOutbox } from '../../hooks/useOutbox.js';
-import { useOutboxItem } from '../../hooks/useOutboxItem.js';
 import SendOutcome from './components/SendOutcome.js';
 
 const RETURN_DELAYS_MS = { sent: 2500, queued: 5000 };

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.js';
 import TabScreen from '../../components/TabScreen.js';
-import { useOutbox } from '../../hooks/useOutbox.js';
-import { useOutboxRetry } from '../../hooks/useOutboxRetry.js';
+import { useOutbox } from '../../hooks/outbox/useOutbox.js';
+import { useOutboxRetry } from '../../hooks/outbox/useOutboxRetry.js';
 import DeleteDraftDialog from './components/DeleteDraftDialog.js';
 import OutboxList from './components/OutboxList.js';
 

@@ -13,6 +13,7 @@ import { useReportPhoto } from '../../hooks/useReportPhoto.js';
 const BUTTON_ZOOM = 3;
 const MAX_ZOOM = 6;
 
+/** A report's full photo, with pinch and button zoom. */
 export default function PhotoViewer({ route }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();

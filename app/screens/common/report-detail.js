@@ -10,6 +10,7 @@ import { useReport } from '../../hooks/useReport.js';
 import ReportEvidence from './components/ReportEvidence.js';
 import ReviewActions from './components/ReviewActions.js';
 
+/** One received report, live. A reviewer also gets Accept and Flag. */
 export default function ReportDetail({ route }) {
   const { t } = useTranslation();
   const { getName } = useFormatter();

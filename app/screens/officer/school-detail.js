@@ -7,9 +7,9 @@ import Notice from '../../components/Notice.js';
 import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
 import Skeleton from '../../components/Skeleton.js';
+import { useSchoolEntry } from '../../hooks/schools/useSchoolEntry.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useSchoolEntry } from '../../hooks/useSchoolEntry.js';
 import { isInAreas } from '../../utils/assignment.js';
 import LastVisitFindings from './components/LastVisitFindings.js';
 import SchoolEntry from './components/SchoolEntry.js';
@@ -20,7 +20,7 @@ export default function SchoolDetail({ route }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role, areaIds } = useCurrentUser();
-  const { formatDate, formatDigits } = useFormatter();
+  const { formatDate, formatEiin } = useFormatter();
   const query = useSchoolEntry(route.params.schoolId);
   const school = query.data;
   const isInOwnAreas = Boolean(school) && isInAreas(school, areaIds);
@@ -44,7 +44,7 @@ export default function SchoolDetail({ route }) {
   return (
     <Screen
       title={t('officer.school.title')}
-      subtitle={school && t('common.eiin', { eiin: formatDigits(school.eiin) })}
+      subtitle={school && formatEiin(school.eiin)}
       footer={actions}
       onRefresh={query.refetch}
       isRefreshing={query.isRefreshing}

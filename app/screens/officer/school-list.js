@@ -8,8 +8,9 @@ import QueryList from '../../components/QueryList.js';
 import Screen from '../../components/Screen.js';
 import SearchField from '../../components/SearchField.js';
 import SegmentedControl from '../../components/SegmentedControl.js';
-import { useAssignedSchools } from '../../hooks/useAssignedSchools.js';
-import { useSchoolCache } from '../../hooks/useSchoolCache.js';
+import { useAssignedSchools } from '../../hooks/schools/useAssignedSchools.js';
+import { useSchoolCache } from '../../hooks/schools/useSchoolCache.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useTodayKey } from '../../hooks/useTodayKey.js';
 import { sortByLastVisit } from '../../utils/visit-schedule.js';
 import CacheStatus from './components/CacheStatus.js';
@@ -50,18 +51,23 @@ export default function SchoolList({ route }) {
     { value: 'lastVisit', label: t('officer.list.orderByLastVisit') },
   ];
   const hasSchools = schools?.length > 0;
+  const matchCountText =
+    hasSchools && queryText !== '' && t('officer.list.matchCount', { count: rows.length });
+  useAnnouncement(matchCountText);
+
   const header = hasSchools && (
     <>
       <SearchField label={t('officer.list.searchLabel')} value={text} onChange={setText} />
       {queryText === '' && (
-        <SegmentedControl options={orderOptions} value={order} onChange={setOrder} />
+        <SegmentedControl
+          aria-label={t('officer.list.order')}
+          options={orderOptions}
+          value={order}
+          onChange={setOrder}
+        />
       )}
       <CacheStatus />
-      {queryText !== '' && rows.length > 0 && (
-        <AppText variant="label" aria-live="polite">
-          {t('officer.list.matchCount', { count: rows.length })}
-        </AppText>
-      )}
+      {matchCountText && rows.length > 0 && <AppText variant="label">{matchCountText}</AppText>}
     </>
   );
   const noMatches = (

@@ -14,10 +14,11 @@ import QueryList from '../../components/QueryList.js';
 import ReportRow from '../../components/ReportRow.js';
 import SegmentedControl from '../../components/SegmentedControl.js';
 import TabScreen from '../../components/TabScreen.js';
-import { useReportSelection } from '../../hooks/useReportSelection.js';
-import { useReviewQueue } from '../../hooks/useReviewQueue.js';
+import { useReportSelection } from '../../hooks/review/useReportSelection.js';
+import { useReviewQueue } from '../../hooks/review/useReviewQueue.js';
 import SelectablePhoto from './components/SelectablePhoto.js';
 
+/** The Review tab: the unreviewed reports as a list, or as a photo grid for bulk acceptance. */
 export default function ReviewQueue({ navigation }) {
   const { t } = useTranslation();
   const [badge, setBadge] = useState(null);
@@ -50,7 +51,12 @@ export default function ReviewQueue({ navigation }) {
 
   const header = (
     <>
-      <SegmentedControl options={layoutOptions} value={isGrid} onChange={setIsGrid} />
+      <SegmentedControl
+        aria-label={t('review.queue.layout')}
+        options={layoutOptions}
+        value={isGrid}
+        onChange={setIsGrid}
+      />
       <ChipRow>
         <FilterChip
           icon="filter-variant"

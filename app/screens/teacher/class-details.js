@@ -18,9 +18,9 @@ import FormField from '../../components/FormField.js';
 import OptionTiles from '../../components/OptionTiles.js';
 import PickerField from '../../components/PickerField.js';
 import Screen from '../../components/Screen.js';
-import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useDraftForm } from '../../hooks/outbox/useDraftForm.js';
+import { useSubmitDraft } from '../../hooks/outbox/useSubmitDraft.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useSubmitDraft } from '../../hooks/useSubmitDraft.js';
 import { isSubjectOfGrade } from '../../utils/recent-classes.js';
 import RecentClassChips from './components/RecentClassChips.js';
 
@@ -60,7 +60,7 @@ export default function ClassDetails({ navigation, route }) {
     );
   }
 
-  function clearUntaughtSubject(nextGrade) {
+  function clearInvalidSubject(nextGrade) {
     if (nextGrade && !isSubjectOfGrade(subject, nextGrade)) setValue('subject', '');
   }
 
@@ -99,7 +99,7 @@ export default function ClassDetails({ navigation, route }) {
           {...getFieldProps('grade')}
           as={PickerField}
           options={grades.map((value) => ({ value, label: t(`capture.grade.${value}`) }))}
-          onChange={clearUntaughtSubject}
+          onChange={clearInvalidSubject}
         />
         <FormField
           {...getFieldProps('subject')}
@@ -111,7 +111,7 @@ export default function ClassDetails({ navigation, route }) {
         {...getFieldProps('topic')}
         maxLength={TEXT_LIMITS.topic}
         placeholder={t('capture.details.topicPlaceholder')}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <FormField
         {...getFieldProps('contentType')}

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import HomeScreen from '../../components/HomeScreen.js';
 import ReportCountTiles from '../../components/ReportCountTiles.js';
+import { useOutbox } from '../../hooks/outbox/useOutbox.js';
+import { useOwnSchool } from '../../hooks/schools/useOwnSchool.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useLatestReports } from '../../hooks/useLatestReports.js';
 import { useMonthlyReportCount } from '../../hooks/useMonthlyReportCount.js';
-import { useOutbox } from '../../hooks/useOutbox.js';
-import { useOwnSchool } from '../../hooks/useOwnSchool.js';
 import MyReports from './components/MyReports.js';
 import NewFlagNotices from './components/NewFlagNotices.js';
 import SchoolCard from './components/SchoolCard.js';

@@ -1,6 +1,8 @@
 import { isFreshFix } from '@pathchitra/functions/domain';
 import * as Location from 'expo-location';
 
+import { ignoreError } from '../../utils/ignore-error.js';
+
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.Highest,
   timeInterval: 1000,
@@ -24,7 +26,7 @@ async function requestPermission() {
   const state = await toPermissionState(await Location.requestForegroundPermissionsAsync());
   if (state !== 'disabled') return state;
   // Android offers to turn location on, and rejects if the user declines. iOS does nothing.
-  await Location.enableNetworkProviderAsync().catch(() => {});
+  await Location.enableNetworkProviderAsync().catch(ignoreError);
   return getPermission();
 }
 

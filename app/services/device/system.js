@@ -6,6 +6,7 @@ import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 
+import { ignoreError } from '../../utils/ignore-error.js';
 import { createNetwork } from './network.js';
 
 function subscribeToAppState(listener) {
@@ -16,11 +17,6 @@ function subscribeToAppState(listener) {
   return () => subscription.remove();
 }
 
-// A phone without a vibration motor must still take the photo.
-function ignoreFailure(promise) {
-  return promise.catch(() => {});
-}
-
 /** Returns the adapters for the operating system's small services. */
 export function createSystemDevices() {
   return {
@@ -29,10 +25,11 @@ export function createSystemDevices() {
     appState: { subscribe: subscribeToAppState },
     clock: { now: () => Date.now() },
     createId: randomUUID,
+    // A phone without a vibration motor must still take the photo.
     haptics: {
-      playImpact: () => ignoreFailure(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium)),
+      playImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(ignoreError),
       playSuccess: () =>
-        ignoreFailure(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
+        Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignoreError),
     },
     network: createNetwork(),
     storage: AsyncStorage,

@@ -1,6 +1,6 @@
 import { buildReportDocuments, CodedError, getPhotoKey } from '@pathchitra/functions/domain';
 
-import { ignoreError } from './storage-operation.js';
+import { ignoreError } from '../../utils/ignore-error.js';
 
 const TOKEN_ERROR_CODES = ['stale_claims', 'unauthenticated'];
 

@@ -4,7 +4,7 @@ import { REQUEST_TIMEOUT_MS, runRequest } from '../firebase/requests.js';
 import { runStorageOperation } from './storage-operation.js';
 
 // A 400 kB photo takes about 100 s on a 32 kbit/s 2G link.
-export const PHOTO_TIMEOUT_MS = 120_000;
+const PHOTO_TIMEOUT_MS = 120_000;
 
 /** Returns the bytes of a photo in the document directory. Throws `local_photo_missing`. */
 export async function readLocalPhoto(files, localPath) {

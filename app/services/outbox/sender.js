@@ -1,7 +1,7 @@
 import { getRetryDelayMs } from '@pathchitra/functions/domain';
 
+import { ignoreError } from '../../utils/ignore-error.js';
 import { getFailureChanges, getWaitMs, isBlockingQueue } from './failure-policy.js';
-import { ignoreError } from './storage-operation.js';
 
 /**
  * Returns the sender of one user's queued items: by sequence, one at a time, with a timer for the

@@ -8,6 +8,3 @@ export async function runStorageOperation(operation) {
     throw new CodedError('storage_failed', error.message);
   }
 }
-
-/** The rejection handler of a step whose failure loses no report. */
-export function ignoreError() {}

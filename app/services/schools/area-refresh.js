@@ -26,7 +26,7 @@ export async function refreshAreaSchools({ schoolsService, store, areaId }) {
     await store.save();
   }
   if (changes.error) throw changes.error;
-  await removeDepartedSchools({ schoolsService, store, areaId });
+  await removeMovedSchools({ schoolsService, store, areaId });
 }
 
 /** Like `refreshAreaSchools`, for the findings of each school's last visit. */
@@ -44,7 +44,7 @@ export async function refreshAreaVisits({ schoolsService, store, areaId }) {
 
 // A school that moved away no longer matches the area's query, so no change reports it. It shows
 // as a difference in the count, which costs one read for each 1,000 schools.
-async function removeDepartedSchools({ schoolsService, store, areaId }) {
+async function removeMovedSchools({ schoolsService, store, areaId }) {
   async function hasExpectedCount(countedAreaId) {
     const serverCount = await schoolsService.countSchools(countedAreaId);
     return serverCount === store.listSchools([countedAreaId]).length;

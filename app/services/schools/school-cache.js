@@ -1,6 +1,6 @@
+import { ignoreError } from '../../utils/ignore-error.js';
 import { createObservable } from '../../utils/observable.js';
 import { createMutex } from '../outbox/mutex.js';
-import { ignoreError } from '../outbox/storage-operation.js';
 import { refreshAreaSchools, refreshAreaVisits } from './area-refresh.js';
 import { createCacheFiles } from './cache-files.js';
 import { createNameSearch } from './name-search.js';

@@ -5,7 +5,7 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 const RESUBSCRIBE_DELAY_MS = 5000;
 
 // Firestore ends a listener that the server refuses. After a network error it reconnects by itself.
-const REFUSAL_CODES = ['forbidden', 'unauthenticated', 'rate_limited'];
+const TERMINAL_ERROR_CODES = ['forbidden', 'unauthenticated', 'rate_limited'];
 
 /**
  * Returns a watch that delivers an active user's profile only once the ID token has the same
@@ -45,7 +45,7 @@ export function createProfileSync({ authClient, profileSource, appState }) {
     }
 
     function handleError({ code }) {
-      if (!REFUSAL_CODES.includes(code)) return;
+      if (!TERMINAL_ERROR_CODES.includes(code)) return;
       endSubscription();
       retryTimer = setTimeout(renewSubscription, RESUBSCRIBE_DELAY_MS);
     }

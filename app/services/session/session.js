@@ -1,5 +1,6 @@
 import { CodedError } from '@pathchitra/functions/domain';
 
+import { ignoreError } from '../../utils/ignore-error.js';
 import { runRequest } from '../firebase/requests.js';
 import { createSessionState } from './session-state.js';
 
@@ -44,7 +45,7 @@ export function createSession({ authClient, profileSync, profileCache }) {
   // Not awaited, because it queues behind Firebase's start-up. If it fails or the app is killed
   // first, reconcileWithAuth repeats it at the next start.
   function discardAuthUser() {
-    authClient.signOut().catch(() => {});
+    authClient.signOut().catch(ignoreError);
   }
 
   function reconcileWithAuth() {

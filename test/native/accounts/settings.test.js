@@ -111,6 +111,13 @@ describe('Help', () => {
     expect(services.location.isWatching()).toBe(false);
   });
 
+  it('stops GPS in the background', async () => {
+    const { services } = await renderWithPermission('location', 'granted');
+    await pressButton('No GPS fix');
+    await act(async () => services.appState.setState(false));
+    expect(services.location.isWatching()).toBe(false);
+  });
+
   it('says why a report is stuck', async () => {
     await renderScreen(Help, { prepare: queueReportOffline });
     await pressButton('Upload stuck');

@@ -4,16 +4,12 @@ import ChangePassword from '../../../app/screens/auth/change-password.js';
 import CodeSignIn from '../../../app/screens/auth/code-sign-in.js';
 import SignInAgain from '../../../app/screens/auth/sign-in-again.js';
 import SignIn from '../../../app/screens/auth/sign-in.js';
-import { pressButton, queryHeading } from '../support/queries.js';
+import { enterText, pressButton, queryHeading } from '../support/queries.js';
 import { DEFAULT_USER, NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 
 const { phone } = DEFAULT_USER;
 const NO_NETWORK = { code: 'network_unavailable' };
-
-function enterText(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 describe('Sign in', () => {
   async function renderFilledForm(identifier = 'rahima') {
@@ -59,7 +55,7 @@ describe('Sign in', () => {
     expect(session.signInWithPassword).toHaveBeenCalledTimes(1);
   });
 
-  it('takes a typed phone number along to "Forgot password?"', async () => {
+  it('passes a typed phone number to "Forgot password?"', async () => {
     const { navigation } = await renderFilledForm('০১৭১২৩৪৫৬৭৮');
     await pressButton('Forgot password?');
     expect(navigation.navigate).toHaveBeenCalledWith('CodeSignIn', { phone, resetsPassword: true });

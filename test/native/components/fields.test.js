@@ -87,3 +87,21 @@ test('opens the calendar of an empty date field on today', async () => {
 
   expect(screen.getByTestId('date-picker')).toHaveProp('dateKey', '2027-01-10');
 });
+
+test('keeps the keyboard open when the return key moves to the next field', async () => {
+  await renderScreen(() => <TextField label="Name" enterKeyHint="next" />);
+
+  expect(screen.getByLabelText('Name')).toHaveProp('submitBehavior', 'submit');
+});
+
+test("chooses the date that iOS's calendar opened on with Done", async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+  const onChange = jest.fn();
+  await renderScreen(() => <DateField label="From" value={null} onChange={onChange} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'From' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  platform.restore();
+
+  expect(onChange).toHaveBeenCalledWith('2027-01-10');
+});

@@ -46,7 +46,7 @@ test('rejects a file over the limit without reading it', async () => {
   expect(file.base64).not.toHaveBeenCalled();
 });
 
-test("gives a provider's failure a code that the app can word", async () => {
+test("converts a provider's failure to a CodedError", async () => {
   getDocumentAsync.mockRejectedValue(new Error('Failed to read the selected document.'));
   await expect(pickFile()).rejects.toMatchObject({ code: 'import_file_unreadable' });
 });

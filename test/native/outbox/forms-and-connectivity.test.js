@@ -9,8 +9,8 @@ import FormField from '../../../app/components/FormField.js';
 import OfflineBanner from '../../../app/components/OfflineBanner.js';
 import ReportPhoto from '../../../app/components/ReportPhoto.js';
 import TextField from '../../../app/components/TextField.js';
-import { useDraftForm } from '../../../app/hooks/useDraftForm.js';
-import { useSubmitDraft } from '../../../app/hooks/useSubmitDraft.js';
+import { useDraftForm } from '../../../app/hooks/outbox/useDraftForm.js';
+import { useSubmitDraft } from '../../../app/hooks/outbox/useSubmitDraft.js';
 import {
   createSampleDraft,
   SAMPLE_CLASS_FIELDS,

@@ -183,7 +183,7 @@ describe('Confirmation', () => {
     expect(queryHeading('Report sent')).toBeOnTheScreen();
   });
 
-  it('does not blame the connection for a server error', async () => {
+  it('does not report a server error as a connection error', async () => {
     await renderWithReport(Confirmation, failSubmits('server_error'));
     expect(screen.getByText(/^The server had a problem\./)).toBeOnTheScreen();
     expect(queryHeading('No internet connection')).toBeNull();

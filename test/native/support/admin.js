@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './queries.js';
+import { enterText, pressButton } from './queries.js';
 import { renderScreen } from './render.js';
 
 const ADMIN = { id: 'admin-1', name: 'Farzana Haque', role: 'admin', schoolId: null };
@@ -24,6 +24,6 @@ export async function findAndPressButton(name) {
 /** Types into the fields that the keys of `textByLabel` label. */
 export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+    await enterText(label, text);
   }
 }

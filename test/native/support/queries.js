@@ -5,6 +5,11 @@ export function pressButton(name) {
   return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
+/** Types into the field that has `label`. */
+export function enterText(label, text) {
+  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
 /** Returns a heading, or null. */
 export function queryHeading(name) {
   return screen.queryByRole('heading', { name });

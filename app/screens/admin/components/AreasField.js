@@ -6,8 +6,8 @@ import Button from '../../../components/Button.js';
 import Chip from '../../../components/Chip.js';
 import ChipRow from '../../../components/ChipRow.js';
 import Field from '../../../components/Field.js';
+import { useAssignmentText } from '../../../hooks/admin/useAssignmentText.js';
 import { useAreas } from '../../../hooks/useAreas.js';
-import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
 import { showToast } from '../../../utils/toast.js';
 import AreaSheet from './AreaSheet.js';
 

@@ -5,9 +5,9 @@ import Avatar from '../../../components/Avatar.js';
 import Card from '../../../components/Card.js';
 import DetailRows from '../../../components/DetailRows.js';
 import Notice from '../../../components/Notice.js';
+import PillRow from '../../../components/PillRow.js';
 import RowContent from '../../../components/RowContent.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import PillRow from './PillRow.js';
 
 const PERMISSION_ICONS = { camera: 'camera-outline', location: 'crosshairs-gps' };
 const PERMISSION_TONES = { granted: 'success', undetermined: 'neutral', unknown: 'neutral' };

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import Field from '../../../components/Field.js';
-import Pill from '../../../components/Pill.js';
-import { SPACING } from '../../../constants/theme.js';
+import PillRow from '../../../components/PillRow.js';
 
 const COLUMNS = {
   schools: {
@@ -25,15 +23,12 @@ export default function ImportColumnsCard({ subject }) {
     <Card>
       {Object.entries(COLUMNS[subject]).map(([group, columns]) => (
         <Field key={group} label={t(`imports.file.${group}`)}>
-          <View style={styles.pills}>
-            {columns.map((column) => (
-              <Pill
-                key={column}
-                tone={group === 'requiredColumns' ? 'brand' : 'neutral'}
-                label={t(`imports.column.${column}`)}
-              />
-            ))}
-          </View>
+          <PillRow
+            pills={columns.map((column) => ({
+              tone: group === 'requiredColumns' ? 'brand' : 'neutral',
+              label: t(`imports.column.${column}`),
+            }))}
+          />
         </Field>
       ))}
       <AppText variant="small" color="textSecondary">
@@ -42,7 +37,3 @@ export default function ImportColumnsCard({ subject }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});

@@ -27,7 +27,7 @@ export default function ImportDefaultsStep({ list, onAnswer }) {
 
   const levelOptions = SCHOOL_LEVELS.map((level) => ({ value: level, label: t(`level.${level}`) }));
   const fieldProps = {
-    mmcCount: { inputMode: 'numeric', returnKeyType: 'done' },
+    mmcCount: { inputMode: 'numeric', enterKeyHint: 'done' },
     level: { as: ChipGroup, options: levelOptions },
   };
 

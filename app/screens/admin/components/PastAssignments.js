@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../../components/ListRow.js';
 import Section from '../../../components/Section.js';
-import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
+import { useAssignmentText } from '../../../hooks/admin/useAssignmentText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 
 /** A user's earlier assignments, the latest first. */

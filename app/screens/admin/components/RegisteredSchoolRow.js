@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../../components/ListRow.js';
+import PillRow from '../../../components/PillRow.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import PillRow from './PillRow.js';
 
 function listPills({ isClosed, teacherCount, lat }, t) {
   if (isClosed)
@@ -23,15 +23,14 @@ function listPills({ isClosed, teacherCount, lat }, t) {
 /** A school in the admin's lists, with what it still lacks. */
 export default function RegisteredSchoolRow({ school, areaName, onPress }) {
   const { t } = useTranslation();
-  const { formatDigits, getName } = useFormatter();
-  const eiinText = t('common.eiin', { eiin: formatDigits(school.eiin) });
+  const { formatEiin, getName } = useFormatter();
 
   return (
     <ListRow
       icon="school-outline"
       tone={school.isClosed ? 'neutral' : 'brand'}
       title={getName(school)}
-      subtitle={[eiinText, areaName].filter(Boolean).join(' · ')}
+      subtitle={[formatEiin(school.eiin), areaName].filter(Boolean).join(' · ')}
       onPress={onPress}
     >
       <PillRow pills={listPills(school, t)} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import SelectField from '../../../components/SelectField.js';
-import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
+import { useAssignmentText } from '../../../hooks/admin/useAssignmentText.js';
 import SchoolSheet from './SchoolSheet.js';
 
 /** A field whose value is the id of an open school. It shows `school`, which `onSelect` replaces. */

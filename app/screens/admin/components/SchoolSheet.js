@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSchoolPages } from '../../../hooks/useAdminLists.js';
+import { useSchoolPages } from '../../../hooks/admin/useAdminLists.js';
 import { useAreas } from '../../../hooks/useAreas.js';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue.js';
 import RegisteredSchoolRow from './RegisteredSchoolRow.js';

@@ -6,7 +6,7 @@ import IconDisc from '../../../components/IconDisc.js';
 import MapCard from '../../../components/MapCard.js';
 import Notice from '../../../components/Notice.js';
 import RowContent from '../../../components/RowContent.js';
-import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
+import { useAssignmentText } from '../../../hooks/admin/useAssignmentText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 
 const MAP_HEIGHT = 140;

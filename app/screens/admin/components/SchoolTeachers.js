@@ -6,7 +6,7 @@ import Notice from '../../../components/Notice.js';
 import QueryView from '../../../components/QueryView.js';
 import Section from '../../../components/Section.js';
 import Skeleton from '../../../components/Skeleton.js';
-import { useUserPages } from '../../../hooks/useAdminLists.js';
+import { useUserPages } from '../../../hooks/admin/useAdminLists.js';
 import UserRow from './UserRow.js';
 
 /** The teachers who are assigned to a school. */

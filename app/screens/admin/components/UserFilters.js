@@ -7,8 +7,8 @@ import ChipRow from '../../../components/ChipRow.js';
 import FilterChip from '../../../components/FilterChip.js';
 import MenuGroup from '../../../components/MenuGroup.js';
 import SearchField from '../../../components/SearchField.js';
-import { useSchoolPages } from '../../../hooks/useAdminLists.js';
-import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
+import { useSchoolPages } from '../../../hooks/admin/useAdminLists.js';
+import { useAssignmentText } from '../../../hooks/admin/useAssignmentText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import SchoolSheet from './SchoolSheet.js';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import Avatar from '../../../components/Avatar.js';
 import ListRow from '../../../components/ListRow.js';
+import PillRow from '../../../components/PillRow.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import PillRow from './PillRow.js';
 
-/** A user in the admin's lists. `assignmentText` is their school or areas in words. */
-export default function UserRow({ user, assignmentText }) {
+/** A user in the admin's lists. `assignmentLabel` is their school or areas in words. */
+export default function UserRow({ user, assignmentLabel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPhone } = useFormatter();
@@ -23,7 +23,7 @@ export default function UserRow({ user, assignmentText }) {
       leading={<Avatar name={user.name} size={44} />}
       title={user.name}
       subtitle={`${t(`role.${user.role}`)} · ${identifier}`}
-      note={assignmentText}
+      note={assignmentLabel}
       onPress={() => navigation.navigate('UserRecord', { userId: user.id })}
     >
       <PillRow pills={user.active ? [] : [deactivatedPill]} />

@@ -7,14 +7,14 @@ import DetailRows from '../../../components/DetailRows.js';
 import ListRow from '../../../components/ListRow.js';
 import Notice from '../../../components/Notice.js';
 import RowContent from '../../../components/RowContent.js';
-import { useAssignmentText } from '../../../hooks/useAssignmentText.js';
+import { useAssignmentText } from '../../../hooks/admin/useAssignmentText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 
 /** A user's identifiers and current assignment. */
 export default function UserSummary({ user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDigits, formatPhone } = useFormatter();
+  const { formatDate, formatEiin, formatPhone } = useFormatter();
   const { formatAssignment } = useAssignmentText();
 
   const rows = [
@@ -46,7 +46,7 @@ export default function UserSummary({ user }) {
         <ListRow
           icon="school-outline"
           title={formatAssignment(user)}
-          subtitle={t('common.eiin', { eiin: formatDigits(user.school.eiin) })}
+          subtitle={formatEiin(user.school.eiin)}
           onPress={() => navigation.navigate('SchoolRecord', { schoolId: user.school.id })}
         />
       )}

@@ -6,7 +6,7 @@ import ErrorNotice from '../../../components/ErrorNotice.js';
 import FormField from '../../../components/FormField.js';
 import Screen from '../../../components/Screen.js';
 import TextLink from '../../../components/TextLink.js';
-import { useAccountForm } from '../../../hooks/useAccountForm.js';
+import { useAccountForm } from '../../../hooks/accounts/useAccountForm.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import CodeField from './CodeField.js';
 import ResendControl from './ResendControl.js';

@@ -5,7 +5,7 @@ import Button from '../../../components/Button.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import FormField from '../../../components/FormField.js';
 import Screen from '../../../components/Screen.js';
-import { useAccountForm } from '../../../hooks/useAccountForm.js';
+import { useAccountForm } from '../../../hooks/accounts/useAccountForm.js';
 import { useOnlineAction } from '../../../hooks/useOnlineAction.js';
 import NewPasswordField from './NewPasswordField.js';
 import StepIntro from './StepIntro.js';

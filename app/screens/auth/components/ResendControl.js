@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
-import { useCountdown } from '../../../hooks/useCountdown.js';
+import { useCountdown } from '../../../hooks/accounts/useCountdown.js';
 import { useOnlineAction } from '../../../hooks/useOnlineAction.js';
 
 /** Counts down to `resendAtMs`, then offers a new code. */

@@ -9,10 +9,10 @@ import FormField from '../../../components/FormField.js';
 import PasswordField from '../../../components/PasswordField.js';
 import TextLink from '../../../components/TextLink.js';
 import { ITEM_GAP } from '../../../constants/theme.js';
-import { useAccountForm } from '../../../hooks/useAccountForm.js';
+import { useAccountForm } from '../../../hooks/accounts/useAccountForm.js';
 import { useServices } from '../../../hooks/useServices.js';
 
-/** The password form and the ways to an SMS code. With `user`, it asks only for the password. */
+/** The password form and the links to SMS sign-in. With `user`, it asks only for the password. */
 export default function SignInForm({ user, onSignedIn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export default function SignInForm({ user, onSignedIn }) {
           autoComplete="username"
           autoCorrect={false}
           enterKeyHint="next"
-          submitBehavior="submit"
+
           onSubmitEditing={() => form.setFocus('password')}
         />
       )}

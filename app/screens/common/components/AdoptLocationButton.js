@@ -13,8 +13,8 @@ export default function AdoptLocationButton({ report }) {
   const { t } = useTranslation();
   const { data: school } = useGetSchoolEntryQuery(report.schoolId);
   const [adoptVisitLocation, { error, isLoading }] = useAdoptVisitLocationMutation();
-  const [isAsking, setIsAsking] = useState(false);
-  const closeDialog = () => setIsAsking(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
   if (school?.lat !== null) return null;
 
   async function adoptLocation() {
@@ -31,10 +31,10 @@ export default function AdoptLocationButton({ report }) {
         icon="map-marker-plus-outline"
         label={t('review.adopt.action')}
         isLoading={isLoading}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <Dialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         icon="map-marker-plus-outline"
         title={t('review.adopt.question')}
         message={t('review.adopt.consequence')}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import RowContent from '../../../components/RowContent.js';
+import { useOwnSchool } from '../../../hooks/schools/useOwnSchool.js';
 import { useAreas } from '../../../hooks/useAreas.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useOwnSchool } from '../../../hooks/useOwnSchool.js';
 
 function SchoolSummary() {
   const { t } = useTranslation();
-  const { formatDigits, getName } = useFormatter();
+  const { formatEiin, getName } = useFormatter();
   const { data: school, error } = useOwnSchool();
   const placeholder = error ? t('query.failedTitle') : t('common.loading');
 
@@ -15,7 +15,7 @@ function SchoolSummary() {
     <RowContent
       icon="school-outline"
       title={school ? getName(school) : t('accounts.settings.school')}
-      subtitle={school ? t('common.eiin', { eiin: formatDigits(school.eiin) }) : placeholder}
+      subtitle={school ? formatEiin(school.eiin) : placeholder}
     />
   );
 }

@@ -13,7 +13,7 @@ export default function CameraFrame({ overlay, children }) {
     setWidth(Math.min(layout.width, layout.height * SENSOR_ASPECT_RATIO));
 
   return (
-    <View style={styles.space} onLayout={fitWidth}>
+    <View style={styles.container} onLayout={fitWidth}>
       <View style={[styles.frame, { width }]}>{children}</View>
       <View style={styles.overlay}>{overlay}</View>
     </View>
@@ -21,7 +21,7 @@ export default function CameraFrame({ overlay, children }) {
 }
 
 const styles = StyleSheet.create({
-  space: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: { aspectRatio: SENSOR_ASPECT_RATIO, borderRadius: RADIUS.lg, overflow: 'hidden' },
   overlay: {
     position: 'absolute',

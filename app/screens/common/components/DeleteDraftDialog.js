@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import Dialog from '../../../components/Dialog.js';
+import { useUserOutbox } from '../../../hooks/outbox/useUserOutbox.js';
 import { useErrorMessage } from '../../../hooks/useErrorMessage.js';
-import { useUserOutbox } from '../../../hooks/useUserOutbox.js';
 import { showToast } from '../../../utils/toast.js';
 
 /** Asks before deleting the draft `itemId`. It is hidden while that is null. */

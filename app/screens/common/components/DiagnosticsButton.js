@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useOnlineAction } from '../../../hooks/useOnlineAction.js';
 import { useSession } from '../../../hooks/useSession.js';
 
-/** A button that calls `onSend`, and gives way to `sentMessage` once the server has the data. */
+/** A button that calls `onSend`, and is replaced by `sentMessage` once the server has the data. */
 export default function DiagnosticsButton({ sentMessage, onSend, ...buttonProps }) {
   const { t } = useTranslation();
   const { user, needsSignIn } = useSession();

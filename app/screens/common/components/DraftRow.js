@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import OutboxRowContent from '../../../components/OutboxRowContent.js';
-import { useDraftRoute } from '../../../hooks/useDraftRoute.js';
+import { useDraftRoute } from '../../../hooks/outbox/useDraftRoute.js';
 import DeletableCard from './DeletableCard.js';
 
 /** A draft in the outbox. A tap resumes it. */

@@ -1,15 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../components/Notice.js';
-import { useCaptureLocation } from '../../../hooks/useCaptureLocation.js';
+import { useCaptureLocation } from '../../../hooks/capture/useCaptureLocation.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive.js';
 
-/** The live GPS accuracy, as the camera would see it, so that the user can find a better spot. */
+/** The live GPS accuracy, as the camera would see it, so that the user can find a better position. */
 export default function GpsStatusNotice() {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const { fix, isAccurate } = useCaptureLocation({ isEnabled: useIsFocused(), capturedAtMs: null });
+  const { fix, isAccurate } = useCaptureLocation({
+    isEnabled: useIsScreenActive(),
+    capturedAtMs: null,
+  });
 
   if (!fix) return <Notice icon="crosshairs" message={t('accounts.help.location.searching')} />;
 

@@ -2,7 +2,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import OutboxRow from '../../../components/OutboxRow.js';
 import { ITEM_GAP } from '../../../constants/theme.js';
-import { useOutbox } from '../../../hooks/useOutbox.js';
+import { useOutbox } from '../../../hooks/outbox/useOutbox.js';
 import { useScrollProps } from '../../../hooks/useScrollProps.js';
 import CorruptItemRow from './CorruptItemRow.js';
 import DraftRow from './DraftRow.js';

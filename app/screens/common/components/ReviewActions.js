@@ -5,9 +5,9 @@ import Button from '../../../components/Button.js';
 import ButtonRow from '../../../components/ButtonRow.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import Notice from '../../../components/Notice.js';
+import { useReviewDecision } from '../../../hooks/review/useReviewDecision.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.js';
-import { useReviewDecision } from '../../../hooks/useReviewDecision.js';
 import FlagSheet from './FlagSheet.js';
 
 /** A reviewer's Flag and Accept, with a notice when a colleague decides while the report is open. */

@@ -6,8 +6,8 @@ import Drawing from '../../../components/Drawing.js';
 import FadeIn from '../../../components/FadeIn.js';
 import OutboxRow from '../../../components/OutboxRow.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useOutboxNote } from '../../../hooks/outbox/useOutboxNote.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
-import { useOutboxNote } from '../../../hooks/useOutboxNote.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 const OUTCOME_STYLES = {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
+import { useOutbox } from '../../../hooks/outbox/useOutbox.js';
 import { useIsOffline } from '../../../hooks/useIsOffline.js';
-import { useOutbox } from '../../../hooks/useOutbox.js';
 import { useSession } from '../../../hooks/useSession.js';
 import HelpTopic from './HelpTopic.js';
 

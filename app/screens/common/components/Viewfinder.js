@@ -11,7 +11,8 @@ import FocusedStatusBar from '../../../components/FocusedStatusBar.js';
 import IconButton from '../../../components/IconButton.js';
 import Notice from '../../../components/Notice.js';
 import { SPACING } from '../../../constants/theme.js';
-import { useLimitWarning } from '../../../hooks/useLimitWarning.js';
+import { useLimitWarning } from '../../../hooks/capture/useLimitWarning.js';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 import CameraFrame from './CameraFrame.js';
@@ -34,6 +35,9 @@ export default function Viewfinder({ kind, isActive, location, isBusy, error, on
   const previewRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const limitMessage = limitCode && t(`capture.camera.${limitCode}`);
+
+  useAnnouncement(hasFailed ? t('capture.camera.unavailableTitle') : limitMessage);
 
   // A camera that another app holds can stay black without reporting an error.
   useEffect(() => {
@@ -59,7 +63,7 @@ export default function Viewfinder({ kind, isActive, location, isBusy, error, on
         />
       )}
       <ErrorNotice error={error} />
-      {limitCode && <Notice role="alert" message={t(`capture.camera.${limitCode}`)} />}
+      {limitMessage && <Notice role="alert" message={limitMessage} />}
     </>
   );
 

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Icon from '../../../components/Icon.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useSchoolCache } from '../../../hooks/schools/useSchoolCache.js';
 import { useErrorMessage } from '../../../hooks/useErrorMessage.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useSchoolCache } from '../../../hooks/useSchoolCache.js';
 
 /** Says whether the officer's schools are saved for offline use, and since when. */
 export default function CacheStatus() {

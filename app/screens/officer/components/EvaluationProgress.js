@@ -6,13 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import ProgressBar from '../../../components/ProgressBar.js';
-import { SPACING } from '../../../constants/theme.js';
+import { MAX_FIXED_TEXT_SCALE, SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 
-// The footer does not scroll, so it must leave room for the form at large text sizes.
-const MAX_TEXT_SCALE = 1.3;
-
-/** The evaluation's footer: the running average, the way to a missing score, and `children`. */
+/** The evaluation's footer: the running average, a link to a missing score, and `children`. */
 export default function EvaluationProgress({ control, onShowMissingScore, children }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -26,10 +23,14 @@ export default function EvaluationProgress({ control, onShowMissingScore, childr
       <ProgressBar fraction={ratedCount / totalCount} />
       <View style={styles.row}>
         <View accessible aria-live="polite" style={styles.summary}>
-          <AppText variant="heading" weight="bold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <AppText variant="heading" weight="bold" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
             {t('officer.evaluation.average', { average })}
           </AppText>
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          >
             {t('officer.evaluation.ratedCount', { ratedCount, totalCount })}
           </AppText>
         </View>

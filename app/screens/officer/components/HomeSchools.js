@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow.js';
 import Notice from '../../../components/Notice.js';
 import Section from '../../../components/Section.js';
+import { useSchoolCache } from '../../../hooks/schools/useSchoolCache.js';
 import { useAreas } from '../../../hooks/useAreas.js';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useSchoolCache } from '../../../hooks/useSchoolCache.js';
 import { useTodayKey } from '../../../hooks/useTodayKey.js';
 import { listDueSchools, VISIT_INTERVAL_DAYS } from '../../../utils/visit-schedule.js';
 import CacheStatus from './CacheStatus.js';
@@ -16,7 +16,7 @@ import SchoolRow from './SchoolRow.js';
 
 const MAX_DUE_ROW_COUNT = 5;
 
-/** The home screen's way to all `schools`, then the recent ones and those due for a visit. */
+/** The home screen's link to all `schools`, then the recent ones and those due for a visit. */
 export default function HomeSchools({ schools }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

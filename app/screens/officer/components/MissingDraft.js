@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState.js';
 import Screen from '../../../components/Screen.js';
 
-/** Stands for a form whose draft is not in the outbox. */
+/** Replaces a form whose draft is not in the outbox. */
 export default function MissingDraft({ title }) {
   const { t } = useTranslation();
   return (

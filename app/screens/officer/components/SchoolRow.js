@@ -10,14 +10,13 @@ import LastVisitPill from './LastVisitPill.js';
 export default memo(function SchoolRow({ school, todayKey }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDigits, getName } = useFormatter();
-  const eiinText = t('common.eiin', { eiin: formatDigits(school.eiin) });
+  const { formatEiin, getName } = useFormatter();
 
   return (
     <ListRow
       icon="school-outline"
       title={getName(school)}
-      subtitle={`${eiinText} · ${t(`level.${school.level}`)}`}
+      subtitle={`${formatEiin(school.eiin)} · ${t(`level.${school.level}`)}`}
       onPress={() => navigation.navigate('SchoolDetail', { schoolId: school.id })}
     >
       <LastVisitPill school={school} todayKey={todayKey} />

@@ -56,6 +56,7 @@ export default function ScoreField({ criterion, value, onChange, error }) {
         {title}
       </AppText>
       <RadioGroup
+        aria-label={title}
         options={options}
         value={value}
         onChange={onChange}

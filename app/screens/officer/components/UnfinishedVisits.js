@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import OutboxRow from '../../../components/OutboxRow.js';
 import Section from '../../../components/Section.js';
-import { useOutbox } from '../../../hooks/useOutbox.js';
+import { useOutbox } from '../../../hooks/outbox/useOutbox.js';
 
 /** The visit drafts to resume, of every school or only of `schoolId`; nothing when there are none. */
 export default function UnfinishedVisits({ schoolId }) {

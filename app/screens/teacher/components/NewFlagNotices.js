@@ -5,7 +5,7 @@ import { useNewFlags } from '../../../hooks/useNewFlags.js';
 import { useOpenReport } from '../../../hooks/useOpenReport.js';
 import { useReportTitle } from '../../../hooks/useReportTitle.js';
 
-// Opening one makes room for the next.
+// Opening a report removes its notice, and the next one appears.
 const MAX_NOTICE_COUNT = 3;
 
 /** Points to each newly flagged report, with its reason, until the teacher opens it. */

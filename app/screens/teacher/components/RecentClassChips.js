@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Chip from '../../../components/Chip.js';
 import ChipRow from '../../../components/ChipRow.js';
 import Field from '../../../components/Field.js';
+import { useOutbox } from '../../../hooks/outbox/useOutbox.js';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useLatestReports } from '../../../hooks/useLatestReports.js';
-import { useOutbox } from '../../../hooks/useOutbox.js';
 import { isSameClass, listRecentClasses } from '../../../utils/recent-classes.js';
 
 /** The classes that the teacher reported last, queued ones included; nothing before the first. */

@@ -13,7 +13,7 @@ import { useFormatter } from '../../../hooks/useFormatter.js';
 /** The teacher's school and the button that reports a class there, or why none can be reported. */
 export default function SchoolCard({ query: { data: school, error, refetch }, children }) {
   const { t } = useTranslation();
-  const { formatDigits, getName } = useFormatter();
+  const { formatEiin, getName } = useFormatter();
   const { describeArea } = useAreas();
   const navigation = useNavigation();
 
@@ -56,10 +56,7 @@ export default function SchoolCard({ query: { data: school, error, refetch }, ch
         <RowContent
           icon="school-outline"
           title={getName(school)}
-          subtitle={[
-            t('common.eiin', { eiin: formatDigits(school.eiin) }),
-            describeArea(school.areaId),
-          ]
+          subtitle={[formatEiin(school.eiin), describeArea(school.areaId)]
             .filter(Boolean)
             .join(' · ')}
         />

@@ -1,0 +1,16 @@
+import { useCountReportsQuery } from '../../store/reports-api.js';
+import { useCurrentUser } from '../useCurrentUser.js';
+import { useRefetchOnFocus } from '../useRefetchOnFocus.js';
+import { useReportPages } from '../useReportPages.js';
+
+/** Returns the unreviewed reports of the user's areas that have `badge`, and how many there are. */
+export function useReviewQueue(badge) {
+  const filter = { ownAreaIds: useCurrentUser().areaIds, status: 'sent', badge };
+  const query = useReportPages(filter);
+  const { currentData: reportCount, refetch: refetchCount } = useCountReportsQuery(filter);
+
+  useRefetchOnFocus(refetchCount);
+
+  const refetch = () => Promise.all([query.refetch(), refetchCount()]);
+  return { filter, reportCount, query: { ...query, refetch } };
+}

@@ -1,0 +1,2 @@
+/** The rejection handler of a step whose failure needs no recovery. */
+export function ignoreError() {}
