@@ -29,7 +29,7 @@ function editSchool(school, fields) {
   return updateSchool(context, actor, { schoolId: school.id, ...fields });
 }
 
-function setClosed(school, isClosed) {
+function setClosedState(school, isClosed) {
   return setSchoolClosed(context, actor, { schoolId: school.id, isClosed });
 }
 
@@ -119,21 +119,21 @@ describe('editing a school', () => {
 describe('closing a school', () => {
   it('records the time', async () => {
     const school = await createSchool(upazila);
-    await setClosed(school, true);
+    await setClosedState(school, true);
     assert.equal((await fetchStoredRecord('schools', school.id)).closedAtMs, NOW_MS);
   });
 
   it('removes it from the counts once, even when repeated', async () => {
     const school = await createSchool(upazila);
-    await setClosed(school, true);
-    await setClosed(school, true);
+    await setClosedState(school, true);
+    await setClosedState(school, true);
     assert.deepEqual(await fetchCounts(division), { schools: 0, classrooms: 0 });
   });
 
   it('is undone by reopening', async () => {
     const school = await createSchool(upazila);
-    await setClosed(school, true);
-    await setClosed(school, false);
+    await setClosedState(school, true);
+    await setClosedState(school, false);
     assert.equal((await fetchStoredRecord('schools', school.id)).closedAtMs, null);
     assert.deepEqual(await fetchCounts(division), { schools: 1, classrooms: 3 });
   });

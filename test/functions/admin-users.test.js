@@ -39,7 +39,8 @@ before(async () => {
 const createTeacher = (fields) => createUser({ role: 'teacher', schoolId: school.id, ...fields });
 const editUser = ({ id }, fields) =>
   updateUserAccount(serverContext, actor, { userId: id, ...fields });
-const setActive = ({ id }, active) => setUserActive(serverContext, actor, { userId: id, active });
+const setAccountActive = ({ id }, active) =>
+  setUserActive(serverContext, actor, { userId: id, active });
 const resetPassword = ({ id }, password) =>
   resetUserPassword(serverContext, actor, { userId: id, password });
 
@@ -52,13 +53,13 @@ async function fetchClaims(user) {
   return (await auth.getUser(user.id)).customClaims;
 }
 
-function loseNextAuthReply(test, methodName) {
+function loseNextAuthReply(t, methodName) {
   const callAuth = auth[methodName].bind(auth);
   async function callAndFail(...parameters) {
     await callAuth(...parameters);
     throw new Error('Auth is unavailable.');
   }
-  test.mock.method(auth, methodName, callAndFail, { times: 1 });
+  t.mock.method(auth, methodName, callAndFail, { times: 1 });
 }
 
 describe('creating a user', () => {
@@ -101,16 +102,16 @@ describe('creating a user', () => {
     await assert.rejects(signInWithPassword(login), { code: 'auth/wrong-password' });
   });
 
-  it('is completed by repeating a request that failed in Auth', async (test) => {
+  it('is completed by repeating a request that failed in Auth', async (t) => {
     const fields = { userId: randomUUID(), username: createUsername(), phone: createPhone() };
-    loseNextAuthReply(test, 'createUser');
+    loseNextAuthReply(t, 'createUser');
     await assert.rejects(createTeacher(fields), /unavailable/);
     assert.equal(await signInWithPassword(await createTeacher(fields)), fields.userId);
   });
 
-  it('is completed by repairAuthAccounts after it failed in Auth', async (test) => {
+  it('is completed by repairAuthAccounts after it failed in Auth', async (t) => {
     const userId = randomUUID();
-    loseNextAuthReply(test, 'createUser');
+    loseNextAuthReply(t, 'createUser');
     await assert.rejects(createTeacher({ userId }), /unavailable/);
     await repairAuthAccounts(serverContext, [await fetchStoredRecord('users', userId)]);
     assert.equal((await fetchClaims({ id: userId })).schoolId, school.id);
@@ -142,7 +143,7 @@ describe('a transfer', () => {
     ]);
   });
 
-  it('ends the old token and admits a refreshed one', async () => {
+  it('invalidates the old token and accepts a refreshed one', async () => {
     const teacher = await createTeacher();
     const client = await signInAs(teacher);
     const readSchool = ({ id }) => fetchRecord(doc(client.db, 'schools', id));
@@ -152,9 +153,9 @@ describe('a transfer', () => {
     assert.equal((await readSchool(newSchool)).name, 'Padma School');
   });
 
-  it('changes neither document nor claims when the reply from Auth is lost', async (test) => {
+  it('changes neither document nor claims when the reply from Auth is lost', async (t) => {
     const teacher = await createTeacher();
-    loseNextAuthReply(test, 'setCustomUserClaims');
+    loseNextAuthReply(t, 'setCustomUserClaims');
     await assert.rejects(editUser(teacher, { schoolId: newSchool.id }), /unavailable/);
     assert.equal((await fetchStoredRecord('users', teacher.id)).schoolId, school.id);
     assert.equal((await fetchClaims(teacher)).schoolId, school.id);
@@ -189,7 +190,7 @@ describe('a deactivated user', () => {
   it('can refresh their token and read their own document, but not their school', async () => {
     const teacher = await createTeacher();
     const client = await signInAs(teacher);
-    await setActive(teacher, false);
+    await setAccountActive(teacher, false);
     await client.auth.currentUser.getIdToken(true);
     assert.equal((await fetchRecord(doc(client.db, 'users', teacher.id))).active, false);
     await assert.rejects(fetchRecord(doc(client.db, 'schools', school.id)), { code: 'forbidden' });
@@ -197,12 +198,12 @@ describe('a deactivated user', () => {
 
   it("leaves their school's teacher count", async () => {
     const { id: schoolId } = await createSchool(upazila);
-    await setActive(await createTeacher({ schoolId }), false);
+    await setAccountActive(await createTeacher({ schoolId }), false);
     assert.equal((await fetchStoredRecord('schools', schoolId)).teacherCount, 0);
   });
 
   it('reads their school again after reactivation', async () => {
-    const teacher = await setActive(await createTeacher({ active: false }), true);
+    const teacher = await setAccountActive(await createTeacher({ active: false }), true);
     const client = await signInAs(teacher);
     assert.equal((await fetchRecord(doc(client.db, 'schools', school.id))).eiin, school.eiin);
   });

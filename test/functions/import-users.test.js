@@ -6,10 +6,16 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 
 import { writeImport } from '../../functions/src/imports/import-list.js';
 import { createClient } from '../support/client.js';
-import { createAreaTree, createPhone, createSchool, createUser } from '../support/factories.js';
+import {
+  createAreaTree,
+  createPhone,
+  createSchool,
+  createUser,
+  fetchMatchingRecords,
+} from '../support/factories.js';
 import { runListCommand } from '../support/import-commands.js';
 import { buildCsv } from '../support/import-lists.js';
-import { fetchMatches, HEADERS, importLines, planLines, REQUEST } from '../support/import-runs.js';
+import { HEADERS, importLines, planLines, REQUEST } from '../support/import-runs.js';
 import { serverContext } from '../support/server.js';
 
 let upazila;
@@ -22,7 +28,7 @@ before(async () => {
 
 async function importTeacher(phone) {
   await importLines('users', [`Rahima,${phone},${school.eiin},listed-password`]);
-  const [user] = await fetchMatches('users', 'phone', phone);
+  const [user] = await fetchMatchingRecords('users', 'phone', phone);
   return serverContext.auth.getUser(user.id);
 }
 
@@ -73,5 +79,5 @@ test('the command only previews without --write', async () => {
     buildCsv(HEADERS.users, `Rahima,${phone},${school.eiin}`),
   );
   assert.match(stdout, /1 new/);
-  assert.deepEqual(await fetchMatches('users', 'phone', phone), []);
+  assert.deepEqual(await fetchMatchingRecords('users', 'phone', phone), []);
 });

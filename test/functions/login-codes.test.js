@@ -28,8 +28,8 @@ function createHandlers(phone) {
     clock,
     messages,
     getSentCode,
-    issue: () => issueLoginCode(context, { phone }),
-    verify: (code = getSentCode()) => verifyLoginCode(context, { phone, code }),
+    issueCode: () => issueLoginCode(context, { phone }),
+    verifyCode: (code = getSentCode()) => verifyLoginCode(context, { phone, code }),
   };
 }
 
@@ -40,19 +40,19 @@ async function createUserHandlers(overrides) {
 
 async function issueFirstCode(overrides) {
   const handlers = await createUserHandlers(overrides);
-  await handlers.issue();
+  await handlers.issueCode();
   return handlers;
 }
 
-function toReply(request) {
+function awaitReply(request) {
   return request.catch(({ code, message, details }) => ({ code, message, details }));
 }
 
 /** Requests a code `requestCount` times, a minute apart, and returns the replies. */
-async function issueRepeatedly({ issue, clock }, requestCount) {
+async function issueCodes({ issueCode, clock }, requestCount) {
   const replies = [];
   for (let index = 0; index < requestCount; index += 1) {
-    replies.push(await toReply(issue()));
+    replies.push(await awaitReply(issueCode()));
     clock.nowMs += MINUTE_MS;
   }
   return replies;
@@ -69,7 +69,7 @@ describe('issueLoginCode', () => {
 
   it('sends nothing for 100 requests for an unknown number', async () => {
     const handlers = createHandlers(createPhone());
-    await issueRepeatedly(handlers, 100);
+    await issueCodes(handlers, 100);
     assert.equal(handlers.messages.length, 0);
   });
 
@@ -80,36 +80,36 @@ describe('issueLoginCode', () => {
 
   it('gives known and unknown numbers the same replies, up to and past the daily limit', async () => {
     assert.deepEqual(
-      await issueRepeatedly(createHandlers(createPhone()), 6),
-      await issueRepeatedly(await createUserHandlers(), 6),
+      await issueCodes(createHandlers(createPhone()), 6),
+      await issueCodes(await createUserHandlers(), 6),
     );
   });
 
   it('gives the usual reply when the gateway fails', async () => {
-    const { context, issue } = await createUserHandlers();
+    const { context, issueCode } = await createUserHandlers();
     context.smsSender.send = () => Promise.reject(new Error('No balance'));
-    assert.deepEqual(await issue(), { resendAfterMs: MINUTE_MS });
+    assert.deepEqual(await issueCode(), { resendAfterMs: MINUTE_MS });
   });
 
   it('sends no second message within 60 seconds, and returns the remaining wait', async () => {
-    const { clock, issue, messages } = await issueFirstCode();
+    const { clock, issueCode, messages } = await issueFirstCode();
     clock.nowMs += 59_000;
-    assert.deepEqual(await issue(), { resendAfterMs: 1000 });
+    assert.deepEqual(await issueCode(), { resendAfterMs: 1000 });
     assert.equal(messages.length, 1);
   });
 
   it('sends five messages a day and refuses the sixth', async () => {
     const handlers = await createUserHandlers();
-    const replies = await issueRepeatedly(handlers, 6);
+    const replies = await issueCodes(handlers, 6);
     assert.equal(handlers.messages.length, 5);
     assert.equal(replies[5].code, 'login_code_daily_limit');
   });
 
   it('sends again on the next day', async () => {
     const handlers = await createUserHandlers();
-    await issueRepeatedly(handlers, 5);
+    await issueCodes(handlers, 5);
     handlers.clock.nowMs += DAY_MS;
-    await handlers.issue();
+    await handlers.issueCode();
     assert.equal(handlers.messages.length, 6);
   });
 
@@ -122,73 +122,78 @@ describe('issueLoginCode', () => {
 
 describe('verifyLoginCode', () => {
   it('accepts a code until five minutes have passed', async () => {
-    const { clock, verify } = await issueFirstCode();
+    const { clock, verifyCode } = await issueFirstCode();
     clock.nowMs += 5 * MINUTE_MS - 1;
-    assert.ok((await verify()).customToken);
+    assert.ok((await verifyCode()).customToken);
   });
 
   it('rejects a code after five minutes', async () => {
-    const { clock, verify } = await issueFirstCode();
+    const { clock, verifyCode } = await issueFirstCode();
     clock.nowMs += 5 * MINUTE_MS;
-    await assert.rejects(verify(), EXPIRED);
+    await assert.rejects(verifyCode(), EXPIRED);
   });
 
   it('rejects a second use of a code', async () => {
-    const { verify } = await issueFirstCode();
-    await verify();
-    await assert.rejects(verify(), EXPIRED);
+    const { verifyCode } = await issueFirstCode();
+    await verifyCode();
+    await assert.rejects(verifyCode(), EXPIRED);
   });
 
   it('rejects a code that a newer one replaced', async () => {
     const handlers = await createUserHandlers();
-    await issueRepeatedly(handlers, 2);
-    await assert.rejects(handlers.verify(handlers.getSentCode(0)), {
+    await issueCodes(handlers, 2);
+    await assert.rejects(handlers.verifyCode(handlers.getSentCode(0)), {
       code: 'login_code_incorrect',
     });
   });
 
   it('rejects a code that was hashed with another key', async () => {
-    const { context, verify } = await issueFirstCode();
+    const { context, verifyCode } = await issueFirstCode();
     context.getLoginCodeKey = () => 'another-key';
-    await assert.rejects(verify(), { code: 'login_code_incorrect' });
+    await assert.rejects(verifyCode(), { code: 'login_code_incorrect' });
   });
 
   it('rejects the code of a user who was deactivated after it was sent', async () => {
-    const { user, verify } = await issueFirstCode();
+    const { user, verifyCode } = await issueFirstCode();
     await setUserActive(serverContext, null, { userId: user.id, active: false });
-    await assert.rejects(verify(), EXPIRED);
+    await assert.rejects(verifyCode(), EXPIRED);
   });
 
   it('answers a wrong code alike for known and unknown numbers', async () => {
     const known = await issueFirstCode();
     const unknown = createHandlers(createPhone());
-    await unknown.issue();
-    assert.deepEqual(await toReply(unknown.verify('wrong')), await toReply(known.verify('wrong')));
+    await unknown.issueCode();
+    assert.deepEqual(
+      await awaitReply(unknown.verifyCode('wrong')),
+      await awaitReply(known.verifyCode('wrong')),
+    );
   });
 
-  it('accepts the right code on the fifth try', async () => {
-    const { verify } = await issueFirstCode();
-    for (let index = 0; index < 4; index += 1) await toReply(verify('wrong'));
-    assert.ok((await verify()).customToken);
+  it('accepts the right code on the fifth attempt', async () => {
+    const { verifyCode } = await issueFirstCode();
+    for (let index = 0; index < 4; index += 1) await awaitReply(verifyCode('wrong'));
+    assert.ok((await verifyCode()).customToken);
   });
 
-  it('lets ten parallel wrong codes use up five tries and no more', async () => {
-    const { verify } = await issueFirstCode();
-    const replies = await Promise.all(Array.from({ length: 10 }, () => toReply(verify('wrong'))));
+  it('checks only five of ten concurrent wrong codes', async () => {
+    const { verifyCode } = await issueFirstCode();
+    const replies = await Promise.all(
+      Array.from({ length: 10 }, () => awaitReply(verifyCode('wrong'))),
+    );
 
     const checkedReplies = replies.filter((reply) => reply.code === 'login_code_incorrect');
     const remainingCounts = checkedReplies.map((reply) => reply.details.remainingAttemptCount);
     assert.deepEqual(remainingCounts.sort(), [0, 1, 2, 3, 4]);
-    await assert.rejects(verify(), EXPIRED);
+    await assert.rejects(verifyCode(), EXPIRED);
   });
 
   it('reports that an account has a password', async () => {
-    const { verify } = await issueFirstCode();
-    assert.equal((await verify()).hasPassword, true);
+    const { verifyCode } = await issueFirstCode();
+    assert.equal((await verifyCode()).hasPassword, true);
   });
 
   it('reports that an imported account has no password', async () => {
-    const { verify } = await issueFirstCode({ password: null });
-    assert.equal((await verify()).hasPassword, false);
+    const { verifyCode } = await issueFirstCode({ password: null });
+    assert.equal((await verifyCode()).hasPassword, false);
   });
 });

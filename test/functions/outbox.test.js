@@ -114,16 +114,8 @@ describe('the outbox on the real server', { concurrency: true }, () => {
   it('renews a token that a transfer made stale, and sends in the same run', async () => {
     const phone = await openTeacherPhone();
     await phone.queueReports([Date.now() - DAY_MS]);
-    const { id: userId, name, username, phone: phoneNumber, role } = phone.teacher;
     const { id: schoolId } = await createSchool(phone.upazila);
-    await updateUserAccount(serverContext, null, {
-      userId,
-      name,
-      username,
-      phone: phoneNumber,
-      role,
-      schoolId,
-    });
+    await updateUserAccount(serverContext, null, { userId: phone.teacher.id, schoolId });
     await phone.outbox.sendNow();
     assert.equal(await countStoredReports(phone), 1);
   });

@@ -68,24 +68,24 @@ describe('EIIN look-up', () => {
 });
 
 describe('school cache', () => {
-  it('downloads only the school that changed', async (context) => {
+  it('downloads only the school that changed', async (t) => {
     const [school] = await Promise.all([createSchool(areas.upazila), createSchool(areas.upazila)]);
     const services = createServices();
     const cache = await openCache(services);
     await updateSchool(serverContext, null, { schoolId: school.id, mmcCount: 7 });
-    const fetchChanges = context.mock.method(services.schools, 'fetchSchoolChanges');
+    const fetchChanges = t.mock.method(services.schools, 'fetchSchoolChanges');
     await cache.refresh();
     assert.deepEqual(await listDownloadedIds(fetchChanges), [school.id]);
     assert.equal((await cache.findByEiin(school.eiin)).mmcCount, 7);
   });
 
-  it('downloads no findings because of a class report', async (context) => {
+  it('downloads no findings because of a class report', async (t) => {
     const school = await createSchool(areas.upazila);
     const teacher = await createUser({ role: 'teacher', schoolId: school.id });
     const services = createServices();
     const cache = await openCache(services);
     await sendClassReport({ teacher, school });
-    const fetchChanges = context.mock.method(services.schools, 'fetchActivityChanges');
+    const fetchChanges = t.mock.method(services.schools, 'fetchActivityChanges');
     await cache.refresh();
     assert.equal(cache.getState().error, null);
     assert.deepEqual(await listDownloadedIds(fetchChanges), []);

@@ -90,8 +90,8 @@ describe('after ten wrong passwords for a phone number', () => {
 
 describe('when a spent data pack answers 200 with HTML', () => {
   for (const field of ['username', 'phone']) {
-    it(`reports no network, not a wrong password, for a sign-in by ${field}`, async (testContext) => {
-      const port = await startLoopbackServer(testContext, replyWithOperatorPage);
+    it(`reports no network, not a wrong password, for a sign-in by ${field}`, async (t) => {
+      const port = await startLoopbackServer(t, replyWithOperatorPage);
       const attempt = signIn(teacher[field], teacher.password, {
         ports: { auth: port, functions: port },
       });

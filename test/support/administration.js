@@ -1,18 +1,12 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { toRecord } from '@pathchitra/functions/domain';
-
-import { EMULATOR_ENVIRONMENT } from '../../dev/environment.js';
-import { serverContext } from './server.js';
+import { fetchMatchingRecords } from './factories.js';
 
 /** Returns the audit entries about one user, school or area, oldest first. */
 export async function fetchAuditEntries(subjectId) {
-  const entries = serverContext.db.collection('auditLog').where('subjectId', '==', subjectId);
-  const snapshot = await entries.get();
-  return snapshot.docs
-    .map(toRecord)
-    .sort((first, second) => first.createdAtMs - second.createdAtMs);
+  const entries = await fetchMatchingRecords('auditLog', 'subjectId', subjectId);
+  return entries.sort((first, second) => first.createdAtMs - second.createdAtMs);
 }
 
 /** Awaits concurrent requests and returns their outcomes, sorted: an error code, or `success`. */
@@ -23,9 +17,7 @@ export async function collectOutcomes(requests) {
 
 /** Runs `create-admin` against the emulators, with `password` on standard input. */
 export function runCreateAdmin(args, password) {
-  const command = promisify(execFile)('node', ['scripts/admin.js', 'create-admin', ...args], {
-    env: { ...process.env, ...EMULATOR_ENVIRONMENT },
-  });
+  const command = promisify(execFile)('node', ['dev/admin.js', 'create-admin', ...args]);
   command.child.stdin.end(`${password}\n`);
   return command;
 }

@@ -1,7 +1,10 @@
 import { randomInt } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
 
 import { toRecord } from '@pathchitra/functions/domain';
 
+import { DATA_DIRECTORY } from '../../dev/environment.js';
 import { createUserAccount, setUserActive } from '../../functions/src/accounts/user-accounts.js';
 import { buildAreaDocument } from '../../functions/src/schools/area-documents.js';
 import { createRandomId } from '../../functions/src/schools/random-id.js';
@@ -15,9 +18,20 @@ export async function fetchStoredRecord(collection, id) {
   return toRecord(await serverContext.db.collection(collection).doc(id).get());
 }
 
-/** Returns a random EIIN above the range of real institutions, which fixtures use. */
+/** Returns the records of a collection whose `field` equals `value`. */
+export async function fetchMatchingRecords(collection, field, value) {
+  const snapshot = await serverContext.db.collection(collection).where(field, '==', value).get();
+  return snapshot.docs.map(toRecord);
+}
+
+/**
+ * Returns an EIIN that no test has used on these emulators, above the range of real institutions,
+ * which fixtures use. Test files run in parallel processes, so a directory reserves each number.
+ */
 export function createEiin() {
-  return String(randomInt(200_000, 1_000_000));
+  const eiin = String(randomInt(200_000, 1_000_000));
+  const createdPath = mkdirSync(path.join(DATA_DIRECTORY, 'eiins', eiin), { recursive: true });
+  return createdPath ? eiin : createEiin();
 }
 
 /** Returns a random phone number in stored form. */

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS, toRecord } from '@pathchitra/functions/domain';
+import { IMPORT_LIMITS } from '@pathchitra/functions/domain';
 
 import {
   loadList,
@@ -25,10 +25,4 @@ export async function planLines(subject, lines, options) {
 /** Plans and writes CSV `lines`, and returns the entries. */
 export async function importLines(subject, lines, options) {
   return writeImport(serverContext, await planLines(subject, lines, options), REQUEST);
-}
-
-/** Returns the records of a collection whose `field` equals `value`. */
-export async function fetchMatches(collection, field, value) {
-  const snapshot = await serverContext.db.collection(collection).where(field, '==', value).get();
-  return snapshot.docs.map(toRecord);
 }

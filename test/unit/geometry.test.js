@@ -48,7 +48,7 @@ test('clusters only the pins that would overlap', () => {
   assert.deepEqual(clusters.map((cluster) => cluster.pins.length).sort(), [1, 2]);
 });
 
-test('tells the pins of one school from those of two towns', () => {
+test('distinguishes the pins of one school from those of two towns', () => {
   assert.equal(areAtOnePosition([SCHOOL, SAME_SCHOOL]), true);
   assert.equal(areAtOnePosition([SCHOOL, OTHER_TOWN]), false);
 });

@@ -10,9 +10,7 @@ import {
   wholeNumber,
 } from '@pathchitra/functions/domain';
 
-function getIssueMessage(schema, input) {
-  return schema.safeParse(input).error?.issues[0].message;
-}
+import { getIssueMessage } from '../support/schemas.js';
 
 describe('parseEiin', () => {
   for (const text of ['108472', ' 108472 ', '১০৮৪৭২', '\u200e108472']) {

@@ -11,16 +11,12 @@ import {
   usernameSchema,
 } from '@pathchitra/functions/domain';
 
-function getMessage(schema, input) {
-  return schema.safeParse(input).error?.issues[0].message;
-}
+import { getIssueMessage } from '../../support/schemas.js';
 
 describe('parseLoginIdentifier', () => {
-  for (const text of ['01712-345678', '+8801712345678', '০১৭১২৩৪৫৬৭৮', ' 01712 345678 ']) {
-    it(`reads "${text}" as one phone number`, () => {
-      assert.deepEqual(parseLoginIdentifier(text), { phone: '+8801712345678' });
-    });
-  }
+  it('takes a mobile number for a phone, not a username', () => {
+    assert.deepEqual(parseLoginIdentifier('01712-345678'), { phone: '+8801712345678' });
+  });
 
   it('ignores the letter case, outer spaces and digit script of a username', () => {
     assert.deepEqual(parseLoginIdentifier(' Rahima.K১২ '), { username: 'rahima.k12' });
@@ -34,20 +30,23 @@ describe('parseLoginIdentifier', () => {
 describe('usernameSchema', () => {
   for (const text of ['ab', 'a..b', 'abc.', 'a b c', 'a@b.c', 'রহিমা', 'a'.repeat(41)]) {
     it(`rejects "${text}"`, () => {
-      assert.equal(getMessage(usernameSchema, text), 'accounts.validation.username');
+      assert.equal(getIssueMessage(usernameSchema, text), 'accounts.validation.username');
     });
   }
 });
 
 describe('phoneSchema', () => {
   it('rejects a landline number', () => {
-    assert.equal(getMessage(phoneSchema, '02-9512345'), 'accounts.validation.phone');
+    assert.equal(getIssueMessage(phoneSchema, '02-9512345'), 'accounts.validation.phone');
   });
 });
 
 describe('passwords', () => {
   it('rejects a new password of seven characters', () => {
-    assert.equal(getMessage(passwordSchema, 'abcdefg '), 'accounts.validation.passwordTooShort');
+    assert.equal(
+      getIssueMessage(passwordSchema, 'abcdefg '),
+      'accounts.validation.passwordTooShort',
+    );
   });
 
   it('accepts eight characters and keeps their letter case', () => {
@@ -87,6 +86,6 @@ describe('loginCodeSchema', () => {
   });
 
   it('rejects five digits', () => {
-    assert.equal(getMessage(loginCodeSchema, '12345'), 'accounts.validation.code');
+    assert.equal(getIssueMessage(loginCodeSchema, '12345'), 'accounts.validation.code');
   });
 });

@@ -25,7 +25,7 @@ describe('starting the session', () => {
     assert.deepEqual(session.getState(), SIGNED_OUT);
   });
 
-  it('opens from the cached profile while Firebase Auth is silent', async () => {
+  it('opens from the cached profile while Firebase Auth has not responded', async () => {
     const { session } = await restartApp(await createSignedInHarness());
     assert.deepEqual(session.getState(), SIGNED_IN);
   });
@@ -78,7 +78,7 @@ describe('signing in', () => {
 });
 
 describe('when Firebase drops the session', () => {
-  it('keeps the user in and asks for a new sign-in', async () => {
+  it('stays signed in and asks for a new sign-in', async () => {
     const { session, emit } = await createSignedInHarness();
     await emit('uid', null);
     assert.deepEqual(session.getState(), { ...SIGNED_IN, needsSignIn: true });
@@ -111,14 +111,14 @@ describe('following the user document', () => {
     assert.deepEqual(published, [['officer', 2]]);
   });
 
-  it('holds a new role back until lagging claims catch up', async (testContext) => {
-    testContext.mock.timers.enable({ apis: ['setTimeout'] });
+  it('publishes a new role only once the token has its claims', async (t) => {
+    t.mock.timers.enable({ apis: ['setTimeout'] });
     const { session, claims, emit } = await createSignedInHarness();
     await emit('profile', PROMOTED_TEACHER);
     assert.equal(session.getState().user.role, 'teacher');
 
     claims.serverVersion = 2;
-    testContext.mock.timers.tick(250);
+    t.mock.timers.tick(250);
     await flushPromises();
     assert.equal(session.getState().user.role, 'officer');
   });
@@ -142,11 +142,11 @@ describe('following the user document', () => {
     assert.equal(session.getState().status, 'deactivated');
   });
 
-  it('subscribes again after the server ends the listener', async (testContext) => {
-    testContext.mock.timers.enable({ apis: ['setTimeout'] });
+  it('subscribes again after the server ends the listener', async (t) => {
+    t.mock.timers.enable({ apis: ['setTimeout'] });
     const { profileSource, emit } = await createSignedInHarness();
     await emit('profileError', { code: 'unauthenticated' });
-    testContext.mock.timers.tick(5000);
+    t.mock.timers.tick(5000);
     assert.equal(profileSource.subscribeToProfile.mock.callCount(), 2);
   });
 

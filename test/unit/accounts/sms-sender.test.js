@@ -15,9 +15,9 @@ function acceptMessage(response) {
 }
 
 /** Starts a loopback gateway for one test, and returns a sender to it and the received bodies. */
-async function startGateway(testContext, { reply = acceptMessage, timeoutMs, ...settings } = {}) {
+async function startGateway(t, { reply = acceptMessage, timeoutMs, ...settings } = {}) {
   const requestBodies = [];
-  const port = await startLoopbackServer(testContext, async (request, response) => {
+  const port = await startLoopbackServer(t, async (request, response) => {
     requestBodies.push(await text(request));
     reply(response, requestBodies.at(-1));
   });
@@ -44,53 +44,53 @@ describe('the login code message', () => {
 });
 
 describe('the HTTP SMS sender', () => {
-  it('posts the configured fields as a form', async (testContext) => {
-    const { sender, requestBodies } = await startGateway(testContext);
+  it('posts the configured fields as a form', async (t) => {
+    const { sender, requestBodies } = await startGateway(t);
     await sender.send(SMS);
     assert.deepEqual(Object.fromEntries(new URLSearchParams(requestBodies[0])), EXPECTED_FIELDS);
   });
 
-  it('posts the configured fields as JSON', async (testContext) => {
-    const { sender, requestBodies } = await startGateway(testContext, { encoding: 'json' });
+  it('posts the configured fields as JSON', async (t) => {
+    const { sender, requestBodies } = await startGateway(t, { encoding: 'json' });
     await sender.send(SMS);
     assert.deepEqual(JSON.parse(requestBodies[0]), EXPECTED_FIELDS);
   });
 
-  it('fails when the body of a 200 reply reports an error', async (testContext) => {
+  it('fails when the body of a 200 reply reports an error', async (t) => {
     const reply = (response) => response.end('{"response_code":1007,"error":"No balance"}');
-    const { sender } = await startGateway(testContext, { reply });
+    const { sender } = await startGateway(t, { reply });
     await assert.rejects(sender.send(SMS), /replied 200.*No balance/);
   });
 
-  it('fails on an error status, whatever the body says', async (testContext) => {
+  it('fails on an error status, whatever the body says', async (t) => {
     const reply = (response) => acceptMessage(response.writeHead(503));
-    const { sender } = await startGateway(testContext, { reply });
+    const { sender } = await startGateway(t, { reply });
     await assert.rejects(sender.send(SMS), /replied 503/);
   });
 
-  it('fails when the gateway never answers', async (testContext) => {
-    const { sender } = await startGateway(testContext, { reply: () => {}, timeoutMs: 50 });
+  it('fails when the gateway never answers', async (t) => {
+    const { sender } = await startGateway(t, { reply: () => {}, timeoutMs: 50 });
     await assert.rejects(sender.send(SMS), { name: 'TimeoutError' });
   });
 
-  it('does not follow a redirect with the secret', async (testContext) => {
+  it('does not follow a redirect with the secret', async (t) => {
     const reply = (response) => response.writeHead(307, { Location: '/other' }).end();
-    const { sender, requestBodies } = await startGateway(testContext, { reply });
+    const { sender, requestBodies } = await startGateway(t, { reply });
     await assert.rejects(sender.send(SMS));
     assert.equal(requestBodies.length, 1);
   });
 
-  it('keeps an echoed secret, number and code out of its error', async (testContext) => {
+  it('keeps an echoed secret, number and code out of its error', async (t) => {
     const reply = (response, requestBody) => response.end(requestBody);
-    const { sender } = await startGateway(testContext, { reply, encoding: 'json' });
+    const { sender } = await startGateway(t, { reply, encoding: 'json' });
     await assert.rejects(
       sender.send(SMS),
       ({ message }) => !/secret|1712345678|012345/.test(message),
     );
   });
 
-  it('names a setting that lacks a placeholder', async (testContext) => {
-    const { sender } = await startGateway(testContext, { fieldsTemplate: 'number={phone}' });
+  it('names a setting that lacks a placeholder', async (t) => {
+    const { sender } = await startGateway(t, { fieldsTemplate: 'number={phone}' });
     await assert.rejects(sender.send(SMS), /\{message\}.*fieldsTemplate/s);
   });
 });

@@ -120,7 +120,7 @@ describe('the limits on the phone', () => {
 
 describe('with a full disk', () => {
   for (const stepName of ['copyFromUri', 'setItem']) {
-    it(`a draft that fails at ${stepName} leaves nothing behind but its source photo`, async (t) => {
+    it(`a draft that fails at ${stepName} stores nothing and keeps its source photo`, async (t) => {
       const phone = await openSimulatedPhone(t);
       phone.injectFault(stepName, FAULTS.failStorage);
       await assert.rejects(phone.createDraft(), { code: 'storage_failed' });

@@ -46,7 +46,9 @@ it('does not read a record of an unknown format version', () => {
 
 it("uses under a tenth of Android's 6 MB AsyncStorage for 6,500 schools and a two-week backlog", async (t) => {
   const phone = await openSimulatedPhone(t);
-  const schoolsService = createMemorySchools(generateSchools(6500));
+  const lastVisit = { capturedAtMs: 1, suggestions: 'ক'.repeat(1000) };
+  const schools = generateSchools(6500).map((school) => ({ ...school, lastVisit }));
+  const schoolsService = createMemorySchools(schools);
   const schoolCache = createSchoolCache({ ...phone.getApp().device, schoolsService }).getUserCache(
     'officer',
   );

@@ -10,7 +10,7 @@ const SCHOOLS = generateSchools(222);
 const VISIT = { capturedAtMs: 500, suggestions: 'Repair the projector' };
 const VISITED_SCHOOL = { ...SCHOOLS[0], lastVisitAtMs: VISIT.capturedAtMs };
 
-function createPhone() {
+function createDevice() {
   const table = new Map();
   const files = createMemoryFiles({ table });
   const server = createMemorySchools([...SCHOOLS, { ...VISITED_SCHOOL, lastVisit: VISIT }]);
@@ -26,12 +26,12 @@ function createPhone() {
   return { table, files, server, clock, startApp };
 }
 
-async function createSyncedPhone() {
-  const phone = createPhone();
-  const cache = await phone.startApp();
+async function createSyncedDevice() {
+  const device = createDevice();
+  const cache = await device.startApp();
   await cache.refresh();
-  phone.server.usage.readCount = 0;
-  return { ...phone, cache };
+  device.server.usage.readCount = 0;
+  return { ...device, cache };
 }
 
 const countSchools = (cache) => cache.getState().schools.length;
@@ -41,20 +41,20 @@ const listUpazilaIds = (cache) => [
 
 describe('offline', () => {
   it('has every school after a restart', async () => {
-    const { server, startApp } = await createSyncedPhone();
+    const { server, startApp } = await createSyncedDevice();
     server.usage.requestLimit = 0;
     assert.equal(countSchools(await startApp()), SCHOOLS.length);
   });
 
   it('has the last visit’s findings after a restart', async () => {
-    const { server, startApp } = await createSyncedPhone();
+    const { server, startApp } = await createSyncedDevice();
     server.usage.requestLimit = 0;
     const cache = await startApp();
     assert.deepEqual(await cache.loadLastVisit(VISITED_SCHOOL), VISIT);
   });
 
   it('keeps its schools and their age when a refresh fails', async () => {
-    const { cache, server, clock } = await createSyncedPhone();
+    const { cache, server, clock } = await createSyncedDevice();
     server.usage.requestLimit = 0;
     clock.now = () => 2000;
     await cache.refresh();
@@ -66,21 +66,21 @@ describe('offline', () => {
   });
 
   it('shows another user of the phone none of the schools', async () => {
-    const { startApp } = await createSyncedPhone();
+    const { startApp } = await createSyncedDevice();
     assert.equal(countSchools(await startApp({ uid: 'colleague' })), 0);
   });
 });
 
 describe('refresh', () => {
   it('downloads nothing after a restart when nothing changed', async () => {
-    const { server, startApp } = await createSyncedPhone();
+    const { server, startApp } = await createSyncedDevice();
     await (await startApp()).refresh();
     assert.equal(server.usage.readCount, 0);
   });
 
-  it('rewrites only the upazila of a changed school', async (context) => {
-    const { cache, server, files } = await createSyncedPhone();
-    const writeText = context.mock.method(files, 'writeText');
+  it('rewrites only the upazila of a changed school', async (t) => {
+    const { cache, server, files } = await createSyncedDevice();
+    const writeText = t.mock.method(files, 'writeText');
     server.writeSchool({ id: 'school-100', mmcCount: 9 });
     await cache.refresh();
     assert.deepEqual(
@@ -89,19 +89,19 @@ describe('refresh', () => {
     );
   });
 
-  it('continues an interrupted first download after its last page', async (context) => {
-    const { server, startApp } = createPhone();
+  it('continues an interrupted first download after its last page', async (t) => {
+    const { server, startApp } = createDevice();
     server.usage.requestLimit = 2;
     await (await startApp()).refresh();
     server.usage.requestLimit = Infinity;
-    const fetchPage = context.mock.method(server, 'fetchSchoolChanges');
+    const fetchPage = t.mock.method(server, 'fetchSchoolChanges');
     const cache = await startApp();
     await cache.refresh();
     assert.deepEqual([fetchPage.mock.callCount(), countSchools(cache)], [1, SCHOOLS.length]);
   });
 
-  it('does not call a partial download saved', async () => {
-    const { server, startApp } = createPhone();
+  it('sets no refresh time after a partial download', async () => {
+    const { server, startApp } = createDevice();
     server.usage.requestLimit = 2;
     const cache = await startApp();
     await cache.refresh();
@@ -109,7 +109,7 @@ describe('refresh', () => {
   });
 
   it('searches a renamed school by its new name', async () => {
-    const { cache, server } = await createSyncedPhone();
+    const { cache, server } = await createSyncedDevice();
     assert.deepEqual(cache.searchByName('Xylem'), []);
     server.writeSchool({ id: 'school-5', name: 'Xylem Academy' });
     await cache.refresh();
@@ -119,13 +119,13 @@ describe('refresh', () => {
 
 describe('a changed assignment', () => {
   it('hides the former area’s schools without a connection', async () => {
-    const { cache } = await createSyncedPhone();
+    const { cache } = await createSyncedDevice();
     await cache.open(['upazila-1']);
     assert.deepEqual(listUpazilaIds(cache), ['upazila-1']);
   });
 
   it('deletes the former area’s schools and findings from the phone', async () => {
-    const { cache, files } = await createSyncedPhone();
+    const { cache, files } = await createSyncedDevice();
     await cache.open(['upazila-1']);
     await cache.refresh();
     assert.deepEqual((await files.list('schools/officer')).sort(), [
@@ -135,7 +135,7 @@ describe('a changed assignment', () => {
   });
 
   it('downloads an area in full when it is assigned again', async () => {
-    const { cache } = await createSyncedPhone();
+    const { cache } = await createSyncedDevice();
     await cache.open(['upazila-1']);
     await cache.refresh();
     await cache.open([GENERATED_DIVISION_ID]);
@@ -144,14 +144,14 @@ describe('a changed assignment', () => {
   });
 });
 
-describe('damaged storage', () => {
+describe('corrupt or failing storage', () => {
   const unusableTexts = {
     truncated: '{"formatVersion":1,"cont',
     'of another format version': '{"formatVersion":99,"content":[]}',
   };
   for (const [description, text] of Object.entries(unusableTexts)) {
     it(`downloads again a file that is ${description}`, async () => {
-      const { files, startApp } = await createSyncedPhone();
+      const { files, startApp } = await createSyncedDevice();
       await files.writeText('schools/officer/upazila-1.schools.json', text);
       const cache = await startApp();
       assert.deepEqual(listUpazilaIds(cache), ['upazila-0', 'upazila-2']);
@@ -161,7 +161,7 @@ describe('damaged storage', () => {
   }
 
   it('saves lost findings again at the next refresh', async () => {
-    const { cache, files, server } = await createSyncedPhone();
+    const { cache, files, server } = await createSyncedDevice();
     await files.remove('schools/officer/upazila-0.visits.json');
     await cache.loadLastVisit(VISITED_SCHOOL);
     await cache.refresh();
@@ -169,18 +169,18 @@ describe('damaged storage', () => {
     assert.deepEqual(await cache.loadLastVisit(VISITED_SCHOOL), VISIT);
   });
 
-  it('overwrites nothing when its reads fail while offline', async (context) => {
-    const { files, server, table, startApp } = await createSyncedPhone();
+  it('overwrites nothing when its reads fail while offline', async (t) => {
+    const { files, server, table, startApp } = await createSyncedDevice();
     const expectedTable = new Map(table);
     server.usage.requestLimit = 0;
-    context.mock.method(files, 'readText', () => Promise.reject(new Error('EIO')));
+    t.mock.method(files, 'readText', () => Promise.reject(new Error('EIO')));
     await (await startApp()).refresh();
     assert.deepEqual(table, expectedTable);
   });
 
-  it('reports a full disk and still shows the downloaded schools', async (context) => {
-    const { files, startApp } = createPhone();
-    context.mock.method(files, 'writeText', () => Promise.reject(new Error('ENOSPC')));
+  it('reports a full disk and still shows the downloaded schools', async (t) => {
+    const { files, startApp } = createDevice();
+    t.mock.method(files, 'writeText', () => Promise.reject(new Error('ENOSPC')));
     const cache = await startApp();
     await cache.refresh();
     assert.deepEqual(
@@ -189,9 +189,9 @@ describe('damaged storage', () => {
     );
   });
 
-  it('saves the schools once a full disk has space', async (context) => {
-    const { files, startApp } = createPhone();
-    context.mock.method(files, 'writeText', () => Promise.reject(new Error('ENOSPC')), {
+  it('saves the schools once a full disk has space', async (t) => {
+    const { files, startApp } = createDevice();
+    t.mock.method(files, 'writeText', () => Promise.reject(new Error('ENOSPC')), {
       times: 1,
     });
     const cache = await startApp();
