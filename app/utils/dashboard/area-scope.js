@@ -1,4 +1,4 @@
-import { removeContainedAreas } from '@pathchitra/functions/domain';
+import { isInAreas, removeContainedAreas } from '@pathchitra/functions/domain';
 
 /**
  * Resolves what a reviewer's area filter covers. A null `areaId`, or one that is no longer theirs,
@@ -9,9 +9,8 @@ import { removeContainedAreas } from '@pathchitra/functions/domain';
  * - `filter` is the serialisable form that the services take.
  */
 export function resolveAreaScope(knownAreas, ownAreaIds, areaId) {
-  const isOwnArea = ({ areaPath }) => areaPath.some((id) => ownAreaIds.includes(id));
   const selectedArea = knownAreas.find(
-    (candidate) => candidate.id === areaId && isOwnArea(candidate),
+    (candidate) => candidate.id === areaId && isInAreas(candidate, ownAreaIds),
   );
   const areas = selectedArea
     ? [selectedArea]

@@ -2,6 +2,7 @@
 // The server selects the totals, so a phone downloads one short row for each school.
 import {
   CodedError,
+  isInAreas,
   MAX_LISTED_SCHOOL_COUNT,
   removeContainedAreas,
   toRecord,
@@ -15,8 +16,7 @@ const FINDING_FIELDS = ['lastReportAt', 'lastVisit.equipmentStatus'];
 async function fetchPermittedAreas(db, caller, areaIds) {
   const references = areaIds.map((areaId) => db.collection('areas').doc(areaId));
   const areas = (await db.getAll(...references)).map(toRecord);
-  const isOwnArea = (area) => area?.areaPath.some((areaId) => caller.areaIds.includes(areaId));
-  if (!areas.every(isOwnArea)) {
+  if (!areas.every((area) => area && isInAreas(area, caller.areaIds))) {
     throw new CodedError('forbidden', `areaIds ${areaIds} are not all within the caller's areas.`);
   }
 
@@ -58,7 +58,7 @@ function buildSchoolEntry(activity, contribution, areaIds) {
     lastReportAtMs: activity.lastReportAtMs ?? null,
     upazilaId: contribution?.upazilaId ?? areaPath.at(-1),
     equipmentStatus: activity.lastVisit?.equipmentStatus ?? null,
-    isRegistered: !activity.isClosed && areaPath.some((areaId) => areaIds.includes(areaId)),
+    isRegistered: !activity.isClosed && isInAreas(activity, areaIds),
     levels: contribution ? { [contribution.level]: contribution.values } : {},
   };
 }

@@ -35,6 +35,8 @@ async function renderDashboard({
     services: { ...fakes, ...services },
     ...options,
   });
+  // The listeners start once the areas have loaded, which the title shows.
+  await screen.findByRole('heading', { name: /district|জেলা/ });
 
   return {
     ...result,
