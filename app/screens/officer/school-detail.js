@@ -1,3 +1,4 @@
+import { isInAreas } from '@pathchitra/functions/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,6 @@ import Skeleton from '../../components/Skeleton.js';
 import { useSchoolEntry } from '../../hooks/schools/useSchoolEntry.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { isInAreas } from '../../utils/assignment.js';
 import LastVisitFindings from './components/LastVisitFindings.js';
 import SchoolEntry from './components/SchoolEntry.js';
 import UnfinishedVisits from './components/UnfinishedVisits.js';

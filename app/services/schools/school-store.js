@@ -1,4 +1,4 @@
-import { isInAreas } from '../../utils/assignment.js';
+import { isInAreas } from '@pathchitra/functions/domain';
 
 const MANIFEST_NAME = 'manifest';
 const INITIAL_PROGRESS = { schoolCursor: null, activityCursor: null, refreshedAtMs: null };

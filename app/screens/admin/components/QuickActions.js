@@ -1,13 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import ShortcutGrid from '../../../components/ShortcutGrid.js';
 
-import AppText from '../../../components/AppText.js';
-import Card from '../../../components/Card.js';
-import IconDisc from '../../../components/IconDisc.js';
-import { ITEM_GAP, SPACING } from '../../../constants/theme.js';
-
-const ACTIONS = [
+const SHORTCUTS = [
   { labelKey: 'admin.schools.add', icon: 'school-outline', routeName: 'SchoolForm' },
   { labelKey: 'admin.users.add', icon: 'account-plus-outline', routeName: 'NewUser' },
   { labelKey: 'admin.areas.title', icon: 'map-outline', routeName: 'Areas' },
@@ -28,36 +21,5 @@ const ACTIONS = [
 
 /** The grid of shortcuts on the admin's home. */
 export default function QuickActions() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <View style={styles.grid}>
-      {ACTIONS.map(({ labelKey, icon, routeName, params }) => (
-        <Card
-          key={labelKey}
-          aria-label={t(labelKey)}
-          onPress={() => navigation.navigate(routeName, params)}
-          style={styles.action}
-        >
-          <IconDisc icon={icon} size={44} />
-          <AppText variant="caption" weight="semibold" align="center" maxFontSizeMultiplier={1.5}>
-            {t(labelKey)}
-          </AppText>
-        </Card>
-      ))}
-    </View>
-  );
+  return <ShortcutGrid shortcuts={SHORTCUTS} />;
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: {
-    flexGrow: 1,
-    flexBasis: '30%',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: ITEM_GAP,
-  },
-});
