@@ -10,8 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// The store keeps unused results on timers that outlast a test.
-jest.useFakeTimers();
 
 const AREA_ASSIGNMENT = { schoolId: null, areaIds: ['savar'] };
 const USERS = {

@@ -10,9 +10,6 @@ import { buildReceivedReport, FLAG_FIELDS, serveReports } from './received-repor
 const OFFICER = { role: 'officer', schoolId: null, areaIds: ['savar'] };
 const REVIEWER = { ...OFFICER, role: 'reviewer' };
 
-// FlatList renders further rows on a timer, which must not fire between a test's steps.
-beforeEach(() => jest.useFakeTimers());
-
 async function renderArchive(reports, options) {
   const reportsService = serveReports(reports);
   await renderScreen(Archive, { services: { reports: reportsService }, ...options });

@@ -1,5 +1,7 @@
 import { CodedError, DAY_MS } from '@pathchitra/functions/domain';
+import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   addSeenFlag,
@@ -139,9 +141,11 @@ describe('class details', () => {
     return services.outbox.getUserOutbox(uid);
   }
 
-  async function openPicker(name) {
-    await pressButton(name);
-    return screen.UNSAFE_getByType('RNCPicker');
+  async function openPicker(label) {
+    if (Platform.OS === 'ios') await pressButton(new RegExp(`^${label}`));
+    return screen
+      .UNSAFE_getAllByType(Picker)
+      .find(({ props }) => props.accessibilityLabel === label);
   }
 
   const typeTopic = (text) =>
@@ -188,11 +192,8 @@ describe('class details', () => {
 
   it('offers only the grades of the school’s level', async () => {
     await renderDetails({ school: { ...SCHOOL, level: 'higher_secondary' } });
-    expect((await openPicker(/^Class/)).props.items.map(({ label }) => label)).toEqual([
-      'Choose',
-      'Class 11',
-      'Class 12',
-    ]);
+    const items = (await openPicker('Class')).props.children.flat();
+    expect(items.map(({ props }) => props.label)).toEqual(['Choose', 'Class 11', 'Class 12']);
   });
 
   it('clears a subject that the newly chosen grade does not have', async () => {
@@ -200,7 +201,7 @@ describe('class details', () => {
       reports: [buildReceivedReport({ grade: '9', subject: 'physics' })],
     });
     await pressButton('9 · Physics');
-    const picker = await openPicker(/^Class/);
+    const picker = await openPicker('Class');
     await act(async () => fireEvent(picker, 'valueChange', '6'));
     expect(outbox.getState().items[0].fields).toMatchObject({ grade: '6', subject: '' });
   });

@@ -6,6 +6,7 @@ import { LIGHT_COLORS } from '../../../app/constants/colors.js';
 import { createDevice } from '../../../app/services/device/index.js';
 import MapView from '../../../app/services/device/MapView.js';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,

@@ -9,8 +9,6 @@ import { pressButton, queryHeading } from '../support/queries.js';
 import { DEFAULT_USER, NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 
-jest.useFakeTimers();
-
 const getOutbox = (services) => services.outbox.getUserOutbox(DEFAULT_USER.id);
 const goOffline = (services) => services.network.setState(false);
 

@@ -7,8 +7,6 @@ import { createUserStore } from '../../../app/store/user-store.js';
 import { createFakeServices } from '../fakes/index.js';
 import { DEFAULT_USER } from '../support/records.js';
 
-jest.useFakeTimers();
-
 describe("a user's saved results", () => {
   let services;
   let disconnect;
