@@ -14,6 +14,8 @@ export default {
   },
   period: { day: 'আজ', week: 'এই সপ্তাহ', month: 'এই মাস' },
   filter: {
+    period: 'সময়কাল',
+    list: 'তালিকা',
     area: 'এলাকা',
     allAreas: { area: 'সব এলাকা', division: 'সব বিভাগ', district: 'সব জেলা', upazila: 'সব উপজেলা' },
     level: 'স্তর',
@@ -32,10 +34,10 @@ export default {
     outOf: '/ {{total}}',
     dailyAverage: 'দৈনিক গড় {{average}}',
     flagged: {
-      class_one: 'এর {{flaggedCount}}টিতে আপত্তি',
-      class_other: 'এর {{flaggedCount}}টিতে আপত্তি',
-      visit_one: 'এর {{flaggedCount}}টিতে আপত্তি',
-      visit_other: 'এর {{flaggedCount}}টিতে আপত্তি',
+      class_one: '{{count}}টির {{flaggedCount}}টিতে আপত্তি',
+      class_other: '{{count}}টির {{flaggedCount}}টিতে আপত্তি',
+      visit_one: '{{count}}টির {{flaggedCount}}টিতে আপত্তি',
+      visit_other: '{{count}}টির {{flaggedCount}}টিতে আপত্তি',
     },
     evaluations_zero: 'কোনো মূল্যায়ন নেই',
     evaluations_one: '{{count}}টি মূল্যায়ন',

@@ -18,6 +18,8 @@ export default {
   },
   period: { day: 'Today', week: 'This week', month: 'This month' },
   filter: {
+    period: 'Period',
+    list: 'List',
     area: 'Area',
     allAreas: {
       area: 'All areas',

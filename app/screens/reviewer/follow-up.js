@@ -29,6 +29,7 @@ export default function FollowUp({ navigation, route }) {
   const header = (
     <>
       <SegmentedControl
+        aria-label={t('dashboard.filter.list')}
         options={FOLLOW_UP_LISTS.map((value) => ({
           value,
           label: t(`dashboard.followUp.list.${value}`),

@@ -9,7 +9,7 @@ import { useFormatter } from '../../../hooks/useFormatter.js';
 export default function FollowUpRow({ school, areaName }) {
   const { id, eiin, lastReportAtMs, lastVisit } = school;
   const { t } = useTranslation();
-  const { formatDate, formatDigits, getName } = useFormatter();
+  const { formatDate, formatEiin, getName } = useFormatter();
   const navigation = useNavigation();
 
   const lastReportLabel =
@@ -20,7 +20,7 @@ export default function FollowUpRow({ school, areaName }) {
   return (
     <ListRow
       title={getName(school)}
-      subtitle={`${t('common.eiin', { eiin: formatDigits(eiin) })} · ${areaName}`}
+      subtitle={`${formatEiin(eiin)} · ${areaName}`}
       onPress={() => navigation.navigate('SchoolDetail', { schoolId: id })}
     >
       <Pill tone="warning" icon="clock-outline" label={lastReportLabel} />

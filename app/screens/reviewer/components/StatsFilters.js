@@ -27,6 +27,7 @@ export default function StatsFilters({ filters, periodChoice = 'any', showsArea 
         <View style={styles.periodRow}>
           <View style={styles.periods}>
             <SegmentedControl
+              aria-label={t('dashboard.filter.period')}
               options={PERIOD_TYPES.map((value) => ({
                 value,
                 label: t(`dashboard.period.${value}`),
