@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOutboxNote } from '../hooks/outbox/useOutboxNote.js';
+import { useReportTitle } from '../hooks/reports/useReportTitle.js';
 import { useFormatter } from '../hooks/useFormatter.js';
-import { useReportTitle } from '../hooks/useReportTitle.js';
 import OutboxPhoto from './OutboxPhoto.js';
 import RowContent from './RowContent.js';
 import StatusPill from './StatusPill.js';

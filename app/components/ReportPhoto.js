@@ -1,4 +1,4 @@
-import { useReportPhoto } from '../hooks/useReportPhoto.js';
+import { useReportPhoto } from '../hooks/reports/useReportPhoto.js';
 import PhotoFrame from './PhotoFrame.js';
 
 /** A received report's photo. On a slow or absent connection, its thumbnail shows in its place. */

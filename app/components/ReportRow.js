@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenReport } from '../hooks/reports/useOpenReport.js';
+import { useReportTitle } from '../hooks/reports/useReportTitle.js';
 import { useFormatter } from '../hooks/useFormatter.js';
-import { useOpenReport } from '../hooks/useOpenReport.js';
-import { useReportTitle } from '../hooks/useReportTitle.js';
 import BadgePills from './BadgePills.js';
 import ListRow from './ListRow.js';
 import ReportPhoto from './ReportPhoto.js';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { useListAreasQuery } from '../store/areas-api.js';
+import { useSavedQuery } from './queries/useSavedQuery.js';
 import { useCurrentUser } from './useCurrentUser.js';
 import { useFormatter } from './useFormatter.js';
-import { useSavedQuery } from './useSavedQuery.js';
 
 // Areas rarely change, and a national user has about 640 of them.
 const QUERY_OPTIONS = { refetchOnFocus: false, refetchOnMountOrArgChange: 3600 };

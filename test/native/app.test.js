@@ -19,6 +19,8 @@ const USERS = {
   admin: { ...DEFAULT_USER, role: 'admin', schoolId: null },
 };
 
+const HEADINGS_BY_TAB = { Home: DEFAULT_USER.name, Dashboard: /^Savar/ };
+
 async function renderApp(user) {
   const services = createFakeServices({ user });
   render(<App services={services} />);
@@ -41,7 +43,7 @@ test.each([
 
   for (const tabName of tabNames) {
     await openTab(tabName);
-    expect(queryHeading(tabName === 'Home' ? DEFAULT_USER.name : tabName)).toBeOnTheScreen();
+    expect(queryHeading(HEADINGS_BY_TAB[tabName] ?? tabName)).toBeOnTheScreen();
   }
 });
 
@@ -60,7 +62,7 @@ test('replaces the tabs when the role changes', async () => {
 
   await act(async () => session.setState({ status: 'signedIn', user }));
 
-  expect(queryHeading('Dashboard')).toBeOnTheScreen();
+  expect(queryHeading(HEADINGS_BY_TAB.Dashboard)).toBeOnTheScreen();
 });
 
 describe('Change password with a typed value', () => {

@@ -3,7 +3,7 @@ import {
   useListRegisteredSchoolsInfiniteQuery,
   useListUsersInfiniteQuery,
 } from '../../store/admin-api.js';
-import { usePagedQuery } from '../usePagedQuery.js';
+import { usePagedQuery } from '../queries/usePagedQuery.js';
 
 // Search results are not kept for offline use: each pause in typing would evict a useful page.
 function getSavedKey(listName, filter) {

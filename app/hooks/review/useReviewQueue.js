@@ -1,7 +1,7 @@
 import { useCountReportsQuery } from '../../store/reports-api.js';
+import { useRefetchOnFocus } from '../queries/useRefetchOnFocus.js';
+import { useReportPages } from '../reports/useReportPages.js';
 import { useCurrentUser } from '../useCurrentUser.js';
-import { useRefetchOnFocus } from '../useRefetchOnFocus.js';
-import { useReportPages } from '../useReportPages.js';
 
 /** Returns the unreviewed reports of the user's areas that have `badge`, and how many there are. */
 export function useReviewQueue(badge) {

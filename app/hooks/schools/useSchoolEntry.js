@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useGetSchoolEntryQuery } from '../../store/officer-api.js';
 import { applyLocalVisit } from '../../utils/visit-schedule.js';
-import { useSavedQuery } from '../useSavedQuery.js';
+import { useSavedQuery } from '../queries/useSavedQuery.js';
 import { useLocalVisits } from './useLocalVisits.js';
 import { useSchoolCache } from './useSchoolCache.js';
 

@@ -65,7 +65,7 @@ export default {
     higher_secondary: 'উচ্চ মাধ্যমিক',
     combined: 'সমন্বিত',
   },
-  areaType: { division: 'বিভাগ', district: 'জেলা', upazila: 'উপজেলা' },
+  areaType: { district: 'জেলা', upazila: 'উপজেলা' },
   status: {
     draft: 'খসড়া',
     queued: 'অপেক্ষমাণ',

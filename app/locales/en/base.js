@@ -70,7 +70,7 @@ export default {
     higher_secondary: 'Higher secondary',
     combined: 'Combined',
   },
-  areaType: { division: 'Division', district: 'District', upazila: 'Upazila' },
+  areaType: { district: 'District', upazila: 'Upazila' },
   status: {
     draft: 'Draft',
     queued: 'Queued',

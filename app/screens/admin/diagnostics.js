@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import QueryList from '../../components/QueryList.js';
 import Screen from '../../components/Screen.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { usePagedQuery } from '../../hooks/queries/usePagedQuery.js';
 import { useListDiagnosticsInfiniteQuery } from '../../store/admin-api.js';
 import DiagnosticsCard from './components/DiagnosticsCard.js';
 

@@ -7,7 +7,7 @@ import Section from '../../components/Section.js';
 import Skeleton from '../../components/Skeleton.js';
 import { useAuditPages } from '../../hooks/admin/useAdminLists.js';
 import { useAssignmentText } from '../../hooks/admin/useAssignmentText.js';
-import { useSavedQuery } from '../../hooks/useSavedQuery.js';
+import { useSavedQuery } from '../../hooks/queries/useSavedQuery.js';
 import { useGetAdminOverviewQuery } from '../../store/admin-api.js';
 import AuditRow from './components/AuditRow.js';
 import FollowUpRows from './components/FollowUpRows.js';

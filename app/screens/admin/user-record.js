@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
-import { useSavedQuery } from '../../hooks/useSavedQuery.js';
+import { useSavedQuery } from '../../hooks/queries/useSavedQuery.js';
 import { useGetUserQuery } from '../../store/admin-api.js';
 import PastAssignments from './components/PastAssignments.js';
 import UserActions from './components/UserActions.js';

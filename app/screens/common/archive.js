@@ -7,9 +7,9 @@ import ReportRow from '../../components/ReportRow.js';
 import Screen from '../../components/Screen.js';
 import SegmentedControl from '../../components/SegmentedControl.js';
 import TabScreen from '../../components/TabScreen.js';
+import { useReportPages } from '../../hooks/reports/useReportPages.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useReportPages } from '../../hooks/useReportPages.js';
 import {
   buildArchiveFilter,
   EMPTY_ARCHIVE_SELECTION,

@@ -7,8 +7,8 @@ import Button from '../../components/Button.js';
 import ErrorState from '../../components/ErrorState.js';
 import Screen from '../../components/Screen.js';
 import Skeleton from '../../components/Skeleton.js';
+import { useReportPhoto } from '../../hooks/reports/useReportPhoto.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useReportPhoto } from '../../hooks/useReportPhoto.js';
 
 const BUTTON_ZOOM = 3;
 const MAX_ZOOM = 6;

@@ -4,9 +4,9 @@ import EmptyState from '../../components/EmptyState.js';
 import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
 import Skeleton from '../../components/Skeleton.js';
+import { useReport } from '../../hooks/reports/useReport.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useReport } from '../../hooks/useReport.js';
 import ReportEvidence from './components/ReportEvidence.js';
 import ReviewActions from './components/ReviewActions.js';
 

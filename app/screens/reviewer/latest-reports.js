@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import QueryList from '../../components/QueryList.js';
 import ReportRow from '../../components/ReportRow.js';
 import Screen from '../../components/Screen.js';
-import { useReportPages } from '../../hooks/useReportPages.js';
-import { useStatsFilters } from '../../hooks/useStatsFilters.js';
-import { useStatsText } from '../../hooks/useStatsText.js';
+import { useStatsFilters } from '../../hooks/dashboard/useStatsFilters.js';
+import { useStatsText } from '../../hooks/dashboard/useStatsText.js';
+import { useReportPages } from '../../hooks/reports/useReportPages.js';
 import NoLatestReports from './components/NoLatestReports.js';
 
 /** Every report of the dashboard's list. Params: its `selection` and its report `filter`. */

@@ -7,7 +7,7 @@ import {
 } from '@pathchitra/functions/domain';
 
 /** One day makes no trend, so today's chart reaches this many days back. */
-export const RECENT_TREND_DAY_COUNT = 14;
+const RECENT_TREND_DAY_COUNT = 14;
 
 const SCHOOL_DAYS_PER_WEEK = 5;
 

@@ -4,7 +4,7 @@ import AppText from '../../../app/components/AppText.js';
 import ErrorBoundary from '../../../app/components/ErrorBoundary.js';
 import MapCard from '../../../app/components/MapCard.js';
 import QueryView from '../../../app/components/QueryView.js';
-import { useLiveQuery } from '../../../app/hooks/useLiveQuery.js';
+import { useLiveQuery } from '../../../app/hooks/queries/useLiveQuery.js';
 import { pressButton } from '../support/queries.js';
 import { renderScreen } from '../support/render.js';
 

@@ -11,8 +11,8 @@ import Skeleton from '../../../components/Skeleton.js';
 import StatTile from '../../../components/StatTile.js';
 import TileGrid from '../../../components/TileGrid.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useSavedQuery } from '../../../hooks/queries/useSavedQuery.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useSavedQuery } from '../../../hooks/useSavedQuery.js';
 import { useGetEvaluationQuery } from '../../../store/review-api.js';
 import LabelledText from './LabelledText.js';
 

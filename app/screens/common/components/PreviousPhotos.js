@@ -9,9 +9,9 @@ import Section from '../../../components/Section.js';
 import Skeleton from '../../../components/Skeleton.js';
 import Touchable from '../../../components/Touchable.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useSavedQuery } from '../../../hooks/queries/useSavedQuery.js';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useSavedQuery } from '../../../hooks/useSavedQuery.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 import { useListPreviousReportsQuery } from '../../../store/review-api.js';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import DetailRows from '../../../components/DetailRows.js';
+import { useReportTitle } from '../../../hooks/reports/useReportTitle.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useReportTitle } from '../../../hooks/useReportTitle.js';
 import LabelledText from './LabelledText.js';
 
 /** What the author entered, and when the report was captured and received. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import FilterChip from '../../../components/FilterChip.js';
-import { useStatsText } from '../../../hooks/useStatsText.js';
+import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
 import { getCommonAreaType, listAreaFilterSteps } from '../../../utils/dashboard/area-scope.js';
 
 /** One chip for each step from all of a reviewer's areas down to the selected one. */

@@ -5,10 +5,10 @@ import ErrorNotice from '../../../components/ErrorNotice.js';
 import MapCard from '../../../components/MapCard.js';
 import Notice from '../../../components/Notice.js';
 import Section from '../../../components/Section.js';
+import { useLatestReports } from '../../../hooks/reports/useLatestReports.js';
+import { useOpenReport } from '../../../hooks/reports/useOpenReport.js';
+import { useReportTitle } from '../../../hooks/reports/useReportTitle.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useLatestReports } from '../../../hooks/useLatestReports.js';
-import { useOpenReport } from '../../../hooks/useOpenReport.js';
-import { useReportTitle } from '../../../hooks/useReportTitle.js';
 
 const EXPANDED_REPORT_COUNT = 50;
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
-import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { MAX_FIXED_TEXT_SCALE, RADIUS, SPACING } from '../../../constants/theme.js';
+import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { useIsOffline } from '../../../hooks/useIsOffline.js';
-import { useStatsText } from '../../../hooks/useStatsText.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 /** Says whether the statistics of `query` are live and, if they are not, when they were read. */
@@ -33,7 +33,7 @@ export default function LiveStatus({ query: { data, error, savedAtMs } }) {
   return (
     <View style={styles.status}>
       <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />
-      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}>
         {text}
       </AppText>
     </View>

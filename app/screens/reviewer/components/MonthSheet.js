@@ -66,6 +66,7 @@ export default function MonthSheet({ monthKey, todayKey, onChange, onClose }) {
         />
       </View>
       <RadioGroup
+        aria-label={t('dashboard.filter.month')}
         options={options}
         value={monthKey}
         onChange={selectMonth}

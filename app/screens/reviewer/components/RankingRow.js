@@ -6,7 +6,7 @@ import Card from '../../../components/Card.js';
 import Icon from '../../../components/Icon.js';
 import ProgressBar from '../../../components/ProgressBar.js';
 import { ITEM_GAP, RADIUS, SPACING } from '../../../constants/theme.js';
-import { useStatsText } from '../../../hooks/useStatsText.js';
+import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 const HIGHLIGHTED_RANK_COUNT = 3;

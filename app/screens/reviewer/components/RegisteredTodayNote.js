@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText.js';
-import { useStatsText } from '../../../hooks/useStatsText.js';
+import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
 
 /** For an earlier month, says that `mmcCount` is today's, since past registrations are not kept. */
 export default function RegisteredTodayNote({ period, mmcCount }) {

@@ -6,8 +6,8 @@ import Card from '../../../components/Card.js';
 import Icon from '../../../components/Icon.js';
 import ReportPhoto from '../../../components/ReportPhoto.js';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { useReportTitle } from '../../../hooks/reports/useReportTitle.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useReportTitle } from '../../../hooks/useReportTitle.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 /** One report of the two-column photo grid, as a checkbox. */

@@ -9,7 +9,7 @@ import FilterChip from '../../../components/FilterChip.js';
 import IconButton from '../../../components/IconButton.js';
 import SegmentedControl from '../../../components/SegmentedControl.js';
 import { SPACING } from '../../../constants/theme.js';
-import { useStatsText } from '../../../hooks/useStatsText.js';
+import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
 import AreaFilterChips from './AreaFilterChips.js';
 import MonthSheet from './MonthSheet.js';
 

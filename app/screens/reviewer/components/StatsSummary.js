@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText.js';
 import Notice from '../../../components/Notice.js';
 import StatTile from '../../../components/StatTile.js';
 import TileGrid from '../../../components/TileGrid.js';
-import { useStatsText } from '../../../hooks/useStatsText.js';
+import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
 import { sumAreaCounts } from '../../../utils/area-counts.js';
 import { buildTrend, calculateDailyAverage } from '../../../utils/dashboard/trend.js';
 import RegisteredTodayNote from './RegisteredTodayNote.js';

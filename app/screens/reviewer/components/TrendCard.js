@@ -9,8 +9,8 @@ import DetailRows from '../../../components/DetailRows.js';
 import IconButton from '../../../components/IconButton.js';
 import Sheet from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useStatsText } from '../../../hooks/useStatsText.js';
 import { buildTrend, findPeakDay, listElapsedDays } from '../../../utils/dashboard/trend.js';
 import TrendChart from './TrendChart.js';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../components/Notice.js';
-import { useNewFlags } from '../../../hooks/useNewFlags.js';
-import { useOpenReport } from '../../../hooks/useOpenReport.js';
-import { useReportTitle } from '../../../hooks/useReportTitle.js';
+import { useNewFlags } from '../../../hooks/reports/useNewFlags.js';
+import { useOpenReport } from '../../../hooks/reports/useOpenReport.js';
+import { useReportTitle } from '../../../hooks/reports/useReportTitle.js';
 
 // Opening a report removes its notice, and the next one appears.
 const MAX_NOTICE_COUNT = 3;

@@ -5,9 +5,9 @@ import Chip from '../../../components/Chip.js';
 import ChipRow from '../../../components/ChipRow.js';
 import Field from '../../../components/Field.js';
 import { useOutbox } from '../../../hooks/outbox/useOutbox.js';
+import { useLatestReports } from '../../../hooks/reports/useLatestReports.js';
 import { useCurrentUser } from '../../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { useLatestReports } from '../../../hooks/useLatestReports.js';
 import { isSameClass, listRecentClasses } from '../../../utils/recent-classes.js';
 
 /** The classes that the teacher reported last, queued ones included; nothing before the first. */

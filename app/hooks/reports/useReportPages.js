@@ -1,7 +1,7 @@
-import { REPORT_PAGE_SIZE } from '../services/firebase/reports.js';
-import { useListReportsInfiniteQuery } from '../store/reports-api.js';
-import { usePagedQuery } from './usePagedQuery.js';
-import { useRefetchOnFocus } from './useRefetchOnFocus.js';
+import { REPORT_PAGE_SIZE } from '../../services/firebase/reports.js';
+import { useListReportsInfiniteQuery } from '../../store/reports-api.js';
+import { usePagedQuery } from '../queries/usePagedQuery.js';
+import { useRefetchOnFocus } from '../queries/useRefetchOnFocus.js';
 
 /**
  * Returns the paged query of the reports that match `filter`. It is fetched again whenever its

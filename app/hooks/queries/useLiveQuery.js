@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useIsAppActive } from './useIsAppActive.js';
+import { useIsAppActive } from '../useIsAppActive.js';
+import { useServices } from '../useServices.js';
 import { useSavedQuery } from './useSavedQuery.js';
-import { useServices } from './useServices.js';
 
 /**
  * Like `useSavedQuery`, for a listener: `subscribe(services, onData, onError)` returns its

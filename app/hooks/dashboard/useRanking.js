@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
-import { useListRankingStatsQuery } from '../store/stats-api.js';
-import { getRankedType } from '../utils/dashboard/area-scope.js';
-import { buildAreaRows, buildSchoolRows, rankRows } from '../utils/dashboard/ranking.js';
-import { useSavedQuery } from './useSavedQuery.js';
+import { useListRankingStatsQuery } from '../../store/stats-api.js';
+import { getRankedType } from '../../utils/dashboard/area-scope.js';
+import { buildAreaRows, buildSchoolRows, rankRows } from '../../utils/dashboard/ranking.js';
+import { useSavedQuery } from '../queries/useSavedQuery.js';
 
 // The dashboard is live, so a cached ranking could contradict the screen that opened it.
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { resolveAreaScope } from '../utils/dashboard/area-scope.js';
-import { resolvePeriod } from '../utils/dashboard/periods.js';
-import { useAreas } from './useAreas.js';
-import { useCurrentUser } from './useCurrentUser.js';
-import { useTodayKey } from './useTodayKey.js';
+import { resolveAreaScope } from '../../utils/dashboard/area-scope.js';
+import { resolvePeriod } from '../../utils/dashboard/periods.js';
+import { useAreas } from '../useAreas.js';
+import { useCurrentUser } from '../useCurrentUser.js';
+import { useTodayKey } from '../useTodayKey.js';
 
 const DEFAULT_SELECTION = { areaId: null, level: null, periodType: 'day', monthKey: null };
 

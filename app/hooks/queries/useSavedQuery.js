@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { saveResult, selectSavedResult } from '../store/saved-results-slice.js';
+import { saveResult, selectSavedResult } from '../../store/saved-results-slice.js';
 
 /**
  * Converts an RTK Query result to the form that QueryView and QueryList take, and keeps its data

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { useGetReportPhotoUriQuery } from '../store/photos-api.js';
-import { useCurrentUser } from './useCurrentUser.js';
+import { useGetReportPhotoUriQuery } from '../../store/photos-api.js';
+import { useCurrentUser } from '../useCurrentUser.js';
 
 /** Returns the local `uri` of a received report's photo; `size` is 'thumbnail' or 'full'. */
 export function useReportPhoto(photoKey, size) {

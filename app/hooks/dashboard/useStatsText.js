@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createStatsText } from '../utils/dashboard/stats-text.js';
-import { useFormatter } from './useFormatter.js';
+import { createStatsText } from '../../utils/dashboard/stats-text.js';
+import { useFormatter } from '../useFormatter.js';
 
 /** Returns the wording of areas, periods and statistics in the app's language. */
 export function useStatsText() {

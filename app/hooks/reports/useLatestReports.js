@@ -1,5 +1,5 @@
-import { REPORT_PAGE_SIZE } from '../services/firebase/reports.js';
-import { useLiveQuery } from './useLiveQuery.js';
+import { REPORT_PAGE_SIZE } from '../../services/firebase/reports.js';
+import { useLiveQuery } from '../queries/useLiveQuery.js';
 
 /**
  * Returns the live query of the newest `count` reports that match `filter`; a null `filter` skips

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { teacherApi } from '../store/teacher-api.js';
-import { useCurrentUser } from './useCurrentUser.js';
+import { teacherApi } from '../../store/teacher-api.js';
+import { useCurrentUser } from '../useCurrentUser.js';
 
 /** Returns the function that opens a report. A teacher's own flagged report then stops being new. */
 export function useOpenReport() {

@@ -1,6 +1,6 @@
 import { isConnectionError } from '@pathchitra/functions/domain';
 
-import { useLiveQuery } from './useLiveQuery.js';
+import { useLiveQuery } from '../queries/useLiveQuery.js';
 
 /** Returns the live query of one report. The list's copy, `report`, shows until it answers. */
 export function useReport({ kind, reportId, report }) {

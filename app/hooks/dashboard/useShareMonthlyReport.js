@@ -2,12 +2,12 @@ import { MINUTE_MS } from '@pathchitra/functions/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { buildReportCsv } from '../utils/monthly-report/report-csv.js';
-import { buildReportFileName, fetchMonthlyReport } from '../utils/monthly-report/report-data.js';
-import { buildReportHtml } from '../utils/monthly-report/report-html.js';
-import { useCurrentUser } from './useCurrentUser.js';
-import { useOnlineAction } from './useOnlineAction.js';
-import { useServices } from './useServices.js';
+import { buildReportCsv } from '../../utils/monthly-report/report-csv.js';
+import { buildReportFileName, fetchMonthlyReport } from '../../utils/monthly-report/report-data.js';
+import { buildReportHtml } from '../../utils/monthly-report/report-html.js';
+import { useCurrentUser } from '../useCurrentUser.js';
+import { useOnlineAction } from '../useOnlineAction.js';
+import { useServices } from '../useServices.js';
 
 // A PDF and a CSV that are shared one after the other then hold the same figures.
 const REUSE_DURATION_MS = 5 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import { getSubject } from '@pathchitra/functions/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from './useFormatter.js';
+import { useFormatter } from '../useFormatter.js';
 
 /** Returns a function from a report to its title, such as "Class 8 · Mathematics". */
 export function useReportTitle() {

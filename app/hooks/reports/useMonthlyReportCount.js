@@ -1,7 +1,7 @@
-import { useCountReportsQuery } from '../store/reports-api.js';
-import { getPresetRanges, toTimeBounds } from '../utils/date-ranges.js';
-import { useSavedQuery } from './useSavedQuery.js';
-import { useTodayKey } from './useTodayKey.js';
+import { useCountReportsQuery } from '../../store/reports-api.js';
+import { getPresetRanges, toTimeBounds } from '../../utils/date-ranges.js';
+import { useSavedQuery } from '../queries/useSavedQuery.js';
+import { useTodayKey } from '../useTodayKey.js';
 
 /** Returns the query of how many received reports of this month match `filter`. */
 export function useMonthlyReportCount(filter) {

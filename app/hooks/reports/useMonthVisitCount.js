@@ -1,9 +1,9 @@
 import { formatDateKey, getPeriodKey } from '@pathchitra/functions/domain';
 
-import { useOutbox } from './outbox/useOutbox.js';
-import { useCurrentUser } from './useCurrentUser.js';
+import { useOutbox } from '../outbox/useOutbox.js';
+import { useCurrentUser } from '../useCurrentUser.js';
+import { useTodayKey } from '../useTodayKey.js';
 import { useMonthlyReportCount } from './useMonthlyReportCount.js';
-import { useTodayKey } from './useTodayKey.js';
 
 /** Returns a query of the officer's visits this month: those received and those still queued. */
 export function useMonthVisitCount() {

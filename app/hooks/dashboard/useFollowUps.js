@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
-import { useCountFollowUpsQuery, useListFollowUpsInfiniteQuery } from '../store/stats-api.js';
-import { buildFollowUpFilter } from '../utils/dashboard/follow-up.js';
-import { usePagedQuery } from './usePagedQuery.js';
-import { useSavedQuery } from './useSavedQuery.js';
+import { useCountFollowUpsQuery, useListFollowUpsInfiniteQuery } from '../../store/stats-api.js';
+import { buildFollowUpFilter } from '../../utils/dashboard/follow-up.js';
+import { usePagedQuery } from '../queries/usePagedQuery.js';
+import { useSavedQuery } from '../queries/useSavedQuery.js';
 
 // Firestore has no listener for a count, and the dashboard can stay open all day.
 const COUNT_OPTIONS = { pollingInterval: 300_000, skipPollingIfUnfocused: true };

@@ -1,10 +1,10 @@
 import { addDaysToDateKey, getDateKeyStartMs } from '@pathchitra/functions/domain';
 
-import { getFlagId } from '../services/teacher-storage.js';
-import { useListSeenFlagIdsQuery } from '../store/teacher-api.js';
-import { useCurrentUser } from './useCurrentUser.js';
+import { getFlagId } from '../../services/teacher-storage.js';
+import { useListSeenFlagIdsQuery } from '../../store/teacher-api.js';
+import { useCurrentUser } from '../useCurrentUser.js';
+import { useTodayKey } from '../useTodayKey.js';
 import { useLatestReports } from './useLatestReports.js';
-import { useTodayKey } from './useTodayKey.js';
 
 // Without a limit, a new phone would show every flag that the teacher ever had as new.
 const MAX_FLAG_AGE_DAYS = 30;

@@ -1,5 +1,5 @@
-import { useIsOffline } from './useIsOffline.js';
-import { useLiveQuery } from './useLiveQuery.js';
+import { useLiveQuery } from '../queries/useLiveQuery.js';
+import { useIsOffline } from '../useIsOffline.js';
 
 const OFFLINE_ERROR = { code: 'network_unavailable', details: {} };
 
