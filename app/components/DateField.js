@@ -18,9 +18,11 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
   const theme = useTheme();
   const { formatDate } = useFormatter();
   const todayKey = useTodayKey();
-  const [isOpen, setIsOpen] = useState(false);
-  const shownDateKey = value ?? maxDateKey ?? todayKey;
-  const closePicker = () => setIsOpen(false);
+  const [shownDateKey, setShownDateKey] = useState(null);
+  const isOpen = shownDateKey !== null;
+  const closePicker = () => setShownDateKey(null);
+  // Android's calendar is a dialog with its own buttons.
+  const isDialog = Platform.OS === 'android';
 
   function selectDate(dateKey) {
     closePicker();
@@ -34,11 +36,11 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
       maxDateKey={maxDateKey}
       language={i18n.language}
       theme={theme}
-      onSelect={selectDate}
+      onSelect={isDialog ? selectDate : setShownDateKey}
       onCancel={closePicker}
     />
   );
-  // iOS reports no change for a tap on the date that its calendar opened on.
+  // iOS also reports a new date while its month wheel turns, so the sheet waits for Done.
   const doneButton = <Button label={t('common.done')} onPress={() => selectDate(shownDateKey)} />;
 
   return (
@@ -47,10 +49,9 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
         {...fieldProps}
         icon="calendar-outline"
         text={value && formatDate(getDateKeyStartMs(value))}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setShownDateKey(value ?? maxDateKey ?? todayKey)}
       />
-      {/* Android's calendar is a dialog of its own. */}
-      {Platform.OS === 'android' ? (
+      {isDialog ? (
         picker
       ) : (
         <Sheet

@@ -1,5 +1,6 @@
 import { CodedError } from '@pathchitra/functions/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import Archive from '../../../app/screens/common/archive.js';
 import { SAMPLE_SCHOOL } from '../../support/outbox-fakes/sample-report.js';
@@ -92,6 +93,7 @@ it('moves the end of a date range that would come before its start', async () =>
   ]) {
     await pressButton(fieldName);
     await act(async () => fireEvent(screen.getByTestId('date-picker'), 'select', dateKey));
+    if (Platform.OS === 'ios') await pressButton('Done');
   }
   await screen.findByText('No matching reports');
   expect(getLastFilter()).toMatchObject({
