@@ -71,8 +71,8 @@ async function listTriggerEvents(depth) {
 
 async function deliverEvents(events) {
   const lateContext = createContextAt(Date.now() + MINUTE_MS);
-  for (const { periodType, snapshot } of events)
-    await rollUpChange(lateContext, periodType, snapshot);
+  const deliverEvent = (event) => rollUpChange(lateContext, event.periodType, event.snapshot);
+  await pMap(events, deliverEvent, { concurrency: 80 });
 }
 
 async function runSchool(schoolIndex, staleEvents) {

@@ -14,6 +14,8 @@ import {
 const ROLL_UP_DELAY_MS = 1000;
 const ROLL_UP_CONCURRENCY = 8;
 
+const runningSumsByPath = new Map();
+
 function hasParent({ areaPath }) {
   return areaPath.length > 1;
 }
@@ -46,6 +48,22 @@ async function sumChildren(db, scope, changeTime) {
   });
 }
 
+// One instance runs many triggers at once. Their transactions on one parent would abort each
+// other, so a trigger waits for the sum in progress and then checks again.
+async function coverChange(db, scope, changeTime) {
+  const reference = getAreaStatsReference(db, scope);
+  const { path } = reference;
+  if (isCovered(await reference.get(), changeTime)) return;
+  if (runningSumsByPath.has(path)) {
+    await runningSumsByPath.get(path);
+    await coverChange(db, scope, changeTime);
+    return;
+  }
+  const sum = sumChildren(db, scope, changeTime).finally(() => runningSumsByPath.delete(path));
+  runningSumsByPath.set(path, sum);
+  await sum;
+}
+
 /**
  * Carries a write of a statistics document to its parent. Waiting first lets one sum cover every
  * write of that second; the triggers of the others, and any repeated trigger, then write nothing.
@@ -59,8 +77,7 @@ export async function rollUpChange({ db, clock }, periodType, snapshot) {
   const elapsedMs = Math.max(0, clock.now() - changeTime.toMillis());
   if (elapsedMs < ROLL_UP_DELAY_MS) await sleep(ROLL_UP_DELAY_MS - elapsedMs);
 
-  if (isCovered(await getAreaStatsReference(db, parentScope).get(), changeTime)) return;
-  await sumChildren(db, parentScope, changeTime);
+  await coverChange(db, parentScope, changeTime);
 }
 
 /** Recomputes the districts and then the divisions above upazila `scopes`, without triggers. */
