@@ -39,6 +39,8 @@ describe('badges', () => {
     ['an accuracy of 100 m', { accuracyM: 100 }, []],
     ['an accuracy of 101 m', { accuracyM: 101 }, ['weak_gps']],
     ['no fix', { accuracyM: null, distanceFromSchoolM: null }, ['no_location']],
+    ['an absent accuracy', { accuracyM: undefined }, ['no_location']],
+    ['a report that is not received yet', { receivedAtMs: null }, []],
     ['a mock location', { mockLocation: true }, ['mock_location']],
     ['500 m from the school', { distanceFromSchoolM: 500 }, []],
     ['501 m from the school', { distanceFromSchoolM: 501 }, ['away_from_school']],

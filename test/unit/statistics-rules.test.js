@@ -38,6 +38,14 @@ describe('active classrooms of a day', () => {
     assert.equal(countActive([buildSlot('6'), buildSlot('6', 'accepted')]), 1);
   });
 
+  it('counts two subjects of one grade as two slots', () => {
+    assert.equal(countActive([buildSlot('6'), { ...buildSlot('6'), subject: 'english' }]), 2);
+  });
+
+  it('takes a null list for an empty one', () => {
+    assert.equal(countActive(null, null), 0);
+  });
+
   it('caps the slots at the registered classrooms', () => {
     assert.equal(countActive(['6', '7', '8', '9'].map((grade) => buildSlot(grade))), 3);
   });
@@ -70,6 +78,21 @@ describe('a school’s contribution to a period', () => {
     ]);
 
     assert.deepEqual([total.activeMmc, total.activeMmcDaySum / 5], [5, 1.8]);
+  });
+
+  it('leaves a flagged visit’s scores out of the average', () => {
+    const { values } = calculateWeek([
+      buildReport({ id: 'sent', kind: 'visit', activeMmcCount: 1, scoreSum: 24 }),
+      buildReport({
+        id: 'flagged',
+        kind: 'visit',
+        activeMmcCount: 1,
+        scoreSum: 40,
+        status: 'flagged',
+      }),
+    ]);
+
+    assert.equal(calculateAverageScore(values), 3);
   });
 
   it('takes the level and the cap from the latest capture, not the latest arrival', () => {

@@ -11,10 +11,11 @@ const MAX_DELIVERY_DELAY_MS = 48 * HOUR_MS;
 
 /**
  * Returns why a report has the `late_clock` badge. A wrong clock comes before a late delivery
- * because a slow clock also makes a prompt report look late.
+ * because a slow clock also makes a prompt report look late. An unreceived report has none.
  * @returns {'future_capture' | 'clock_skew' | 'late_delivery' | null}
  */
 export function getLateReason({ capturedAtMs, receivedAtMs, deviceSentAtMs }) {
+  if ((receivedAtMs ?? null) === null) return null;
   if (capturedAtMs - receivedAtMs > MAX_CLOCK_SKEW_MS) return 'future_capture';
   const clockSkewMs = Math.abs((deviceSentAtMs ?? receivedAtMs) - receivedAtMs);
   if (clockSkewMs > MAX_CLOCK_SKEW_MS) return 'clock_skew';
@@ -24,13 +25,14 @@ export function getLateReason({ capturedAtMs, receivedAtMs, deviceSentAtMs }) {
 
 /**
  * Lists a report's warnings in the order of `BADGES`. `accuracyM` is null without a fix, and
- * `distanceFromSchoolM` is null when the report or the school has no position.
+ * `distanceFromSchoolM` is null when the report or the school has no position. An absent value
+ * counts as null.
  */
 export function getReportBadges({ accuracyM, mockLocation, distanceFromSchoolM, ...times }) {
   const conditions = {
     late_clock: getLateReason(times) !== null,
     weak_gps: accuracyM > MAX_ACCURACY_M,
-    no_location: accuracyM === null,
+    no_location: (accuracyM ?? null) === null,
     mock_location: mockLocation,
     away_from_school: distanceFromSchoolM > MAX_SCHOOL_DISTANCE_M,
   };

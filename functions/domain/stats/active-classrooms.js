@@ -7,11 +7,13 @@ export function isReportCounted({ status = 'sent' }) {
  * Reduces one school's reports of one day to the two numbers that its active count comes from.
  * They are stored uncapped, because a later report can change the cap of a week or a month.
  */
-export function measureDayActivity({ classReports = [], visitReports = [] }) {
-  const slots = classReports
+export function measureDayActivity({ classReports, visitReports }) {
+  const slots = (classReports ?? [])
     .filter(isReportCounted)
     .map(({ grade, subject }) => `${grade}/${subject}`);
-  const visitCounts = visitReports.filter(isReportCounted).map((visit) => visit.activeMmcCount);
+  const visitCounts = (visitReports ?? [])
+    .filter(isReportCounted)
+    .map((visit) => visit.activeMmcCount);
   return { slotCount: new Set(slots).size, visitActiveCount: Math.max(0, ...visitCounts) };
 }
 

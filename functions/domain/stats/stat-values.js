@@ -3,8 +3,8 @@ import { calculateMeanScore, EVALUATION_CRITERIA } from '../reports/evaluation.j
 
 export const STATS_COLLECTIONS = { day: 'dailyStats', week: 'weeklyStats', month: 'monthlyStats' };
 
-/** Every stored statistic. Each one is additive over schools, levels and areas. */
-export const EMPTY_STAT_VALUES = Object.freeze({
+// Every stored statistic. Each one is additive over schools, levels and areas.
+const EMPTY_STAT_VALUES = Object.freeze({
   activeMmc: 0,
   activeMmcDaySum: 0,
   classReports: 0,

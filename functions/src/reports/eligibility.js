@@ -1,4 +1,4 @@
-import { CodedError, getEffectiveTimeMs, REPORT_KINDS } from '../../domain/index.js';
+import { CodedError, getEffectiveTimeMs, isInAreas, REPORT_KINDS } from '../../domain/index.js';
 
 /** Throws `forbidden` unless the user has, or once had, the role that sends reports of `kind`. */
 export function requireAuthorRole(user, kind) {
@@ -43,8 +43,7 @@ function findError(report, school, { assignment, mmcCount, isClosed }) {
   if (report.kind === 'class' && !(hasRole && assignment.schoolId === school.id)) {
     return new CodedError('wrong_school', `schoolId ${school.id} is not the teacher's school.`);
   }
-  const coversSchool = school.areaPath.some((areaId) => assignment.areaIds.includes(areaId));
-  if (report.kind === 'visit' && !(hasRole && coversSchool)) {
+  if (report.kind === 'visit' && !(hasRole && isInAreas(school, assignment.areaIds))) {
     return new CodedError(
       'school_outside_areas',
       `schoolId ${school.id} is outside the officer's areaIds.`,

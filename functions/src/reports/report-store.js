@@ -1,4 +1,4 @@
-import { CodedError, REPORT_KINDS, toRecord } from '../../domain/index.js';
+import { CodedError, isInAreas, REPORT_KINDS, toRecord } from '../../domain/index.js';
 
 /** Returns the document of a class report or a visit. */
 export function getReportReference(db, { kind, reportId }) {
@@ -15,7 +15,7 @@ export function toReviewableReport(snapshot, kind, reviewer) {
   const report = toRecord(snapshot);
   if (!isReceived(report))
     throw new CodedError('not_found', `No ${kind} report ${snapshot.id} is received.`);
-  if (!report.areaPath.some((areaId) => reviewer.areaIds.includes(areaId))) {
+  if (!isInAreas(report, reviewer.areaIds)) {
     throw new CodedError('forbidden', `Report ${report.id} is outside the caller's areaIds.`);
   }
   return { ...report, kind };
