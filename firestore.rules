@@ -3,9 +3,13 @@ rules_version = '2';
 // Whatever is not allowed here is denied to clients and written only by Cloud Functions.
 service cloud.firestore {
   match /databases/{database}/documents {
+    function getUser() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
     // An ID token keeps its claims for an hour, so the user document decides if they still hold.
     function hasCurrentClaims() {
-      let user = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+      let user = getUser();
       return user.active == true && user.claimsVersion == request.auth.token.claimsVersion;
     }
 
@@ -13,6 +17,12 @@ service cloud.firestore {
       return request.auth != null
         && request.auth.token.get('role', null) in roles
         && hasCurrentClaims();
+    }
+
+    // A report can stay queued past a change of role. submitReport checks the role at its capture.
+    function hasHeldRole(role) {
+      return request.auth != null && hasCurrentClaims()
+        && (request.auth.token.role == role || role in getUser().get('formerRoles', []));
     }
 
     // This operand order admits list queries; the reverse does not.
@@ -63,18 +73,18 @@ service cloud.firestore {
 
     match /classReports/{reportId} {
       allow read: if canReadReport('teacher', 'teacherId');
-      allow create: if hasRole(['teacher']) && writesOwnDocument('teacherId')
+      allow create: if hasHeldRole('teacher') && writesOwnDocument('teacherId')
         && writesExactly(listCaptureFields().concat(
           ['teacherId', 'grade', 'subject', 'topic', 'contentType', 'note']));
-      allow update: if hasRole(['teacher']) && writesOwnDocument('teacherId') && changesNothing();
+      allow update: if hasHeldRole('teacher') && writesOwnDocument('teacherId') && changesNothing();
     }
 
     match /visitReports/{reportId} {
       allow read: if canReadReport('officer', 'officerId');
-      allow create: if hasRole(['officer']) && writesOwnDocument('officerId')
+      allow create: if hasHeldRole('officer') && writesOwnDocument('officerId')
         && writesExactly(listCaptureFields().concat(
           ['officerId', 'activeMmcCount', 'equipmentStatus', 'classInProgress', 'note']));
-      allow update: if hasRole(['officer']) && writesOwnDocument('officerId') && changesNothing();
+      allow update: if hasHeldRole('officer') && writesOwnDocument('officerId') && changesNothing();
     }
 
     match /evaluations/{visitId} {
@@ -85,12 +95,12 @@ service cloud.firestore {
       }
 
       allow read: if canReadReport('officer', 'officerId');
-      allow create: if hasRole(['officer']) && writesOwnDocument('officerId')
+      allow create: if hasHeldRole('officer') && writesOwnDocument('officerId')
         && request.resource.data.visitId == visitId
         && isOwnUnreceivedVisit()
         && writesExactly(
           ['formatVersion', 'visitId', 'officerId', 'scores', 'strengths', 'suggestions', 'comment']);
-      allow update: if hasRole(['officer']) && writesOwnDocument('officerId') && changesNothing();
+      allow update: if hasHeldRole('officer') && writesOwnDocument('officerId') && changesNothing();
     }
 
     match /{collection}/{statId} {

@@ -22,3 +22,10 @@ export async function authorizeCaller({ db }, decodedToken, roles) {
   }
   return caller;
 }
+
+/** Throws `forbidden` unless the user has, or once had, one of `roles`: a queue outlasts a role. */
+export function requireHeldRole(user, roles) {
+  if (![user, ...user.assignmentHistory].some(({ role }) => roles.includes(role))) {
+    throw new CodedError('forbidden', `User ${user.id} never had a role of: ${roles.join(', ')}.`);
+  }
+}

@@ -120,6 +120,26 @@ describe('the outbox on the real server', { concurrency: true }, () => {
     assert.equal(await countStoredReports(phone), 1);
   });
 
+  async function sendAfterPromotion(getCaptureTimeMs) {
+    const phone = await openTeacherPhone();
+    const assignment = { role: 'reviewer', schoolId: null, areaIds: [phone.upazila.id] };
+    await updateUserAccount(serverContext, null, { userId: phone.teacher.id, ...assignment });
+    await phone.queueReports([getCaptureTimeMs()]);
+    await phone.outbox.sendNow();
+    return phone;
+  }
+
+  it('sends a report that was captured before the teacher became a reviewer', async () => {
+    const phone = await sendAfterPromotion(() => Date.now() - DAY_MS);
+    assert.equal(await countStoredReports(phone), 1);
+  });
+
+  it('returns to draft a report that was captured after the teacher became a reviewer', async () => {
+    const phone = await sendAfterPromotion(Date.now);
+    const [{ status, lastError }] = phone.outbox.getState().items;
+    assert.deepEqual([status, lastError], ['draft', 'wrong_school']);
+  });
+
   it('sends a visit together with its evaluation', async () => {
     const { upazila, school } = await openTeacherPhone();
     const phone = await openOutbox(await createUser({ role: 'officer', areaIds: [upazila.id] }));

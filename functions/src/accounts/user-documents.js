@@ -55,6 +55,8 @@ export function buildUserDocument(user) {
       startedAt: new Date(assignment.startedAtMs),
       endedAt: new Date(assignment.endedAtMs),
     })),
+    // For the security rules, which cannot search `assignmentHistory`.
+    formerRoles: [...new Set(user.assignmentHistory.map(({ role }) => role))],
     sortName: normalizeSearchText(name),
     searchTokens: buildSearchTokens([name, username, nationalPhone]),
     createdAt: new Date(user.createdAtMs),

@@ -5,9 +5,11 @@ import {
   isInAreas,
   REPORT_KINDS,
 } from '../../domain/index.js';
+import { requireHeldRole } from '../authorization.js';
 
 /** Throws `forbidden` unless the photo's key is the caller's own. */
 export function requirePhotoOwner(caller, { uid }) {
+  requireHeldRole(caller, ['teacher', 'officer']);
   if (caller.id !== uid) {
     throw new CodedError('forbidden', `User ${caller.id} cannot change a photo of user ${uid}.`);
   }

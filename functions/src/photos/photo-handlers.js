@@ -1,4 +1,4 @@
-import { CodedError, getPhotoKey } from '../../domain/index.js';
+import { CodedError, getPhotoKey, ROLES } from '../../domain/index.js';
 import { requirePhotoOwner, requirePhotoReader } from './photo-access.js';
 import { readPhoto, removePhoto, storePhoto } from './store-photo.js';
 
@@ -24,7 +24,7 @@ async function deletePhoto(context, caller, photo, { response }) {
 
 /** The permitted roles and the handler of each HTTP method. */
 export const PHOTO_HANDLERS = {
-  PUT: { roles: ['teacher', 'officer'], handle: uploadPhoto },
+  PUT: { roles: ROLES, handle: uploadPhoto },
   GET: { roles: ['teacher', 'officer', 'reviewer'], handle: downloadPhoto },
-  DELETE: { roles: ['teacher', 'officer'], handle: deletePhoto },
+  DELETE: { roles: ROLES, handle: deletePhoto },
 };

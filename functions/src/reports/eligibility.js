@@ -1,13 +1,5 @@
 import { CodedError, getEffectiveTimeMs, isInAreas, REPORT_KINDS } from '../../domain/index.js';
 
-/** Throws `forbidden` unless the user has, or once had, the role that sends reports of `kind`. */
-export function requireAuthorRole(user, kind) {
-  const { authorRole } = REPORT_KINDS[kind];
-  if (![user, ...user.assignmentHistory].some(({ role }) => role === authorRole)) {
-    throw new CodedError('forbidden', `A ${kind} report needs the role ${authorRole}.`);
-  }
-}
-
 /**
  * Checks that the author could report for the school at capture, or can at receipt, because
  * either may change while a report is queued. Returns the school's `mmcCount` at that time.

@@ -1,4 +1,4 @@
-import { idSchema, MAX_REVIEW_BATCH_SIZE, REPORT_KINDS, z } from '../../domain/index.js';
+import { idSchema, MAX_REVIEW_BATCH_SIZE, REPORT_KINDS, ROLES, z } from '../../domain/index.js';
 import { defineCallable } from '../callable.js';
 import { adoptVisitLocation } from './adopt-visit-location.js';
 import { reviewReports } from './review-reports.js';
@@ -26,11 +26,8 @@ const reviewSchema = z.object({
 /** Returns the functions that receive and review reports. */
 export function createReportFunctions(context) {
   return {
-    submitReport: defineCallable(
-      context,
-      { roles: ['teacher', 'officer'], schema: submitSchema },
-      submitReport,
-    ),
+    // The handler checks the role, since a former teacher or officer may still have a queue.
+    submitReport: defineCallable(context, { roles: ROLES, schema: submitSchema }, submitReport),
     reviewReports: defineCallable(
       context,
       { roles: ['reviewer'], schema: reviewSchema },

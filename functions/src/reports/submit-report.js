@@ -5,6 +5,7 @@ import {
   REPORT_KINDS,
   toRecord,
 } from '../../domain/index.js';
+import { requireHeldRole } from '../authorization.js';
 import { getUploadReference } from '../photos/store-photo.js';
 import {
   indexContributions,
@@ -12,7 +13,7 @@ import {
   writeStatsChange,
 } from '../stats/contribution-store.js';
 import { includeReports } from '../stats/contributions.js';
-import { checkEligibility, requireAuthorRole } from './eligibility.js';
+import { checkEligibility } from './eligibility.js';
 import { getReportReference, isReceived } from './report-store.js';
 import { getActivityReference, writeLastReport, writeLastVisit } from './school-activity.js';
 import { buildServerFields } from './server-fields.js';
@@ -28,7 +29,7 @@ const TRANSACTION_OPTIONS = { maxAttempts: 8 };
  * A repeated call returns the stored receipt and writes nothing.
  */
 export async function submitReport({ db, clock }, author, { kind, reportId, deviceSentAtMs }) {
-  requireAuthorRole(author, kind);
+  requireHeldRole(author, [REPORT_KINDS[kind].authorRole]);
   const request = { kind, reportId, author, deviceSentAtMs, receivedAtMs: clock.now() };
 
   const { status, receivedAtMs, dateKey, badges } = await db.runTransaction(async (transaction) => {
