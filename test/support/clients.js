@@ -3,14 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
 
 import { createEmulatorClient } from '../../dev/emulator-client.js';
 import { HOST, PORTS } from '../../dev/environment.js';
 import { serverContext } from './server.js';
-
-// The SDK prints each denied write, and many tests expect one.
-setLogLevel('silent');
 
 /** Returns a signed-out client. `ports` replaces emulator ports, for example with a proxy's. */
 export function createClient({ ports } = {}) {

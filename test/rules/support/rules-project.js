@@ -2,15 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { after } from 'node:test';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, getDocFromServer, setLogLevel, writeBatch } from 'firebase/firestore';
+import { doc, getDocFromServer, writeBatch } from 'firebase/firestore';
 
 import { HOST, PORTS } from '../../../dev/environment.js';
 import { CLAIMS_BY_UID } from './documents.js';
+import { exitOnCorruptStream } from '../../support/corrupt-stream.js';
 
 const RULES_URL = new URL('../../../firestore.rules', import.meta.url);
 
-// The SDK prints each denied write.
-setLogLevel('silent');
+exitOnCorruptStream();
 
 /** Reads a document from the server, so that the rules decide and not the cache. */
 export function fetchDocument(db, path) {
