@@ -9,12 +9,12 @@ function createTextSchema(maxLength) {
 }
 
 /** Text of 1 to `maxLength` characters after cleaning. */
-export function requiredText(maxLength) {
+export function createRequiredTextSchema(maxLength) {
   return createTextSchema(maxLength).min(1, 'validation.required');
 }
 
 /** Text of up to `maxLength` characters after cleaning. Empty or absent text becomes null. */
-export function optionalText(maxLength) {
+export function createOptionalTextSchema(maxLength) {
   return createTextSchema(maxLength)
     .nullish()
     .transform((text) => text || null);
@@ -28,7 +28,7 @@ function parseTypedInteger(value) {
 }
 
 /** An integer from `min` to `max`, given as a number or as digits of either script. */
-export function wholeNumber({ min, max, maxMessage = 'validation.tooLarge' }) {
+export function createIntegerSchema({ min, max, maxMessage = 'validation.tooLarge' }) {
   const getTypeMessage = (issue) =>
     issue.input === undefined ? 'validation.required' : 'validation.wholeNumber';
   return z.preprocess(

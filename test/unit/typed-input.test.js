@@ -4,10 +4,10 @@ import { describe, test } from 'node:test';
 import {
   normalizePhoneNumber,
   normalizeSearchText,
-  optionalText,
+  createOptionalTextSchema,
   parseEiin,
-  requiredText,
-  wholeNumber,
+  createRequiredTextSchema,
+  createIntegerSchema,
 } from '@pathchitra/functions/domain';
 
 import { getIssueMessage } from '../support/schemas.js';
@@ -49,18 +49,18 @@ describe('normalizeSearchText', () => {
 });
 
 describe('field schemas', () => {
-  const countSchema = wholeNumber({ min: 0, max: 5 });
+  const countSchema = createIntegerSchema({ min: 0, max: 5 });
 
   test('treats text of spaces only as missing', () => {
-    assert.equal(getIssueMessage(requiredText(10), '   '), 'validation.required');
+    assert.equal(getIssueMessage(createRequiredTextSchema(10), '   '), 'validation.required');
   });
 
   test('measures the length of text after trimming', () => {
-    assert.equal(requiredText(3).parse(' abc '), 'abc');
+    assert.equal(createRequiredTextSchema(3).parse(' abc '), 'abc');
   });
 
   test('stores empty optional text as null', () => {
-    assert.equal(optionalText(10).parse(' '), null);
+    assert.equal(createOptionalTextSchema(10).parse(' '), null);
   });
 
   test('reads a number typed in Bangla digits', () => {

@@ -1,5 +1,10 @@
 import { SCHOOL_LEVELS } from '../enumerations.js';
-import { idSchema, optionalText, requiredText, wholeNumber } from '../field-schemas.js';
+import {
+  idSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createIntegerSchema,
+} from '../field-schemas.js';
 import { parseEiin } from '../identifiers.js';
 import { normalizeSearchText } from '../text.js';
 import { z } from '../zod.js';
@@ -32,10 +37,10 @@ function checkPositionIsComplete({ lat, lng }, refinement) {
 
 const schoolShape = {
   eiin: z.preprocess(parseEiin, z.string('admin.validation.eiin')),
-  name: requiredText(NAME_LIMITS.school),
-  nameBn: optionalText(NAME_LIMITS.school),
+  name: createRequiredTextSchema(NAME_LIMITS.school),
+  nameBn: createOptionalTextSchema(NAME_LIMITS.school),
   level: z.enum(SCHOOL_LEVELS, 'validation.required'),
-  mmcCount: wholeNumber({ min: 1, max: MAX_MMC_COUNT }),
+  mmcCount: createIntegerSchema({ min: 1, max: MAX_MMC_COUNT }),
   lat: createCoordinateSchema(LATITUDE_RANGE),
   lng: createCoordinateSchema(LONGITUDE_RANGE),
 };
@@ -50,6 +55,6 @@ export const schoolSchema = z
 
 /** The two names of an upazila. */
 export const areaNamesSchema = z.object({
-  name: requiredText(NAME_LIMITS.area),
-  nameBn: optionalText(NAME_LIMITS.area),
+  name: createRequiredTextSchema(NAME_LIMITS.area),
+  nameBn: createOptionalTextSchema(NAME_LIMITS.area),
 });

@@ -1,6 +1,6 @@
 import { passwordSchema, phoneSchema, usernameSchema } from '../accounts/index.js';
 import { ROLES } from '../enumerations.js';
-import { idSchema, requiredText } from '../field-schemas.js';
+import { idSchema, createRequiredTextSchema } from '../field-schemas.js';
 import { z } from '../zod.js';
 import { NAME_LIMITS } from './school-schemas.js';
 
@@ -38,7 +38,7 @@ function normalizeAssignment(fields) {
 }
 
 const profileShape = {
-  name: requiredText(NAME_LIMITS.user),
+  name: createRequiredTextSchema(NAME_LIMITS.user),
   username: allowBlank(usernameSchema),
   phone: allowBlank(phoneSchema),
 };

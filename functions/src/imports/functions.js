@@ -4,7 +4,7 @@ import {
   IMPORT_BATCH_SIZES,
   IMPORT_LIMITS,
   NAME_LIMITS,
-  requiredText,
+  createRequiredTextSchema,
   schoolFieldsSchema,
   z,
 } from '../../domain/index.js';
@@ -21,8 +21,8 @@ const { level, mmcCount } = schoolFieldsSchema.shape;
 const areaChoiceSchema = z.object({
   type: z.enum(AREA_TYPES),
   parentId: idSchema.nullable(),
-  name: requiredText(NAME_LIMITS.area),
-  targetName: requiredText(NAME_LIMITS.area).nullable(),
+  name: createRequiredTextSchema(NAME_LIMITS.area),
+  targetName: createRequiredTextSchema(NAME_LIMITS.area).nullable(),
 });
 
 const requestSchema = z.object({
@@ -43,7 +43,7 @@ const rowSchema = z.object({
 const previewSchema = requestSchema.extend({ base64: z.string() });
 
 const rowsSchema = requestSchema.extend({
-  fileName: requiredText(MAX_FILE_NAME_LENGTH),
+  fileName: createRequiredTextSchema(MAX_FILE_NAME_LENGTH),
   rows: z.array(rowSchema).max(Math.max(...Object.values(IMPORT_BATCH_SIZES))),
 });
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { requiredText, z } from '@pathchitra/functions/domain';
+import { createRequiredTextSchema, z } from '@pathchitra/functions/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Platform } from 'react-native';
@@ -37,11 +37,13 @@ async function submitEmptyForm(schema) {
 }
 
 test('shows the translation of a validation message', async () => {
-  expect(await submitEmptyForm(requiredText(120))).toHaveTextContent('This is required.');
+  expect(await submitEmptyForm(createRequiredTextSchema(120))).toHaveTextContent(
+    'This is required.',
+  );
 });
 
 test('announces a validation message', async () => {
-  await submitEmptyForm(requiredText(120));
+  await submitEmptyForm(createRequiredTextSchema(120));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('This is required.');
 });
