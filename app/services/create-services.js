@@ -1,5 +1,6 @@
 import { createAdminService } from './firebase/admin.js';
 import { createAreasService } from './firebase/areas.js';
+import { resetConnectionWhenStale } from './firebase/connection.js';
 import { createImportsService } from './firebase/imports.js';
 import { createReportsService } from './firebase/reports.js';
 import { createReviewsService } from './firebase/reviews.js';
@@ -12,7 +13,7 @@ import { createSessionServices } from './session/index.js';
 /** Builds everything that `useServices()` returns from a Firebase client and device adapters. */
 export function createServices({ firebase, device }) {
   // Subscribed first, so that the connection is reset before other listeners use it.
-  device.network.subscribeToReconnect(firebase.resetConnection);
+  resetConnectionWhenStale(firebase, device);
 
   const sessionServices = createSessionServices({ firebase, device });
   const { session } = sessionServices;

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, mock, test } from 'node:test';
 
+import { resetConnectionWhenStale } from '../../app/services/firebase/connection.js';
 import { createNetworkState } from '../../app/services/network-state.js';
 import { createPreferences } from '../../app/services/preferences.js';
 import { parseSettings } from '../../app/services/settings.js';
+import { createObservable } from '../../app/utils/observable.js';
 import { createMemoryStorage } from '../support/memory-storage.js';
 
 describe('build settings', () => {
@@ -69,4 +71,14 @@ describe('network state', () => {
   test('reports a reconnect once, also through an unknown state', () => {
     assert.equal(countReconnects([false, null, true, true]), 1);
   });
+});
+
+test("reopens Firestore's connection when the app returns from the background", () => {
+  const resetConnection = mock.fn();
+  const appState = createObservable(true);
+  resetConnectionWhenStale({ resetConnection }, { network: createNetworkState(true), appState });
+
+  [false, true].forEach(appState.setState);
+
+  assert.equal(resetConnection.mock.callCount(), 1);
 });
