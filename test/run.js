@@ -8,11 +8,9 @@ import { text } from 'node:stream/consumers';
 
 import pMap from 'p-map';
 
+import './support/default-port.js';
 import { CORRUPT_STREAM_EXIT_CODE } from './support/corrupt-stream.js';
-
-// Tests erase their project, so by default they stay off the ports of `npm run dev`.
-process.env.PATHCHITRA_BASE_PORT ??= '9110';
-const { ensureEmulators, ensureWebBundle, runWithServers } = await import('./support/servers.js');
+import { ensureEmulators, ensureWebBundle, runWithServers } from './support/servers.js';
 
 const MAX_ATTEMPT_COUNT = 4;
 const PROCESS_TIMEOUT_MS = 600_000;

@@ -1,6 +1,7 @@
 // `npm run screenshots [-- SCENE…]` plays the files of scenes/ on the seed data.
 import { mkdir } from 'node:fs/promises';
 
+import '../support/default-port.js';
 import { closeBrowser, consoleProblems, getBrowser, openApp, signIn } from '../support/chromium.js';
 import { listRequestedModules } from '../support/modules.js';
 import { ensureEmulators, ensureWebBundle, runWithServers } from '../support/servers.js';
