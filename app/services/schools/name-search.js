@@ -14,6 +14,18 @@ function listWords(text) {
   return new Set(splitIntoWords(text.replace(/\b([a-z])[. ]+(?=[a-z]\b)/gi, '$1')));
 }
 
+// A stable bucket sort. Thousands of matches share a few keys, so it takes linear time.
+function sortByKey(values, getKey) {
+  const valuesByKey = new Map();
+  for (const value of values) {
+    const key = getKey(value);
+    if (!valuesByKey.has(key)) valuesByKey.set(key, []);
+    valuesByKey.get(key).push(value);
+  }
+  const keys = [...valuesByKey.keys()].sort((first, second) => first - second);
+  return [].concat(...keys.map((key) => valuesByKey.get(key)));
+}
+
 /**
  * Returns the search of the English and Bangla names of `schools`. `searchNames` lists the matches
  * of a query, best first; of two equal matches the shorter name is the closer one. `buildIndex`
@@ -24,6 +36,7 @@ function listWords(text) {
  */
 export function createNameSearch(schools) {
   const schoolIndexesByWord = new Map();
+  const nameLengths = Uint16Array.from(schools, ({ name }) => name.length);
   const { addWord, matchWord } = createWordMatcher();
   let indexedCount = 0;
 
@@ -81,14 +94,9 @@ export function createNameSearch(schools) {
       totalWeight * MIN_FRACTION_OF_QUERY,
       bestWeight * MIN_FRACTION_OF_BEST,
     );
-    return matchedIndexes
-      .filter((index) => matchedWeights[index] >= minWeight)
-      .sort(
-        (first, second) =>
-          scores[second] - scores[first] ||
-          schools[first].name.length - schools[second].name.length,
-      )
-      .map((index) => schools[index]);
+    const resultIndexes = matchedIndexes.filter((index) => matchedWeights[index] >= minWeight);
+    const shortestFirst = sortByKey(resultIndexes, (index) => nameLengths[index]);
+    return sortByKey(shortestFirst, (index) => -scores[index]).map((index) => schools[index]);
   }
 
   return { buildIndex, searchNames };
