@@ -84,6 +84,36 @@ async function captureVisitReport(page, { capture }) {
   await capture(page, 'report-detail-evaluation');
   await scrollToHeading(page, 'Review history');
   await capture(page, 'report-detail-history');
+  await tapButton(page, 'Back');
+}
+
+async function captureCalendar(page, { capture }) {
+  await tapButton(page, /^Dates:/);
+  await tapButton(page, /^From$/);
+  await capture(page, 'calendar');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await tapButton(page, 'Close');
+}
+
+async function captureFailures(page, { capture, failService }) {
+  const restoreService = await failService(page, 'reports.subscribeToReport', 'forbidden');
+  await page
+    .getByRole('button', { name: /Visit report.*Accepted/ })
+    .nth(1)
+    .click();
+  await capture(page, 'report-detail-error');
+  await tapButton(page, 'Back');
+  await restoreService();
+
+  await page.evaluate(() => {
+    // The dev build would cover the screen with the error that React logs.
+    console.error = () => {};
+    globalThis.devServices.MapView = () => {
+      throw new Error('MapView failed to render.');
+    };
+  });
+  await tapButton(page, /Visit report.*Accepted/);
+  await capture(page, 'crash');
 }
 
 export default async function playReviewScenes(tools) {
@@ -92,4 +122,6 @@ export default async function playReviewScenes(tools) {
   await captureDecision(page, tools);
   await captureFlaggedReport(page, tools);
   await captureVisitReport(page, tools);
+  await captureCalendar(page, tools);
+  await captureFailures(page, tools);
 }
