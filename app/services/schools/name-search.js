@@ -1,5 +1,6 @@
 import { splitIntoWords } from '@pathchitra/functions/domain';
 
+import { sortByKey } from './sort-by-key.js';
 import { createWordMatcher } from './word-matcher.js';
 
 const INDEX_BATCH_SIZE = 100;
@@ -12,18 +13,6 @@ const MIN_FRACTION_OF_BEST = 0.7;
 // Initials are joined, so that "A. K." and "AK" are the same word.
 function listWords(text) {
   return new Set(splitIntoWords(text.replace(/\b([a-z])[. ]+(?=[a-z]\b)/gi, '$1')));
-}
-
-// A stable bucket sort. Thousands of matches share a few keys, so it takes linear time.
-function sortByKey(values, getKey) {
-  const valuesByKey = new Map();
-  for (const value of values) {
-    const key = getKey(value);
-    if (!valuesByKey.has(key)) valuesByKey.set(key, []);
-    valuesByKey.get(key).push(value);
-  }
-  const keys = [...valuesByKey.keys()].sort((first, second) => first - second);
-  return [].concat(...keys.map((key) => valuesByKey.get(key)));
 }
 
 /**

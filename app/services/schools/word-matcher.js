@@ -1,5 +1,7 @@
 import Fuse from 'fuse.js/basic';
 
+import { sortByKey } from './sort-by-key.js';
+
 const MIN_FUZZY_WORD_LENGTH = 4;
 const MAX_FUZZY_CANDIDATE_COUNT = 120;
 const MIN_SHARED_BIGRAM_FRACTION = 0.3;
@@ -55,8 +57,7 @@ export function createWordMatcher() {
       }
     }
     const getOverlap = (index) => sharedCounts[index] / (words[index].length + queryWord.length);
-    return wordIndexes
-      .sort((first, second) => getOverlap(second) - getOverlap(first))
+    return sortByKey(wordIndexes, (index) => -getOverlap(index))
       .slice(0, MAX_FUZZY_CANDIDATE_COUNT)
       .map((index) => words[index]);
   }
