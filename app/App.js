@@ -29,10 +29,12 @@ export default function App({ services }) {
 
   useEffect(() => {
     const { preferences, session } = services;
-    Promise.allSettled([loadFonts(FONTS), preferences.load(), session.start()]).then(() => {
-      setIsReady(true);
-      SplashScreen.hide();
-    });
+    Promise.allSettled([loadFonts(FONTS), preferences.loadChoices(), session.ensureStarted()]).then(
+      () => {
+        setIsReady(true);
+        SplashScreen.hide();
+      },
+    );
   }, [services]);
 
   if (!isReady) return null;

@@ -33,9 +33,8 @@ const device = {
   filePicker: createBrowserFilePicker(),
   files: createBrowserFiles(),
   network: createBrowserNetwork(),
-  systemSettings: {
-    open: async () => showToast('In a browser, use the site settings in the address bar.', 'info'),
-  },
+  openSystemSettings: async () =>
+    showToast('In a browser, use the site settings in the address bar.', 'info'),
   DatePicker: BrowserDatePicker,
   MapView: BrowserMapView,
 };

@@ -7,7 +7,7 @@ const stopCallbacks = new Set();
 
 /** Ends every server started by `startServer`, and waits until they have exited. */
 export async function stopServers() {
-  await Promise.all([...stopCallbacks].map((stop) => stop()));
+  await Promise.all([...stopCallbacks].map((stopServer) => stopServer()));
 }
 
 /** Makes Ctrl-C, a closed terminal and `kill` end the servers before this process exits. */
@@ -34,19 +34,19 @@ export function startServer({ command, args, cwd, env, logPath, readyText, onLin
   });
   const log = createWriteStream(logPath);
 
-  async function stop() {
+  async function stopServer() {
     if (child.exitCode !== null || child.signalCode !== null) return;
     if (!child.killed) child.kill('SIGINT');
     await once(child, 'exit');
   }
-  stopCallbacks.add(stop);
+  stopCallbacks.add(stopServer);
 
   return new Promise((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
         log.write(`${line}\n`);
         onLine(line);
-        if (line.includes(readyText)) resolve(stop);
+        if (line.includes(readyText)) resolve(stopServer);
       });
     }
     child.on('error', ({ code }) => {

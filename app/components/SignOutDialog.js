@@ -14,9 +14,9 @@ export default function SignOutDialog({ isVisible, onClose }) {
   const { session } = useServices();
   const { waiting: count } = useOutbox().counts;
   const isOffline = useIsOffline();
-  const { run, isRunning, error } = useOnlineAction(session.signOut);
+  const { runAction, isRunning, error } = useOnlineAction(session.signOut);
 
-  const signOutAction = { isLoading: isRunning, onPress: run };
+  const signOutAction = { isLoading: isRunning, onPress: runAction };
   const warning = {
     tone: 'warning',
     icon: 'tray-alert',

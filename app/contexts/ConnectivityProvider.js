@@ -24,7 +24,7 @@ export default function ConnectivityProvider({ isFormOpen, children }) {
   async function checkConnection() {
     // The reported state can be wrong, so the outbox tries whatever it is.
     outbox.sendForCurrentUser();
-    await network.refresh();
+    await network.refreshState();
     if (network.getState() === false) showToast(t('outbox.offline.stillOffline'), 'warning');
   }
 

@@ -9,8 +9,8 @@ import { createUserStore } from '../store/user-store.js';
 
 function UserStoreProvider({ user, children }) {
   const services = useServices();
-  const [{ store, persistor, connect }] = useState(() => createUserStore(services, user));
-  useEffect(() => connect(), [connect]);
+  const [{ store, persistor, connectServices }] = useState(() => createUserStore(services, user));
+  useEffect(() => connectServices(), [connectServices]);
 
   return (
     <Provider store={store}>

@@ -13,7 +13,7 @@ export function useOnlineAction(action) {
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState(null);
 
-  async function run(input) {
+  async function runAction(input) {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsRunning(true);
@@ -21,7 +21,8 @@ export function useOnlineAction(action) {
     try {
       await action(input);
     } catch (actionError) {
-      if (isConnectionError(actionError.code)) showNoInternetDialog({ onRetry: () => run(input) });
+      if (isConnectionError(actionError.code))
+        showNoInternetDialog({ onRetry: () => runAction(input) });
       else setError(actionError);
     } finally {
       isLocked.current = false;
@@ -29,5 +30,5 @@ export function useOnlineAction(action) {
     }
   }
 
-  return { run, isRunning, error, clearError: () => setError(null) };
+  return { runAction, isRunning, error, clearError: () => setError(null) };
 }

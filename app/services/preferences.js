@@ -1,9 +1,7 @@
-import { FORMAT_VERSION } from '@pathchitra/functions/domain';
-
 import { ignoreError } from '../utils/ignore-error.js';
 import { createObservable } from '../utils/observable.js';
 
-const STORAGE_KEY = `preferences:v${FORMAT_VERSION}`;
+const STORAGE_KEY = 'preferences:v1';
 
 /**
  * Returns the phone's language and theme. They apply before sign-in, so they belong to no user.
@@ -19,7 +17,7 @@ export function createPreferences({ storage, systemLanguage }) {
     setState({ ...defaults, ...choices });
   }
 
-  async function load() {
+  async function loadChoices() {
     const storedChoices = storage.getItem(STORAGE_KEY).then(JSON.parse);
     applyChoices(await storedChoices.catch(() => null));
   }
@@ -32,7 +30,7 @@ export function createPreferences({ storage, systemLanguage }) {
   return {
     getState,
     subscribe,
-    load,
+    loadChoices,
     setLanguage: (language) => saveChoices({ language }),
     setThemeMode: (themeMode) => saveChoices({ themeMode }),
   };

@@ -1,4 +1,3 @@
-import { FORMAT_VERSION } from '@pathchitra/functions/domain';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { ignoreError } from '../utils/ignore-error.js';
@@ -13,7 +12,7 @@ function createPersistedReducer(storage, { id, claimsVersion }) {
   const configuration = {
     storage,
     keyPrefix: '',
-    key: `results:v${FORMAT_VERSION}:${id}`,
+    key: `results:v1:${id}`,
     whitelist: [savedResultsSlice.name],
     // Results that were read under earlier rights are dropped.
     version: claimsVersion,
@@ -26,7 +25,7 @@ function createPersistedReducer(storage, { id, claimsVersion }) {
 }
 
 /**
- * Returns the store of one signed-in user. `connect()` starts feeding it, and returns the function
+ * Returns the store of one signed-in user. `connectServices()` starts feeding it, and returns the function
  * that stops it. Saved results are erased at sign-out, so that the users of a shared phone cannot
  * fill the storage that their outboxes need.
  */
@@ -36,7 +35,7 @@ export function createUserStore(services, user) {
   const persistor = persistStore(store);
   const { onFocus, onOnline } = api.internalActions;
 
-  function connect() {
+  function connectServices() {
     const disconnectCallbacks = [
       connectOutbox({ store, services, uid: user.id }),
       appState.subscribe((isActive) => isActive && store.dispatch(onFocus())),
@@ -48,5 +47,5 @@ export function createUserStore(services, user) {
     };
   }
 
-  return { store, persistor, connect };
+  return { store, persistor, connectServices };
 }

@@ -16,9 +16,9 @@ export function createBrowserFiles() {
   return createKeyValueFiles({
     table: { get, set, keys, delete: del },
     uris: {
-      create: getObjectUrl,
-      read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
-      remove: (uri) => URL.revokeObjectURL(uri),
+      createUri: getObjectUrl,
+      readUri: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+      removeUri: (uri) => URL.revokeObjectURL(uri),
     },
   });
 }

@@ -5,5 +5,5 @@ export function createBrowserNetwork() {
   const { setState, ...network } = createNetworkState(navigator.onLine);
   window.addEventListener('online', () => setState(true));
   window.addEventListener('offline', () => setState(false));
-  return { ...network, refresh: async () => navigator.onLine };
+  return { ...network, refreshState: async () => navigator.onLine };
 }

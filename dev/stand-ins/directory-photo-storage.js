@@ -8,14 +8,14 @@ export function createDirectoryPhotoStorage(directory) {
 
   return {
     // A bucket replaces an object atomically; the rename does the same for a file.
-    async put(key, bytes) {
+    async putObject(key, bytes) {
       const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
       await mkdir(directory, { recursive: true });
       await writeFile(temporaryPath, bytes);
       await rename(temporaryPath, getFilePath(key));
     },
 
-    async get(key) {
+    async getObject(key) {
       try {
         return await readFile(getFilePath(key));
       } catch (error) {
@@ -24,9 +24,9 @@ export function createDirectoryPhotoStorage(directory) {
       }
     },
 
-    remove: (key) => rm(getFilePath(key), { force: true }),
+    removeObject: (key) => rm(getFilePath(key), { force: true }),
 
-    async list(prefix) {
+    async listKeys(prefix) {
       await mkdir(directory, { recursive: true });
       const keys = (await readdir(directory)).map(decodeURIComponent);
       return keys.filter((key) => key.startsWith(prefix));

@@ -1,6 +1,6 @@
 /**
  * Returns the `files` service on a key-value `table` (`get`, `set`, `delete`, `keys`).
- * `uris` (`create`, `read`, `remove`) handles the URIs that an image view or the camera uses.
+ * `uris` (`createUri`, `readUri`, `removeUri`) handles the URIs of image views and the camera.
  */
 export function createKeyValueFiles({ table, uris }) {
   function createFileStore(rootName) {
@@ -16,7 +16,7 @@ export function createKeyValueFiles({ table, uris }) {
     }
 
     return {
-      getUri: (path) => readFile(path, ({ content }) => uris.create(getKey(path), content)),
+      getUri: (path) => readFile(path, ({ content }) => uris.createUri(getKey(path), content)),
       getInfo: (path) =>
         readFile(path, ({ content, modifiedAtMs }) => ({
           byteCount: content.length,
@@ -26,11 +26,11 @@ export function createKeyValueFiles({ table, uris }) {
       readText: (path) => readFile(path, ({ content }) => content),
       writeBytes: writeFile,
       writeText: writeFile,
-      copyFromUri: async (sourceUri, path) => writeFile(path, await uris.read(sourceUri)),
-      remove: async (path) => table.delete(getKey(path)),
-      removeUri: async (uri) => uris.remove(uri),
+      copyFromUri: async (sourceUri, path) => writeFile(path, await uris.readUri(sourceUri)),
+      removePath: async (path) => table.delete(getKey(path)),
+      removeUri: async (uri) => uris.removeUri(uri),
 
-      async list(directoryPath) {
+      async listFileNames(directoryPath) {
         const prefix = `${getKey(directoryPath)}/`;
         const keys = [...(await table.keys())];
         return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));

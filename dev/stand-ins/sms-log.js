@@ -7,13 +7,13 @@ const LOG_PATH = path.join(DATA_DIRECTORY, 'sms.jsonl');
 
 /** Returns an SMS sender that prints each message and appends it to a file. */
 export function createLoggingSmsSender() {
-  async function send({ phone, message }) {
+  async function sendSms({ phone, message }) {
     console.log(`SMS to ${phone}: ${message.replaceAll('\n', ' ')}`);
     await mkdir(DATA_DIRECTORY, { recursive: true });
     await appendFile(LOG_PATH, `${JSON.stringify({ phone, message })}\n`);
   }
 
-  return { send };
+  return { sendSms };
 }
 
 /** Lists the login codes that were sent to `phone`, oldest first. */

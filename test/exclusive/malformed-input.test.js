@@ -170,7 +170,7 @@ describe('malformed input gets a coded error and stores nothing', () => {
     const bodies = listRandomInputs(fc.oneof(truncatedPhotos, fc.uint8Array()), 16);
 
     await assertOutcomes(bodies, send, PHOTO_REJECTION_CODES);
-    assert.deepEqual(await photoStorage.list(path), []);
+    assert.deepEqual(await photoStorage.listKeys(path), []);
     assert.equal(await requestPhoto(client, { method: 'GET', path }), 'not_found');
   });
 

@@ -55,13 +55,13 @@ describe('a phone of format version 1', () => {
   });
 
   it('opens signed in', async () => {
-    await phone.session.start();
+    await phone.session.ensureStarted();
     const { user } = PHONE_FIXTURE.storage['session:v1:profile'];
     assertIncludes(phone.session.getState(), { status: 'signedIn', user });
   });
 
   it('keeps its language and theme', async () => {
-    await phone.preferences.load();
+    await phone.preferences.loadChoices();
     assert.deepEqual(phone.preferences.getState(), { language: 'bn', themeMode: 'dark' });
   });
 
@@ -88,7 +88,7 @@ describe('a phone of format version 1', () => {
 
   it("opens the officer's schools without the server", async () => {
     const cache = phone.schoolCache.getUserCache('officer-1');
-    await cache.open(['savar']);
+    await cache.openAreas(['savar']);
     assertIncludes(cache.getState(), {
       schools: PHONE_FIXTURE.files['schools/officer-1/savar.schools.json'].content,
       recentSchoolIds: [school.id],

@@ -36,7 +36,7 @@ export async function loadServerFixture() {
   await auth.importUsers(
     Object.entries(claims).map(([uid, customClaims]) => ({ uid, customClaims })),
   );
-  for (const key of objectKeys) await photoStorage.put(key, await getTestPhoto());
+  for (const key of objectKeys) await photoStorage.putObject(key, await getTestPhoto());
 }
 
 /** Returns the app's services on a copy of the phone fixture. Firebase Auth has no user yet. */

@@ -18,7 +18,7 @@ function createHandlers(phone) {
   const context = {
     ...serverContext,
     clock,
-    smsSender: { send: async (sms) => messages.push(sms) },
+    smsSender: { sendSms: async (sms) => messages.push(sms) },
   };
   const getSentCode = (index = -1) => messages.at(index).message.match(/\d{6}/)[0];
 

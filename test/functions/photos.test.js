@@ -163,14 +163,17 @@ describe("a received report's photo", () => {
   it('is not replaced by an upload that began before the receipt', async () => {
     const racingReport = await prepareReport();
     const bytes = await createJpeg({ width: 100 });
-    await storePhoto(createRacingContext('put', racingReport), { ...racingReport.upload, bytes });
+    await storePhoto(createRacingContext('putObject', racingReport), {
+      ...racingReport.upload,
+      bytes,
+    });
     assert.equal(await getStoredWidth(racingReport), 640);
   });
 
   it('is not removed by a removal that began before the receipt', async () => {
     const racingReport = await prepareReport();
     await uploadPhoto(await createJpeg(), racingReport.photoKey);
-    await removePhoto(createRacingContext('remove', racingReport), racingReport.upload);
+    await removePhoto(createRacingContext('removeObject', racingReport), racingReport.upload);
     assert.equal(await getStoredWidth(racingReport), 640);
   });
 

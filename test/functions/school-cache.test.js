@@ -29,8 +29,8 @@ function createServices(client = firebase, files = createMemoryFiles()) {
 
 async function openCache({ schoolCache } = createServices()) {
   const cache = schoolCache.getUserCache(officer.id);
-  await cache.open(officer.areaIds);
-  await cache.refresh();
+  await cache.openAreas(officer.areaIds);
+  await cache.refreshSchools();
   return cache;
 }
 
@@ -74,7 +74,7 @@ describe('school cache', () => {
     const cache = await openCache(services);
     await updateSchool(serverContext, null, { schoolId: school.id, mmcCount: 7 });
     const fetchChanges = t.mock.method(services.schools, 'fetchSchoolChanges');
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.deepEqual(await listDownloadedIds(fetchChanges), [school.id]);
     assert.equal((await cache.findByEiin(school.eiin)).mmcCount, 7);
   });
@@ -86,7 +86,7 @@ describe('school cache', () => {
     const cache = await openCache(services);
     await sendClassReport({ teacher, school });
     const fetchChanges = t.mock.method(services.schools, 'fetchActivityChanges');
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.equal(cache.getState().error, null);
     assert.deepEqual(await listDownloadedIds(fetchChanges), []);
   });
@@ -96,7 +96,7 @@ describe('school cache', () => {
     const files = createMemoryFiles();
     const cache = await openCache(createServices(firebase, files));
     await sendVisitReport({ officer, school });
-    await cache.refresh();
+    await cache.refreshSchools();
 
     const offlineCache = await openCache(createServices(await createOfflineClient(), files));
     const findings = await offlineCache.loadLastVisit(await offlineCache.findByEiin(school.eiin));
@@ -108,7 +108,7 @@ describe('school cache', () => {
     const cache = await openCache();
     const expectedCount = cache.getState().schools.length - 1;
     await updateSchool(serverContext, null, { schoolId: school.id, areaId: otherAreas.upazila.id });
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.equal(await cache.findByEiin(school.eiin), null);
     assert.equal(cache.getState().schools.length, expectedCount);
   });
@@ -117,7 +117,7 @@ describe('school cache', () => {
     const school = await createSchool(areas.upazila);
     const cache = await openCache();
     await setSchoolClosed(serverContext, null, { schoolId: school.id, isClosed: true });
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.ok((await cache.findByEiin(school.eiin)).closedAtMs > 0);
   });
 

@@ -146,7 +146,7 @@ describe('an open session', () => {
     const { diagnostics } = await signInOnNewPhone(teacher);
     const permissions = { camera: 'granted', location: 'approximate' };
     const queueCounts = { draft: 1, queued: 2, needsAttention: 0 };
-    await diagnostics.send({
+    await diagnostics.sendDiagnostics({
       user: teacher,
       permissions: { ...permissions, lat: 23.8 },
       queueCounts,

@@ -108,8 +108,8 @@ describe('the clean-up of uploads', () => {
 
   it('keeps a report that is received while it runs', async () => {
     const report = await createUnreceivedReport();
-    const submitAndPut = (...args) => report.submit().then(() => photoStorage.put(...args));
-    await removeAbandonedUploads(createContext(EXPIRED_AT_MS, { put: submitAndPut }));
+    const submitAndPut = (...args) => report.submit().then(() => photoStorage.putObject(...args));
+    await removeAbandonedUploads(createContext(EXPIRED_AT_MS, { putObject: submitAndPut }));
     await removeOrphanedPhotos(createContext(Date.now()));
     assert.deepEqual(await report.listStoredCollections(), ['photoUploads', 'classReports']);
     assert.ok(await report.hasPhoto());
@@ -141,45 +141,45 @@ describe('the clean-up of uploads', () => {
 
   async function interruptUpload() {
     let storedImageCount = 0;
-    const put = async (key, object) => {
-      await photoStorage.put(key, object);
+    const putObject = async (key, object) => {
+      await photoStorage.putObject(key, object);
       if (key.endsWith('.jpg')) storedImageCount += 1;
       if (storedImageCount === PHOTO_SIZES.length) await failRequest();
     };
-    await assert.rejects(prepareReport().uploadPhoto({ put }), /interrupted/);
+    await assert.rejects(prepareReport().uploadPhoto({ putObject }), /interrupted/);
   }
 
   it('deletes the objects of an upload that was interrupted before its marker', async () => {
     await interruptUpload();
     await removeOrphanedPhotos(createContext(EXPIRED_AT_MS));
-    assert.deepEqual(await photoStorage.list(''), []);
+    assert.deepEqual(await photoStorage.listKeys(''), []);
   });
 
   it('keeps the objects of an upload that may still be in progress', async () => {
     await interruptUpload();
     await removeOrphanedPhotos(createContext(UPLOADED_AT_MS + JOURNAL_RETENTION_MS));
-    assert.notDeepEqual(await photoStorage.list(teacher.id), []);
+    assert.notDeepEqual(await photoStorage.listKeys(teacher.id), []);
   });
 
   it('keeps the objects of an upload that was interrupted after its marker', async () => {
     const report = prepareReport();
-    await assert.rejects(report.uploadPhoto({ remove: failRequest }), /interrupted/);
+    await assert.rejects(report.uploadPhoto({ removeObject: failRequest }), /interrupted/);
     await removeOrphanedPhotos(createContext(EXPIRED_AT_MS));
     assert.ok(await report.hasPhoto());
   });
 
   it('deletes the objects of a removal that was interrupted after its marker', async () => {
     const { upload } = await createUnreceivedReport();
-    const failingContext = createContext(UPLOADED_AT_MS, { remove: failRequest });
+    const failingContext = createContext(UPLOADED_AT_MS, { removeObject: failRequest });
     await assert.rejects(removePhoto(failingContext, upload), /interrupted/);
     await removeOrphanedPhotos(createContext(EXPIRED_AT_MS));
-    assert.deepEqual(await photoStorage.list(''), []);
+    assert.deepEqual(await photoStorage.listKeys(''), []);
   });
 
   it('leaves no abandoned or orphaned object after one scheduled run', async () => {
     await createUnreceivedReport();
     await interruptUpload();
     await createPhotoFunctions(createContext(EXPIRED_AT_MS)).cleanUpUploads.run();
-    assert.deepEqual(await photoStorage.list(''), []);
+    assert.deepEqual(await photoStorage.listKeys(''), []);
   });
 });

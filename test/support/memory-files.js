@@ -7,6 +7,6 @@ export function createMemoryFiles({
 } = {}) {
   return createKeyValueFiles({
     table,
-    uris: { create: (key) => `file:///${key}`, read: () => photoBytes, remove: () => {} },
+    uris: { createUri: (key) => `file:///${key}`, readUri: () => photoBytes, removeUri: () => {} },
   });
 }

@@ -75,7 +75,7 @@ function spawnServer(dataDirectory) {
 // SeaweedFS creates the bucket on an administrator's first write.
 function waitUntilWritable() {
   const storage = createTestS3Storage({ endpoint: STORAGE_SERVER_URL });
-  return waitUntil(() => storage.put('ready', Buffer.from('ready')), { timeoutMs: 120_000 });
+  return waitUntil(() => storage.putObject('ready', Buffer.from('ready')), { timeoutMs: 120_000 });
 }
 
 async function serveDirectory(dataDirectory, task) {

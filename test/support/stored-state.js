@@ -15,7 +15,7 @@ async function fetchStoredState() {
   const [documents, { users }, objectKeys] = await Promise.all([
     fetchAllDocuments(),
     auth.listUsers(),
-    photoStorage.list(''),
+    photoStorage.listKeys(''),
   ]);
   return {
     documents: documents.map(({ ref, updateTime }) => `${ref.path} ${updateTime.valueOf()}`),

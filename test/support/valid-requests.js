@@ -50,7 +50,7 @@ export async function prepareSubmission({ kind, author, school }) {
 async function prepareLoginCode({ district }) {
   const { phone } = await createUser({ role: 'officer', areaIds: [district.id] });
   const messages = [];
-  const smsSender = { send: async ({ message }) => messages.push(message) };
+  const smsSender = { sendSms: async ({ message }) => messages.push(message) };
   await issueLoginCode({ ...serverContext, smsSender }, { phone });
   return { phone, code: messages[0].match(/\d{6}/)[0] };
 }

@@ -28,7 +28,7 @@ describe('build settings', () => {
 describe('preferences', () => {
   async function loadPreferences(storage, systemLanguage) {
     const preferences = createPreferences({ storage, systemLanguage });
-    await preferences.load();
+    await preferences.loadChoices();
     return preferences;
   }
 

@@ -30,38 +30,38 @@ function definePhotoStorageContract(storage) {
 
   it('returns the bytes of the largest photo unchanged', async () => {
     const bytes = randomBytes(PHOTO_LIMITS.maxBytes);
-    await storage.put(key, bytes);
-    assert.ok((await storage.get(key)).equals(bytes));
+    await storage.putObject(key, bytes);
+    assert.ok((await storage.getObject(key)).equals(bytes));
   });
 
   it('returns null for an unknown key', async () => {
-    assert.equal(await storage.get(key), null);
+    assert.equal(await storage.getObject(key), null);
   });
 
   it('replaces the object of a key', async () => {
-    await storage.put(key, Buffer.from('earlier photo'));
-    await storage.put(key, BYTES);
-    assert.deepEqual(await storage.get(key), BYTES);
+    await storage.putObject(key, Buffer.from('earlier photo'));
+    await storage.putObject(key, BYTES);
+    assert.deepEqual(await storage.getObject(key), BYTES);
   });
 
   it('has no object after remove', async () => {
-    await storage.put(key, BYTES);
-    await storage.remove(key);
-    assert.equal(await storage.get(key), null);
+    await storage.putObject(key, BYTES);
+    await storage.removeObject(key);
+    assert.equal(await storage.getObject(key), null);
   });
 
   it('removes an unknown key without an error', async () => {
-    await assert.doesNotReject(storage.remove(key));
+    await assert.doesNotReject(storage.removeObject(key));
   });
 
   it('lists only the keys of a prefix', async () => {
-    await storage.put(key, BYTES);
-    await storage.put(`other-${key}`, BYTES);
-    assert.deepEqual(await storage.list(prefix), [key]);
+    await storage.putObject(key, BYTES);
+    await storage.putObject(`other-${key}`, BYTES);
+    assert.deepEqual(await storage.listKeys(prefix), [key]);
   });
 
   it('lists nothing for an unused prefix', async () => {
-    assert.deepEqual(await storage.list(prefix), []);
+    assert.deepEqual(await storage.listKeys(prefix), []);
   });
 }
 
@@ -78,18 +78,18 @@ describe('the S3 photo storage on a real server', { skip }, () => {
   it('lists more keys than fit one page', async () => {
     const prefix = `${randomUUID()}/`;
     const keys = Array.from({ length: S3_PAGE_SIZE + 1 }, (_, index) => `${prefix}${index}`);
-    await pMap(keys, (key) => storage.put(key, BYTES), { concurrency: 16 });
-    assert.deepEqual(new Set(await storage.list(prefix)), new Set(keys));
+    await pMap(keys, (key) => storage.putObject(key, BYTES), { concurrency: 16 });
+    assert.deepEqual(new Set(await storage.listKeys(prefix)), new Set(keys));
   });
 
   it('does not report a wrong secret as a missing photo', async () => {
     const misconfiguredStorage = createTestS3Storage({ endpoint, secretAccessKey: 'wrong' });
-    await assert.rejects(misconfiguredStorage.get('key'), { name: 'SignatureDoesNotMatch' });
+    await assert.rejects(misconfiguredStorage.getObject('key'), { name: 'SignatureDoesNotMatch' });
   });
 
   it('does not report a wrong bucket as a missing photo', async () => {
     const misconfiguredStorage = createTestS3Storage({ endpoint, bucket: 'unknown-bucket' });
-    await assert.rejects(misconfiguredStorage.get('key'), { name: 'NoSuchBucket' });
+    await assert.rejects(misconfiguredStorage.getObject('key'), { name: 'NoSuchBucket' });
   });
 });
 
@@ -101,14 +101,14 @@ describe('the S3 photo storage', { timeout: 60_000 }, () => {
 
   it('times out when the server never replies', async (t) => {
     const storage = await connectToServer(t, () => {}, 200);
-    await assert.rejects(storage.put('key', BYTES), { name: 'AbortError' });
+    await assert.rejects(storage.putObject('key', BYTES), { name: 'AbortError' });
   });
 
   it('times out when a download stalls', async (t) => {
     const sendPartialBody = (request, response) =>
       response.writeHead(200, { 'Content-Length': BYTES.length + 1 }).write(BYTES);
     const storage = await connectToServer(t, sendPartialBody, 200);
-    await assert.rejects(storage.get('key'), /aborted/);
+    await assert.rejects(storage.getObject('key'), /aborted/);
   });
 
   it('retries a request that the server could not serve', async (t) => {
@@ -116,7 +116,7 @@ describe('the S3 photo storage', { timeout: 60_000 }, () => {
     const storage = await connectToServer(t, (request, response) =>
       response.writeHead(statuses.shift()).end(),
     );
-    await storage.put('key', BYTES);
+    await storage.putObject('key', BYTES);
     assert.deepEqual(statuses, []);
   });
 
@@ -133,7 +133,7 @@ describe('the S3 photo storage', { timeout: 60_000 }, () => {
       PHOTO_STORAGE_ACCESS_KEY_ID: 'key-id',
       PHOTO_STORAGE_SECRET_ACCESS_KEY: 'secret',
     });
-    await createPhotoServices().photoStorage.put('key', BYTES);
+    await createPhotoServices().photoStorage.putObject('key', BYTES);
     assert.match(receivedRequest.url, /^\/photos\/key\b/);
     assert.match(receivedRequest.headers.authorization, /Credential=key-id\/\d+\/dhaka-1\//);
   });
@@ -144,7 +144,7 @@ describe('the S3 photo storage', { timeout: 60_000 }, () => {
       headerNames = Object.keys(request.headers);
       response.end();
     });
-    await storage.put('key', BYTES);
+    await storage.putObject('key', BYTES);
     assert.doesNotMatch(headerNames.join(), /checksum/);
   });
 });

@@ -12,7 +12,7 @@ import { useOnlineAction } from '../useOnlineAction.js';
 export function useAccountForm({ schema, defaultValues, onSubmit, fieldsByErrorCode = {} }) {
   const getErrorMessage = useErrorMessage();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { run, isRunning, error, clearError } = useOnlineAction(onSubmit);
+  const { runAction, isRunning, error, clearError } = useOnlineAction(onSubmit);
   const rejectedFieldName = fieldsByErrorCode[error?.code];
 
   function getFieldProps(name) {
@@ -23,7 +23,7 @@ export function useAccountForm({ schema, defaultValues, onSubmit, fieldsByErrorC
   return {
     form,
     getFieldProps,
-    submit: form.handleSubmit(run),
+    submitForm: form.handleSubmit(runAction),
     isSubmitting: isRunning,
     error: rejectedFieldName ? null : error,
     clearError,

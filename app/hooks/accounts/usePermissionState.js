@@ -18,5 +18,8 @@ export function usePermissionState(deviceName) {
     return appState.subscribe((isActive) => isActive && checkPermission());
   }, [appState, device]);
 
-  return { state, request: () => device.requestPermission().catch(toUndetermined).then(setState) };
+  return {
+    state,
+    requestPermission: () => device.requestPermission().catch(toUndetermined).then(setState),
+  };
 }

@@ -15,6 +15,6 @@ export function useSendDiagnostics(permissions) {
   return (problemCode) => {
     const itemErrorCodes = items.map((item) => item.lastError);
     const errorCodes = [problemCode, ...itemErrorCodes, ...recentErrorCodes].filter(Boolean);
-    return diagnostics.send({ user, permissions, queueCounts: counts, errorCodes });
+    return diagnostics.sendDiagnostics({ user, permissions, queueCounts: counts, errorCodes });
   };
 }

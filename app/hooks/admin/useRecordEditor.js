@@ -8,18 +8,18 @@ import { useDiscardGuard } from '../useDiscardGuard.js';
 import { useOnlineAction } from '../useOnlineAction.js';
 
 /**
- * Runs a form that is saved on the server. `save(values)` returns the promise of an RTK mutation.
+ * Runs a form that is saved on the server. `saveValues` returns the promise of an RTK mutation.
  * After a success it calls `onSaved(reply)`, which by default goes back; after a failure the form
  * stays as typed. A value that is already in use is reported at its field, with `errorValues`.
  */
-export function useRecordEditor({ schema, defaultValues, save, successMessage, onSaved }) {
+export function useRecordEditor({ schema, defaultValues, saveValues, successMessage, onSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const guard = useDiscardGuard(form.formState.isDirty);
 
-  async function saveValues(values) {
-    const { data, error } = await save(values);
+  async function saveAndLeave(values) {
+    const { data, error } = await saveValues(values);
     const field = error?.details.field;
     if (field) form.setError(field, { message: `errors.${error.code}` }, { shouldFocus: true });
     if (error) throw error;
@@ -37,12 +37,12 @@ export function useRecordEditor({ schema, defaultValues, save, successMessage, o
     showToast(t('admin.validation.summary'), 'warning');
   }
 
-  const action = useOnlineAction(saveValues);
+  const action = useOnlineAction(saveAndLeave);
   const errorValues = action.error?.details;
   return {
     form,
     guard,
-    submit: form.handleSubmit(action.run, reportInvalidFields),
+    submitForm: form.handleSubmit(action.runAction, reportInvalidFields),
     isSaving: action.isRunning,
     error: errorValues?.field ? null : action.error,
     errorValues,

@@ -34,7 +34,7 @@ export function useShareMonthlyReport({ scope, period, level }, { language, titl
     return lastResultRef.current.report;
   }
 
-  const { run, isRunning, error } = useOnlineAction(async (format) => {
+  const { runAction, isRunning, error } = useOnlineAction(async (format) => {
     setLastFormat(format);
     const report = await loadReport();
     // A slow download must not open the share sheet over whatever the user has opened since.
@@ -53,5 +53,5 @@ export function useShareMonthlyReport({ scope, period, level }, { language, titl
     }
   });
 
-  return { shareReport: run, runningFormat: isRunning ? lastFormat : null, error };
+  return { shareReport: runAction, runningFormat: isRunning ? lastFormat : null, error };
 }

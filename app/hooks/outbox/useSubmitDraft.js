@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useServices } from '../useServices.js';
 import { useUserOutbox } from './useUserOutbox.js';
 
-/** Returns `submit(fields)`, which queues a draft and opens its confirmation. On `error` the form stays. */
+/** Returns `submitFields(fields)`, which queues a draft and opens its confirmation. On `error` the form stays. */
 export function useSubmitDraft(itemId) {
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -13,7 +13,7 @@ export function useSubmitDraft(itemId) {
   // A second tap can arrive before the render that disables the button.
   const isSubmittingRef = useRef(false);
 
-  async function submit(fields) {
+  async function submitFields(fields) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     setState({ isSubmitting: true, error: null });
@@ -33,5 +33,5 @@ export function useSubmitDraft(itemId) {
     });
   }
 
-  return { submit, ...state };
+  return { submitFields, ...state };
 }

@@ -38,7 +38,7 @@ export function useAssignedSchools() {
 
   async function refetch() {
     setIsRefreshing(true);
-    await cache.refresh();
+    await cache.refreshSchools();
     setIsRefreshing(false);
   }
 

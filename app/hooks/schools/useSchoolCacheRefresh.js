@@ -16,9 +16,12 @@ export function useSchoolCacheRefresh() {
   const sentCount = useOutbox().sentItems.length;
 
   useEffect(() => {
-    cache.open(areaIds).then(cache.refresh);
+    cache.openAreas(areaIds).then(cache.refreshSchools);
   }, [cache, areaIds, sentCount]);
 
-  useEffect(() => network.subscribeToReconnect(cache.refresh), [network, cache]);
-  useEffect(() => appState.subscribe((isActive) => isActive && cache.refresh()), [appState, cache]);
+  useEffect(() => network.subscribeToReconnect(cache.refreshSchools), [network, cache]);
+  useEffect(
+    () => appState.subscribe((isActive) => isActive && cache.refreshSchools()),
+    [appState, cache],
+  );
 }

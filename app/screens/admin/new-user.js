@@ -32,7 +32,7 @@ export default function NewUserScreen({ navigation, route }) {
   const editor = useRecordEditor({
     schema: newUserSchema,
     defaultValues: { ...BLANK_VALUES, schoolId: school?.id ?? null },
-    save: (values) => createUser({ userId, ...values }),
+    saveValues: (values) => createUser({ userId, ...values }),
     successMessage: t('admin.users.created'),
     onSaved: () => navigation.replace('UserRecord', { userId }),
   });
@@ -50,7 +50,7 @@ export default function NewUserScreen({ navigation, route }) {
         hint={t('admin.users.passwordHint')}
         autoComplete="off"
         enterKeyHint="done"
-        onSubmitEditing={editor.submit}
+        onSubmitEditing={editor.submitForm}
       />
     </EditorScreen>
   );

@@ -19,7 +19,7 @@ export default function PasswordResetScreen({ route }) {
   const editor = useRecordEditor({
     schema: formSchema,
     defaultValues: { password: '' },
-    save: ({ password }) => resetUserPassword({ userId: user.id, password }),
+    saveValues: ({ password }) => resetUserPassword({ userId: user.id, password }),
     successMessage: t('admin.users.passwordWasReset'),
   });
 
@@ -38,7 +38,7 @@ export default function PasswordResetScreen({ route }) {
         hint={t('admin.users.passwordLength', { min: MIN_PASSWORD_LENGTH })}
         autoComplete="off"
         enterKeyHint="done"
-        onSubmitEditing={editor.submit}
+        onSubmitEditing={editor.submitForm}
       />
       <Notice message={t('admin.users.resetHint', { name: user.name })} />
       {Boolean(user.phone) && (

@@ -44,7 +44,7 @@ export default function SchoolFormScreen({ navigation, route }) {
   const editor = useRecordEditor({
     schema: schoolSchema,
     defaultValues: getDefaultValues(school ?? { areaId }, formatDigits),
-    save: school ? saveChanges : createSchool,
+    saveValues: school ? saveChanges : createSchool,
     successMessage: t('admin.schools.saved'),
     onSaved: school ? undefined : openNewSchool,
   });

@@ -19,7 +19,7 @@ export default function UpazilaFormScreen({ route }) {
   const editor = useRecordEditor({
     schema: areaNamesSchema,
     defaultValues: { name: upazila?.name ?? '', nameBn: upazila?.nameBn ?? '' },
-    save: (names) =>
+    saveValues: (names) =>
       upazila
         ? renameUpazila({ areaId: upazila.id, ...names })
         : createUpazila({ districtId, ...names }),

@@ -21,7 +21,7 @@ export default function UserProfileScreen({ route }) {
       phone: user.phone ? formatPhone(user.phone) : '',
       username: user.username ?? '',
     },
-    save: (values) => updateUser({ userId: user.id, ...pickChangedFields(user, values) }),
+    saveValues: (values) => updateUser({ userId: user.id, ...pickChangedFields(user, values) }),
     successMessage: t('admin.users.saved'),
   });
 

@@ -21,7 +21,7 @@ export default function UserTransferScreen({ route }) {
   const editor = useRecordEditor({
     schema: assignmentSchema,
     defaultValues: { role: user.role, schoolId: user.schoolId, areaIds: user.areaIds },
-    save: (assignment) => updateUser({ userId: user.id, ...assignment }),
+    saveValues: (assignment) => updateUser({ userId: user.id, ...assignment }),
     successMessage: t('admin.users.transferred'),
   });
 

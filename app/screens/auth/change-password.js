@@ -23,7 +23,7 @@ export default function ChangePassword({ navigation }) {
   const { t } = useTranslation();
   const { account } = useServices();
   const { name, phone } = useCurrentUser();
-  const { form, getFieldProps, submit, isSubmitting, error } = useAccountForm({
+  const { form, getFieldProps, submitForm, isSubmitting, error } = useAccountForm({
     schema,
     defaultValues: { currentPassword: '', newPassword: '' },
     fieldsByErrorCode: { incorrect_password: 'currentPassword', weak_password: 'newPassword' },
@@ -39,7 +39,7 @@ export default function ChangePassword({ navigation }) {
   const guard = useDiscardGuard(form.formState.isDirty && isFocused);
 
   const footer = (
-    <Button label={t('accounts.password.save')} isLoading={isSubmitting} onPress={submit} />
+    <Button label={t('accounts.password.save')} isLoading={isSubmitting} onPress={submitForm} />
   );
   return (
     <Screen title={t('accounts.password.change')} subtitle={name} footer={footer}>
@@ -51,7 +51,11 @@ export default function ChangePassword({ navigation }) {
 
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <FormField {...getFieldProps('newPassword')} as={NewPasswordField} onSubmitEditing={submit} />
+      <FormField
+        {...getFieldProps('newPassword')}
+        as={NewPasswordField}
+        onSubmitEditing={submitForm}
+      />
       <ErrorNotice error={error} />
       {phone && (
         <Notice

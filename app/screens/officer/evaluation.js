@@ -35,7 +35,7 @@ export default function Evaluation({ route }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getName } = useFormatter();
-  const { submit, isSubmitting, error } = useSubmitDraft(itemId);
+  const { submitFields, isSubmitting, error } = useSubmitDraft(itemId);
   const { item, form } = useDraftForm({
     itemId,
     schema: evaluationFieldsSchema,
@@ -57,7 +57,7 @@ export default function Evaluation({ route }) {
   // The draft holds the previous step as it was typed, so it is parsed here.
   function submitVisit(evaluation) {
     const { success, data } = createVisitFieldsSchema(item.school.mmcCount).safeParse(item.fields);
-    if (success) submit({ ...data, evaluation });
+    if (success) submitFields({ ...data, evaluation });
     else navigation.popTo('VisitReport', { itemId });
   }
 

@@ -46,7 +46,7 @@ export default function VisitReport({ route }) {
   const mmcCount = useOutboxItem(itemId)?.school.mmcCount ?? 0;
   const schema = createVisitFieldsSchema(mmcCount);
   const { item, form } = useDraftForm({ itemId, schema, defaultValues: DEFAULT_VALUES });
-  const { submit, isSubmitting, error } = useSubmitDraft(itemId);
+  const { submitFields, isSubmitting, error } = useSubmitDraft(itemId);
   const { control, handleSubmit, trigger } = form;
   const classInProgress = useWatch({ control, name: 'classInProgress' });
   const scrollRef = useRef(null);
@@ -57,7 +57,7 @@ export default function VisitReport({ route }) {
   // The scores are dropped only on submit, so that a mistaken tap on "No class" loses nothing.
   function completeStep(fields) {
     if (fields.classInProgress) navigation.navigate('Evaluation', { itemId });
-    else submit({ ...fields, evaluation: null });
+    else submitFields({ ...fields, evaluation: null });
   }
 
   function showFirstError(errors) {

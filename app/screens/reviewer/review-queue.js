@@ -77,7 +77,7 @@ export default function ReviewQueue({ navigation }) {
         icon="check-all"
         label={t('review.grid.accept', { count: selectedCount })}
         isLoading={acceptance.isRunning}
-        onPress={acceptance.run}
+        onPress={acceptance.runAction}
       />
     </>
   );

@@ -43,7 +43,7 @@ export default function ClassDetails({ navigation, route }) {
     schema: classFieldsSchema,
     defaultValues: DEFAULT_VALUES,
   });
-  const { submit, isSubmitting, error } = useSubmitDraft(itemId);
+  const { submitFields, isSubmitting, error } = useSubmitDraft(itemId);
   const { control, formState, handleSubmit, setValue } = form;
   const [grade, subject] = useWatch({ control, name: ['grade', 'subject'] });
   if (!item) return null;
@@ -81,7 +81,7 @@ export default function ClassDetails({ navigation, route }) {
         icon="send"
         label={t('common.submit')}
         isLoading={isSubmitting}
-        onPress={handleSubmit((fields) => submit(fields))}
+        onPress={handleSubmit((fields) => submitFields(fields))}
       />
     </>
   );

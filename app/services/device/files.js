@@ -38,10 +38,10 @@ function createFileStore(rootDirectory) {
     writeBytes: writeFile,
     writeText: writeFile,
     copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(prepareFile(path)),
-    remove: async (path) => removeFile(new File(rootDirectory, path)),
+    removePath: async (path) => removeFile(new File(rootDirectory, path)),
     removeUri: async (uri) => removeFile(new File(uri)),
 
-    async list(directoryPath) {
+    async listFileNames(directoryPath) {
       const directory = new Directory(rootDirectory, directoryPath);
       const names = directory.exists ? directory.list().map((entry) => entry.name) : [];
       return names.filter((name) => !name.endsWith(TEMPORARY_SUFFIX));

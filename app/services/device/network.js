@@ -9,10 +9,10 @@ export function createNetwork() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => setState(isConnected));
 
-  async function refresh() {
+  async function refreshState() {
     const { isConnected } = await NetInfo.refresh();
     return isConnected;
   }
 
-  return { ...network, refresh };
+  return { ...network, refreshState };
 }

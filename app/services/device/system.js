@@ -34,6 +34,6 @@ export function createSystemDevices() {
     network: createNetwork(),
     storage: AsyncStorage,
     systemLanguage: getLocales()[0].languageCode,
-    systemSettings: { open: () => openSettings() },
+    openSystemSettings: () => openSettings(),
   };
 }

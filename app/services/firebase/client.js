@@ -22,10 +22,21 @@ export function createFirebaseClient({ app, persistence, functionsUrl }) {
   const db = initializeFirestore(app, { localCache });
   const functions = getFunctions(app, FUNCTIONS_REGION);
 
-  async function readIdToken() {
-    await auth.authStateReady();
-    if (!auth.currentUser) throw new CodedError('unauthenticated', 'Firebase Auth has no user.');
-    return auth.currentUser.getIdToken();
+  /** Resolves to Firebase Auth's user, or to null, once Auth has restored its session. */
+  async function findAuthUser() {
+    await runRequest(auth.authStateReady());
+    return auth.currentUser;
+  }
+
+  async function requireAuthUser() {
+    const authUser = await findAuthUser();
+    if (!authUser) throw new CodedError('unauthenticated', 'Firebase Auth has no user.');
+    return authUser;
+  }
+
+  async function getIdToken() {
+    const authUser = await requireAuthUser();
+    return runRequest(authUser.getIdToken());
   }
 
   async function callFunction(name, data, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
@@ -45,7 +56,9 @@ export function createFirebaseClient({ app, persistence, functionsUrl }) {
     auth,
     db,
     functionsUrl,
-    getIdToken: () => runRequest(readIdToken()),
+    findAuthUser,
+    requireAuthUser,
+    getIdToken,
     callFunction,
     resetConnection,
   };

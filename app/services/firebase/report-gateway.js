@@ -6,7 +6,7 @@ import { runRequest } from './requests.js';
 const MERGE = { merge: true };
 
 /** Returns the Firebase requests of the outbox. Each has a timeout and throws a CodedError. */
-export function createReportGateway({ auth, db, callFunction }) {
+export function createReportGateway({ db, findAuthUser, callFunction }) {
   async function commitDocuments(documents) {
     if (documents.length === 1) return setDoc(doc(db, documents[0].path), documents[0].data, MERGE);
 
@@ -16,13 +16,11 @@ export function createReportGateway({ auth, db, callFunction }) {
   }
 
   return {
-    async getSignedInUid() {
-      await runRequest(auth.authStateReady());
-      return auth.currentUser?.uid ?? null;
-    },
+    getSignedInUid: async () => (await findAuthUser())?.uid ?? null,
 
     async refreshIdToken() {
-      if (auth.currentUser) await runRequest(auth.currentUser.getIdToken(true));
+      const authUser = await findAuthUser();
+      if (authUser) await runRequest(authUser.getIdToken(true));
     },
 
     writeDocuments: (documents) => runRequest(commitDocuments(documents)),

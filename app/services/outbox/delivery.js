@@ -66,7 +66,7 @@ export function createDelivery({
     await Promise.allSettled([sentHistory.addItem(item), cachePhoto(item)]);
     await store
       .removeRecord(item.id)
-      .then(() => files.remove(item.photoPath))
+      .then(() => files.removePath(item.photoPath))
       .catch(ignoreError);
   }
 

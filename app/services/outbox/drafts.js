@@ -34,7 +34,7 @@ export function createDrafts({ uid, store, sentHistory, files, createId }) {
       await runStorageOperation(() => files.copyFromUri(photoUri, draft.photoPath));
       await store.writeRecord(draft);
     } catch (error) {
-      await files.remove(draft.photoPath).catch(ignoreError);
+      await files.removePath(draft.photoPath).catch(ignoreError);
       throw error;
     }
     // The source is removed last, so that the user can free space and save the same photo again.
@@ -88,13 +88,13 @@ export function createDrafts({ uid, store, sentHistory, files, createId }) {
     }
     await store.removeRecord(id);
     store.publishRemoval(id);
-    await files.remove(getPhotoPath(id)).catch(ignoreError);
+    await files.removePath(getPhotoPath(id)).catch(ignoreError);
   }
 
   function serializeOperation(operation) {
     return (...parameters) =>
       runExclusively(async () => {
-        await store.load();
+        await store.loadItems();
         return operation(...parameters);
       });
   }

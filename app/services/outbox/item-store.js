@@ -35,7 +35,7 @@ export function createItemStore({ storage, uid }) {
   }
 
   /** Reads the stored items once. After a failure, the next call reads again. */
-  function load() {
+  function loadItems() {
     loadPromise ??= runStorageOperation(readItems).catch((error) => {
       loadPromise = null;
       updateState({ loadStatus: 'failed' });
@@ -54,7 +54,7 @@ export function createItemStore({ storage, uid }) {
   }
 
   return {
-    load,
+    loadItems,
     publishItem,
     getState,
     subscribe,

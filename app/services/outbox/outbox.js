@@ -13,7 +13,7 @@ export function createOutbox(dependencies) {
 
   /** Sends the signed-in user's queue. It starts the session, since a background task mounts no view. */
   async function sendForCurrentUser() {
-    await session.start();
+    await session.ensureStarted();
     const { status, user } = session.getState();
     if (status === 'signedIn') await getUserOutbox(user.id).sendNow();
   }

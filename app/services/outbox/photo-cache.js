@@ -15,14 +15,14 @@ export function createPhotoCache({ cacheFiles, mediaStore, maxBytes = MAX_BYTES 
   const runExclusively = createMutex();
 
   async function evictOldestFiles(directory, retainedByteLimit) {
-    const paths = (await cacheFiles.list(directory)).map((name) => `${directory}/${name}`);
+    const paths = (await cacheFiles.listFileNames(directory)).map((name) => `${directory}/${name}`);
     const entries = await Promise.all(
       paths.map(async (path) => ({ path, byteCount: 0, ...(await cacheFiles.getInfo(path)) })),
     );
     let usedBytes = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
     for (const entry of entries.sort((a, b) => a.modifiedAtMs - b.modifiedAtMs)) {
       if (usedBytes <= retainedByteLimit) break;
-      await cacheFiles.remove(entry.path);
+      await cacheFiles.removePath(entry.path);
       usedBytes -= entry.byteCount;
     }
     return usedBytes;

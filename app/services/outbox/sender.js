@@ -92,7 +92,7 @@ export function createSender({ store, delivery, network, clock, isOwnerSignedIn 
   /** Tries every queued item at once, whatever its schedule or the network state. Never rejects. */
   async function sendNow() {
     try {
-      await store.load();
+      await store.loadItems();
     } catch {
       setTimer(sendNow, getRetryDelayMs(1));
       return;

@@ -23,7 +23,7 @@ export async function refreshAreaSchools({ schoolsService, store, areaId }) {
   if (changes.items.length > 0) {
     store.putSchools(changes.items);
     store.updateProgress(areaId, { schoolCursor: changes.cursor });
-    await store.save();
+    await store.saveSchools();
   }
   if (changes.error) throw changes.error;
   await removeMovedSchools({ schoolsService, store, areaId });
@@ -38,7 +38,7 @@ export async function refreshAreaVisits({ schoolsService, store, areaId }) {
   if (store.getProgress(areaId).activityCursor === activityCursor) {
     store.updateProgress(areaId, { activityCursor: changes.cursor });
   }
-  await store.save();
+  await store.saveSchools();
   if (changes.error) throw changes.error;
 }
 

@@ -14,7 +14,7 @@ export function createCacheFiles({ files, uid }) {
 
   return {
     /** Resolves to a file's content, or to null if it is missing, unreadable or of another version. */
-    async read(name) {
+    async readFile(name) {
       try {
         const { formatVersion, content } = JSON.parse(await files.readText(getPath(name)));
         return formatVersion === CACHE_FORMAT_VERSION ? content : null;
@@ -23,11 +23,11 @@ export function createCacheFiles({ files, uid }) {
       }
     },
 
-    write(name, content) {
+    writeFile(name, content) {
       const text = JSON.stringify({ formatVersion: CACHE_FORMAT_VERSION, content });
       return runStorageOperation(() => files.writeText(getPath(name), text));
     },
 
-    remove: (name) => runStorageOperation(() => files.remove(getPath(name))),
+    removeFile: (name) => runStorageOperation(() => files.removePath(getPath(name))),
   };
 }

@@ -64,8 +64,8 @@ function createUserSchoolCache({ uid, schoolsService, files, clock }) {
   }
 
   async function loadFiles() {
-    await store.load();
-    publishState({ recentSchoolIds: (await cacheFiles.read(RECENT_SCHOOLS_NAME)) ?? [] });
+    await store.loadSchools();
+    publishState({ recentSchoolIds: (await cacheFiles.readFile(RECENT_SCHOOLS_NAME)) ?? [] });
   }
 
   function ensureLoaded() {
@@ -74,7 +74,7 @@ function createUserSchoolCache({ uid, schoolsService, files, clock }) {
   }
 
   /** Sets the officer's assignment and shows its saved schools. It needs no connection. */
-  async function open(assignedAreaIds) {
+  async function openAreas(assignedAreaIds) {
     areaIds = assignedAreaIds;
     await ensureLoaded();
     publishState();
@@ -91,7 +91,7 @@ function createUserSchoolCache({ uid, schoolsService, files, clock }) {
       await refreshAreaVisits({ schoolsService, store, areaId });
       store.updateProgress(areaId, { refreshedAtMs: clock.now() });
     }
-    await store.save();
+    await store.saveSchools();
   }
 
   async function runRefresh() {
@@ -110,7 +110,7 @@ function createUserSchoolCache({ uid, schoolsService, files, clock }) {
    * Downloads what changed. A failure becomes `error` in the state and keeps the saved schools.
    * Calls during a refresh share one further refresh, since the running one may miss their change.
    */
-  function refresh() {
+  function refreshSchools() {
     pendingRefresh ??= runExclusively(runRefresh);
     return pendingRefresh;
   }
@@ -138,14 +138,14 @@ function createUserSchoolCache({ uid, schoolsService, files, clock }) {
     await ensureLoaded();
     const schoolIds = [...new Set([schoolId, ...getState().recentSchoolIds])];
     publishState({ recentSchoolIds: schoolIds.slice(0, MAX_RECENT_SCHOOL_COUNT) });
-    await cacheFiles.write(RECENT_SCHOOLS_NAME, getState().recentSchoolIds).catch(ignoreError);
+    await cacheFiles.writeFile(RECENT_SCHOOLS_NAME, getState().recentSchoolIds).catch(ignoreError);
   }
 
   return {
     getState,
     subscribe,
-    open,
-    refresh,
+    openAreas,
+    refreshSchools,
     findByEiin,
     buildNameIndex: () => nameSearch.buildIndex(),
     searchByName: (queryText) => nameSearch.searchNames(queryText),

@@ -65,8 +65,8 @@ export function createSchoolStore(cacheFiles) {
     }
   }
 
-  async function load() {
-    const manifest = await cacheFiles.read(MANIFEST_NAME);
+  async function loadSchools() {
+    const manifest = await cacheFiles.readFile(MANIFEST_NAME);
     if (!manifest) return;
 
     manifest.progress.forEach(([areaId, progress]) => progressByAreaId.set(areaId, progress));
@@ -75,7 +75,7 @@ export function createSchoolStore(cacheFiles) {
   }
 
   async function loadUpazila(upazilaId) {
-    const schools = await cacheFiles.read(getSchoolsName(upazilaId));
+    const schools = await cacheFiles.readFile(getSchoolsName(upazilaId));
     // Without cursors, the next refresh downloads what the lost file held.
     if (!schools) progressByAreaId.clear();
     savedSchoolsByUpazilaId.set(upazilaId, schools ?? []);
@@ -83,17 +83,17 @@ export function createSchoolStore(cacheFiles) {
   }
 
   /** Writes the upazilas that changed. The manifest is last, so no cursor is ahead of its data. */
-  async function save() {
+  async function saveSchools() {
     const schoolsByUpazilaId = groupByField(schoolsById.values(), 'areaId');
     for (const [upazilaId, schools] of schoolsByUpazilaId) {
       if (hasSameItems(schools, savedSchoolsByUpazilaId.get(upazilaId) ?? [])) continue;
-      await cacheFiles.write(getSchoolsName(upazilaId), schools);
+      await cacheFiles.writeFile(getSchoolsName(upazilaId), schools);
       savedSchoolsByUpazilaId.set(upazilaId, schools);
     }
     for (const upazilaId of savedSchoolsByUpazilaId.keys()) {
       if (!schoolsByUpazilaId.has(upazilaId)) await removeUpazilaFiles(upazilaId);
     }
-    await cacheFiles.write(MANIFEST_NAME, {
+    await cacheFiles.writeFile(MANIFEST_NAME, {
       upazilaIds: [...savedSchoolsByUpazilaId.keys()],
       visitedUpazilaIds: [...visitedUpazilaIds],
       progress: [...progressByAreaId],
@@ -101,15 +101,15 @@ export function createSchoolStore(cacheFiles) {
   }
 
   async function removeUpazilaFiles(upazilaId) {
-    await cacheFiles.remove(getVisitsName(upazilaId));
-    await cacheFiles.remove(getSchoolsName(upazilaId));
+    await cacheFiles.removeFile(getVisitsName(upazilaId));
+    await cacheFiles.removeFile(getSchoolsName(upazilaId));
     visitedUpazilaIds.delete(upazilaId);
     savedSchoolsByUpazilaId.delete(upazilaId);
   }
 
   /** Resolves to an upazila's last visits, keyed by school id. A lost file resets the cursors. */
   async function readLastVisits(upazilaId) {
-    const visitsBySchoolId = await cacheFiles.read(getVisitsName(upazilaId));
+    const visitsBySchoolId = await cacheFiles.readFile(getVisitsName(upazilaId));
     if (!visitsBySchoolId && visitedUpazilaIds.has(upazilaId)) {
       visitedUpazilaIds.delete(upazilaId);
       progressByAreaId.forEach((_, areaId) => updateProgress(areaId, { activityCursor: null }));
@@ -122,14 +122,14 @@ export function createSchoolStore(cacheFiles) {
     for (const [upazilaId, group] of groupByField(visitedActivities, 'upazilaId')) {
       const visitsBySchoolId = await readLastVisits(upazilaId);
       for (const { id, lastVisit } of group) visitsBySchoolId[id] = lastVisit;
-      await cacheFiles.write(getVisitsName(upazilaId), visitsBySchoolId);
+      await cacheFiles.writeFile(getVisitsName(upazilaId), visitsBySchoolId);
       visitedUpazilaIds.add(upazilaId);
     }
   }
 
   return {
-    load,
-    save,
+    loadSchools,
+    saveSchools,
     listSchools,
     putSchools,
     removeSchools,

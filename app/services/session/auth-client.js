@@ -38,13 +38,7 @@ function runAuthRequest(request) {
 }
 
 /** Returns the app's operations on Firebase Auth. The sign-in operations resolve to the uid. */
-export function createAuthClient({ auth, callFunction }) {
-  async function getAuthUser() {
-    await runRequest(auth.authStateReady());
-    if (!auth.currentUser) throw new CodedError('unauthenticated', 'Firebase Auth has no user.');
-    return auth.currentUser;
-  }
-
+export function createAuthClient({ auth, requireAuthUser, callFunction }) {
   async function signInWithToken(customToken) {
     const { user } = await runAuthRequest(signInWithCustomToken(auth, customToken));
     return user.uid;
@@ -67,11 +61,11 @@ export function createAuthClient({ auth, callFunction }) {
 
   // Firebase accepts a new password only within minutes of a sign-in.
   async function setPassword(newPassword) {
-    await runAuthRequest(updatePassword(await getAuthUser(), newPassword));
+    await runAuthRequest(updatePassword(await requireAuthUser(), newPassword));
   }
 
   async function changePassword({ currentPassword, newPassword }) {
-    const authUser = await getAuthUser();
+    const authUser = await requireAuthUser();
     const credential = EmailAuthProvider.credential(authUser.email, currentPassword);
     try {
       await runAuthRequest(reauthenticateWithCredential(authUser, credential));
@@ -83,7 +77,7 @@ export function createAuthClient({ auth, callFunction }) {
   }
 
   async function readClaimsVersion({ forceRefresh }) {
-    const authUser = await getAuthUser();
+    const authUser = await requireAuthUser();
     const { claims } = await runRequest(authUser.getIdTokenResult(forceRefresh));
     return claims.claimsVersion;
   }

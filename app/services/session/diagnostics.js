@@ -8,7 +8,7 @@ const MAX_ERROR_CODE_COUNT = 20;
 /** Returns the service that stores a phone's state for administrators. */
 export function createDiagnosticsService({ db, appInfo }) {
   // Each field is named here, so that no photo, position or token can be passed through.
-  async function send({ user, permissions, queueCounts, errorCodes }) {
+  async function sendDiagnostics({ user, permissions, queueCounts, errorCodes }) {
     const { draft, queued, needsAttention } = queueCounts;
     const data = {
       formatVersion: FORMAT_VERSION,
@@ -32,5 +32,5 @@ export function createDiagnosticsService({ db, appInfo }) {
     );
   }
 
-  return { send };
+  return { sendDiagnostics };
 }

@@ -18,7 +18,7 @@ export function createSession({ authClient, profileSync, profileCache }) {
   let profileWatch = null;
 
   function stopWatchingProfile() {
-    profileWatch?.stop();
+    profileWatch?.unsubscribe();
     profileWatch = null;
   }
 
@@ -26,7 +26,7 @@ export function createSession({ authClient, profileSync, profileCache }) {
     const { user } = getState();
     if (!profile && user?.id !== uid) return;
     const nextUser = profile ?? { ...user, active: false };
-    profileCache.write(nextUser);
+    profileCache.writeProfile(nextUser);
     publishUser(nextUser);
   }
 
@@ -34,11 +34,11 @@ export function createSession({ authClient, profileSync, profileCache }) {
   function startWatchingProfile(uid) {
     stopWatchingProfile();
     return new Promise((resolve) => {
-      const stop = profileSync.watchProfile(uid, (profile) => {
+      const unsubscribe = profileSync.watchProfile(uid, (profile) => {
         applyProfile(uid, profile);
         resolve(profile);
       });
-      profileWatch = { uid, stop };
+      profileWatch = { uid, unsubscribe };
     });
   }
 
@@ -64,7 +64,7 @@ export function createSession({ authClient, profileSync, profileCache }) {
 
   // Firebase and the cache disagree while a sign-in or sign-out runs, so reconciling waits for it.
   async function changeUser(operation) {
-    await start();
+    await ensureStarted();
     pendingChangeCount += 1;
     stopWatchingProfile();
     try {
@@ -76,14 +76,14 @@ export function createSession({ authClient, profileSync, profileCache }) {
   }
 
   async function restoreSession() {
-    publishUser(await profileCache.read());
+    publishUser(await profileCache.readProfile());
     authClient.subscribeToUid((uid) => {
       authUid = uid;
       reconcileWithAuth();
     });
   }
 
-  function start() {
+  function ensureStarted() {
     startPromise ??= restoreSession();
     return startPromise;
   }
@@ -100,13 +100,13 @@ export function createSession({ authClient, profileSync, profileCache }) {
 
   function signOut() {
     return changeUser(async () => {
-      await profileCache.clear();
+      await profileCache.clearProfile();
       publishUser(null);
     });
   }
 
   return {
-    start,
+    ensureStarted,
     getState,
     subscribe,
     signOut,

@@ -71,7 +71,7 @@ async function resolveJournalEntry({ db, clock, photoStorage }, entryKey) {
   const marker = await getUploadReference(db, entry.uid, entry.reportId).get();
   const isOrphaned = marker.get('objectPrefix') !== entry.objectPrefix;
   if (isOrphaned) await removeObjects(photoStorage, entry.objectPrefix);
-  await photoStorage.remove(entryKey);
+  await photoStorage.removeObject(entryKey);
   return isOrphaned;
 }
 

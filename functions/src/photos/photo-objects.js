@@ -8,13 +8,15 @@ export function getObjectKey(objectPrefix, size) {
 /** Stores `images`, a JPEG for each size. */
 export function putObjects(photoStorage, objectPrefix, images) {
   return Promise.all(
-    PHOTO_SIZES.map((size) => photoStorage.put(getObjectKey(objectPrefix, size), images[size])),
+    PHOTO_SIZES.map((size) =>
+      photoStorage.putObject(getObjectKey(objectPrefix, size), images[size]),
+    ),
   );
 }
 
 /** Removes every size of an upload. */
 export function removeObjects(photoStorage, objectPrefix) {
   return Promise.all(
-    PHOTO_SIZES.map((size) => photoStorage.remove(getObjectKey(objectPrefix, size))),
+    PHOTO_SIZES.map((size) => photoStorage.removeObject(getObjectKey(objectPrefix, size))),
   );
 }

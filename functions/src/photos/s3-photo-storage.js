@@ -31,12 +31,12 @@ export function createS3PhotoStorage({ getSettings, timeoutMs = DEFAULT_TIMEOUT_
   }
 
   return {
-    async put(key, bytes) {
+    async putObject(key, bytes) {
       const { client, bucket, abortSignal } = await startOperation();
       await client.putObject({ Bucket: bucket, Key: key, Body: bytes }, { abortSignal });
     },
 
-    async get(key) {
+    async getObject(key) {
       const { client, bucket, abortSignal } = await startOperation();
       try {
         const reply = await client.getObject({ Bucket: bucket, Key: key }, { abortSignal });
@@ -47,12 +47,12 @@ export function createS3PhotoStorage({ getSettings, timeoutMs = DEFAULT_TIMEOUT_
       }
     },
 
-    async remove(key) {
+    async removeObject(key) {
       const { client, bucket, abortSignal } = await startOperation();
       await client.deleteObject({ Bucket: bucket, Key: key }, { abortSignal });
     },
 
-    async list(prefix) {
+    async listKeys(prefix) {
       const { client, bucket, abortSignal, paginateListObjectsV2 } = await startOperation();
       const query = { Bucket: bucket, Prefix: prefix };
       const keys = [];

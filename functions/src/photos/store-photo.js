@@ -43,7 +43,9 @@ export async function storePhoto(context, { uid, reportId, bytes }) {
 /** Returns the JPEG of `size` ('full' or 'thumbnail'), or null. The caller checks access. */
 export async function readPhoto({ db, photoStorage }, { uid, reportId, size }) {
   const marker = await getUploadReference(db, uid, reportId).get();
-  return marker.exists ? photoStorage.get(getObjectKey(marker.get('objectPrefix'), size)) : null;
+  return marker.exists
+    ? photoStorage.getObject(getObjectKey(marker.get('objectPrefix'), size))
+    : null;
 }
 
 /**

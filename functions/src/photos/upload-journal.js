@@ -14,18 +14,18 @@ const JOURNAL_PREFIX = 'journal/';
 export async function runJournaled({ clock, photoStorage }, upload, change) {
   const entryKey = `${JOURNAL_PREFIX}${randomUUID()}.json`;
   const entry = { formatVersion: FORMAT_VERSION, ...upload, startedAtMs: clock.now() };
-  await photoStorage.put(entryKey, Buffer.from(JSON.stringify(entry)));
+  await photoStorage.putObject(entryKey, Buffer.from(JSON.stringify(entry)));
   await change();
-  await photoStorage.remove(entryKey);
+  await photoStorage.removeObject(entryKey);
 }
 
 /** Returns the storage keys of the journal's entries. */
 export function listJournalKeys(photoStorage) {
-  return photoStorage.list(JOURNAL_PREFIX);
+  return photoStorage.listKeys(JOURNAL_PREFIX);
 }
 
 /** Returns an entry's upload with its `startedAtMs`, or null if its change has since finished. */
 export async function readJournalEntry(photoStorage, entryKey) {
-  const bytes = await photoStorage.get(entryKey);
+  const bytes = await photoStorage.getObject(entryKey);
   return bytes && JSON.parse(bytes.toString());
 }

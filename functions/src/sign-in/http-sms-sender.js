@@ -5,9 +5,9 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 const ENCODINGS = {
   form: {
     contentType: 'application/x-www-form-urlencoded; charset=utf-8',
-    encode: (fields) => new URLSearchParams(fields).toString(),
+    encodeFields: (fields) => new URLSearchParams(fields).toString(),
   },
-  json: { contentType: 'application/json; charset=utf-8', encode: JSON.stringify },
+  json: { contentType: 'application/json; charset=utf-8', encodeFields: JSON.stringify },
 };
 
 const settingsSchema = z.object({
@@ -45,16 +45,18 @@ function redactReply(body, secret) {
  * Returns a sender that posts each message to an HTTP gateway. `getSettings()` returns
  * `{ url, encoding, fieldsTemplate, secret, successPattern }`; `fieldsTemplate` is a query string
  * with the placeholders `{phone}`, `{message}` and `{secret}`. Gateways report failure in the body
- * of a 200 reply, so `send` rejects unless the body matches `successPattern`.
+ * of a 200 reply, so `sendSms` rejects unless the body matches `successPattern`.
  */
 export function createHttpSmsSender({ getSettings, timeoutMs = DEFAULT_TIMEOUT_MS }) {
-  async function send({ phone, message }) {
+  async function sendSms({ phone, message }) {
     const { url, encoding, fieldsTemplate, secret, successPattern } = parseSettings(getSettings());
-    const { contentType, encode } = ENCODINGS[encoding];
+    const { contentType, encodeFields } = ENCODINGS[encoding];
     const response = await fetch(url, {
       method: 'POST',
       headers: { 'Content-Type': contentType },
-      body: encode(buildFields(fieldsTemplate, { phone: phone.replace('+', ''), message, secret })),
+      body: encodeFields(
+        buildFields(fieldsTemplate, { phone: phone.replace('+', ''), message, secret }),
+      ),
       // A redirect would repeat the secret to a host that the configuration does not name.
       redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
@@ -66,5 +68,5 @@ export function createHttpSmsSender({ getSettings, timeoutMs = DEFAULT_TIMEOUT_M
     }
   }
 
-  return { send };
+  return { sendSms };
 }

@@ -58,7 +58,7 @@ function storeCode(context, { phone, code, uid }) {
 // A failure is only logged: an error reply would show that the number has an account.
 async function deliverCode({ smsSender }, { phone, code, uid }) {
   try {
-    await smsSender.send({ phone, message: formatLoginCodeMessage(code) });
+    await smsSender.sendSms({ phone, message: formatLoginCodeMessage(code) });
   } catch (error) {
     logger.error('SMS delivery failed', { uid, reason: error.message });
   }

@@ -11,10 +11,10 @@ const CREDENTIAL_FAILURES = [
 
 /**
  * Returns a verifier on the Identity Toolkit REST API at `baseUrl`; the Admin SDK cannot check a
- * password. `verify` resolves to the account's uid, or to null for incorrect credentials.
+ * password. `verifyPassword` resolves to the account's uid, or to null for incorrect credentials.
  */
 export function createPasswordVerifier({ baseUrl, getApiKey }) {
-  async function verify({ email, password }) {
+  async function verifyPassword({ email, password }) {
     const response = await fetch(`${baseUrl}/v1/accounts:signInWithPassword?key=${getApiKey()}`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
@@ -35,5 +35,5 @@ export function createPasswordVerifier({ baseUrl, getApiKey }) {
     });
   }
 
-  return { verify };
+  return { verifyPassword };
 }

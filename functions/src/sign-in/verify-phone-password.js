@@ -45,7 +45,7 @@ export async function verifyPhonePassword(context, { phone, password }) {
 
   const user = await findUserByPhone(context.db, phone);
   const email = buildLoginEmail(user ?? { phone });
-  const uid = await context.passwordVerifier.verify({ email, password });
+  const uid = await context.passwordVerifier.verifyPassword({ email, password });
   if (!user || uid !== user.id) {
     throw new CodedError('invalid_credentials', 'The phone number or password is incorrect.');
   }

@@ -72,7 +72,7 @@ describe('Help', () => {
     const { services } = await renderWithPermission('location', 'approximate');
     await pressButton('Only approximate location');
     await pressButton('Open settings');
-    expect(services.systemSettings.open).toHaveBeenCalled();
+    expect(services.openSystemSettings).toHaveBeenCalled();
   });
 
   it('asks for the camera only when the user presses Allow', async () => {
@@ -129,13 +129,15 @@ describe('Help', () => {
     const { services } = await renderScreen(Help);
     await pressButton('Wrong school');
     await pressButton('Tell the administrator');
-    expect(services.diagnostics.send.mock.lastCall[0].errorCodes).toContain('wrong_assignment');
+    expect(services.diagnostics.sendDiagnostics.mock.lastCall[0].errorCodes).toContain(
+      'wrong_assignment',
+    );
   });
 
   it('sends the permissions, queue counts and error codes as diagnostics', async () => {
     const { services } = await renderScreen(Help, { prepare: queueReportOffline });
     await pressButton('Send diagnostics');
-    expect(services.diagnostics.send.mock.lastCall[0]).toMatchObject({
+    expect(services.diagnostics.sendDiagnostics.mock.lastCall[0]).toMatchObject({
       permissions: { camera: 'granted', location: 'granted' },
       queueCounts: { draft: 0, queued: 1, needsAttention: 0 },
       errorCodes: ['network_unavailable'],
@@ -144,7 +146,7 @@ describe('Help', () => {
 
   it('does not confirm diagnostics that the server never got', async () => {
     const { services } = await renderScreen(Help);
-    services.diagnostics.send.mockRejectedValue({ code: 'timeout' });
+    services.diagnostics.sendDiagnostics.mockRejectedValue({ code: 'timeout' });
     await pressButton('Send diagnostics');
     await pressButton('Close');
     expect(screen.queryByText('Diagnostics sent.')).toBeNull();

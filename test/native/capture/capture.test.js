@@ -39,7 +39,7 @@ describe('permissions', () => {
     const { services, setAppActive } = await renderWithState('location', 'approximate');
     await pressButton('Open settings');
     await setAppActive(true);
-    expect(services.systemSettings.open).toHaveBeenCalled();
+    expect(services.openSystemSettings).toHaveBeenCalled();
     expect(getButton('Take photo')).toBeEnabled();
   });
 });

@@ -42,5 +42,5 @@ test('reports one reconnect when the state passes through unknown', () => {
 test('resolves a refresh to the new state', async () => {
   NetInfo.refresh.mockResolvedValue({ isConnected: false });
 
-  expect(await createNetwork().refresh()).toBe(false);
+  expect(await createNetwork().refreshState()).toBe(false);
 });

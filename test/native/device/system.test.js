@@ -57,7 +57,7 @@ test.each([
 });
 
 test("opens the app's system settings", () => {
-  system.systemSettings.open();
+  system.openSystemSettings();
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -2,7 +2,7 @@
 export function createAccountsFakes() {
   return {
     session: {
-      start: async () => {},
+      ensureStarted: async () => {},
       signInWithPassword: jest.fn(async () => {}),
       signInWithToken: jest.fn(async () => {}),
       signOut: jest.fn(async () => {}),
@@ -12,6 +12,6 @@ export function createAccountsFakes() {
       verifyLoginCode: jest.fn(async () => ({ customToken: 'token', hasPassword: true })),
       changePassword: jest.fn(async () => {}),
     },
-    diagnostics: { send: jest.fn(async () => {}) },
+    diagnostics: { sendDiagnostics: jest.fn(async () => {}) },
   };
 }

@@ -29,11 +29,11 @@ export function createSystemFakes({ language = 'en' } = {}) {
     clock: { now: () => NOW_MS },
     createId: () => crypto.randomUUID(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
-    network: { ...network, refresh: async () => network.getState() },
+    network: { ...network, refreshState: async () => network.getState() },
     preferences: createPreferences({ storage, systemLanguage: language }),
     reviews: { reviewReports: jest.fn(), adoptVisitLocation: jest.fn() },
     storage,
-    systemSettings: { open: jest.fn() },
+    openSystemSettings: jest.fn(),
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     MapView: FakeMapView,
   };

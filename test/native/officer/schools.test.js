@@ -43,8 +43,8 @@ function renderWithCache(Component, { isOffline = false, prepare, ...options } =
     [VISITED_SCHOOL, OUTSIDE_SCHOOL].forEach(schools.writeSchool);
     const cache = schoolCache.getUserCache(OFFICER.id);
     jest.spyOn(clock, 'now').mockReturnValueOnce(NOW_MS - 2 * HOUR_MS);
-    await cache.open(OFFICER.areaIds);
-    await cache.refresh();
+    await cache.openAreas(OFFICER.areaIds);
+    await cache.refreshSchools();
     if (isOffline) schools.usage.requestLimit = 0;
     await prepare?.(services);
   }

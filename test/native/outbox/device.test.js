@@ -51,7 +51,7 @@ describe('the files adapter', () => {
     });
     await expect(files.writeText('interrupted/list.json', 'partial')).rejects.toThrow('ENOSPC');
     expect(await files.readText('interrupted/list.json')).toBe('complete');
-    expect(await files.list('interrupted')).toEqual(['list.json']);
+    expect(await files.listFileNames('interrupted')).toEqual(['list.json']);
   });
 
   it.each(['getUri', 'getInfo', 'readBytes', 'readText'])(
@@ -62,11 +62,11 @@ describe('the files adapter', () => {
   );
 
   it('lists a missing directory as empty', async () => {
-    expect(await files.list('missing')).toEqual([]);
+    expect(await files.listFileNames('missing')).toEqual([]);
   });
 
   it('removes a missing file without an error', async () => {
-    await expect(files.remove('missing.jpg')).resolves.toBeUndefined();
+    await expect(files.removePath('missing.jpg')).resolves.toBeUndefined();
   });
 
   it('keeps cached files in the cache directory', async () => {

@@ -26,12 +26,12 @@ describe("a draft's form", () => {
 
   function DraftForm({ route: { params } }) {
     const { form } = useDraftForm({ ...params, schema, defaultValues: { topic: '' } });
-    const { submit, error } = useSubmitDraft(params.itemId);
+    const { submitFields, error } = useSubmitDraft(params.itemId);
     return (
       <>
         <FormField control={form.control} name="topic" as={TextField} label="Topic" />
         {error && <ErrorNotice error={error} />}
-        <Button label="Submit" onPress={() => submit(SAMPLE_CLASS_FIELDS)} />
+        <Button label="Submit" onPress={() => submitFields(SAMPLE_CLASS_FIELDS)} />
       </>
     );
   }

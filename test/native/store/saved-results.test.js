@@ -24,8 +24,8 @@ describe("a user's saved results", () => {
 
   beforeEach(async () => {
     services = createFakeServices({ user: DEFAULT_USER });
-    const { store, connect } = await openStore(DEFAULT_USER);
-    disconnect = connect();
+    const { store, connectServices } = await openStore(DEFAULT_USER);
+    disconnect = connectServices();
     store.dispatch(saveResult({ cacheKey: 'reports', data: ['report-1'], savedAtMs: 1 }));
     await jest.runAllTimersAsync();
   });

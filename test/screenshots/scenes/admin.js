@@ -114,7 +114,7 @@ async function playLogs(page, captureAt) {
   await pressButton(page, 'Back');
   await page.evaluate(() => {
     const { diagnostics, session } = globalThis.devServices;
-    return diagnostics.send({
+    return diagnostics.sendDiagnostics({
       user: session.getState().user,
       permissions: { camera: 'granted', location: 'approximate' },
       queueCounts: { draft: 1, queued: 4, needsAttention: 2 },

@@ -41,7 +41,7 @@ export function createSimulatedPhone() {
   let app = createProcess({ uid: 'teacher-a', isConnected: true });
 
   function createProcess({ uid, isConnected }) {
-    const session = { ...createObservable(buildSessionState(uid)), start: async () => {} };
+    const session = { ...createObservable(buildSessionState(uid)), ensureStarted: async () => {} };
     const network = createNetworkState(isConnected);
     const appProcess = { session, network, appState: createObservable(true), isKilled: false };
     const getUid = () => session.getState().user?.id;

@@ -66,6 +66,6 @@ export async function createSignedInHarness() {
 /** Returns a started harness on the storage of `harness`, as after the app was killed. */
 export async function restartApp(harness) {
   const restarted = createSessionHarness(harness.storage);
-  await restarted.session.start();
+  await restarted.session.ensureStarted();
   return restarted;
 }

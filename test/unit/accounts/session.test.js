@@ -21,7 +21,7 @@ async function rejectWithIoError() {
 describe('starting the session', () => {
   it('is signed out on a new phone', async () => {
     const { session } = createSessionHarness();
-    await session.start();
+    await session.ensureStarted();
     assert.deepEqual(session.getState(), SIGNED_OUT);
   });
 
@@ -44,7 +44,7 @@ describe('starting the session', () => {
     it(`is signed out when the cached profile ${description}`, async () => {
       const { session, storage } = createSessionHarness();
       await storage.setItem(PROFILE_KEY, entry);
-      await session.start();
+      await session.ensureStarted();
       assert.deepEqual(session.getState(), SIGNED_OUT);
     });
   }

@@ -46,37 +46,37 @@ describe('the login code message', () => {
 describe('the HTTP SMS sender', () => {
   it('posts the configured fields as a form', async (t) => {
     const { sender, requestBodies } = await startGateway(t);
-    await sender.send(SMS);
+    await sender.sendSms(SMS);
     assert.deepEqual(Object.fromEntries(new URLSearchParams(requestBodies[0])), EXPECTED_FIELDS);
   });
 
   it('posts the configured fields as JSON', async (t) => {
     const { sender, requestBodies } = await startGateway(t, { encoding: 'json' });
-    await sender.send(SMS);
+    await sender.sendSms(SMS);
     assert.deepEqual(JSON.parse(requestBodies[0]), EXPECTED_FIELDS);
   });
 
   it('fails when the body of a 200 reply reports an error', async (t) => {
     const reply = (response) => response.end('{"response_code":1007,"error":"No balance"}');
     const { sender } = await startGateway(t, { reply });
-    await assert.rejects(sender.send(SMS), /replied 200.*No balance/);
+    await assert.rejects(sender.sendSms(SMS), /replied 200.*No balance/);
   });
 
   it('fails on an error status, whatever the body says', async (t) => {
     const reply = (response) => acceptMessage(response.writeHead(503));
     const { sender } = await startGateway(t, { reply });
-    await assert.rejects(sender.send(SMS), /replied 503/);
+    await assert.rejects(sender.sendSms(SMS), /replied 503/);
   });
 
   it('fails when the gateway never answers', async (t) => {
     const { sender } = await startGateway(t, { reply: () => {}, timeoutMs: 50 });
-    await assert.rejects(sender.send(SMS), { name: 'TimeoutError' });
+    await assert.rejects(sender.sendSms(SMS), { name: 'TimeoutError' });
   });
 
   it('does not follow a redirect with the secret', async (t) => {
     const reply = (response) => response.writeHead(307, { Location: '/other' }).end();
     const { sender, requestBodies } = await startGateway(t, { reply });
-    await assert.rejects(sender.send(SMS));
+    await assert.rejects(sender.sendSms(SMS));
     assert.equal(requestBodies.length, 1);
   });
 
@@ -84,13 +84,13 @@ describe('the HTTP SMS sender', () => {
     const reply = (response, requestBody) => response.end(requestBody);
     const { sender } = await startGateway(t, { reply, encoding: 'json' });
     await assert.rejects(
-      sender.send(SMS),
+      sender.sendSms(SMS),
       ({ message }) => !/secret|1712345678|012345/.test(message),
     );
   });
 
   it('names a setting that lacks a placeholder', async (t) => {
     const { sender } = await startGateway(t, { fieldsTemplate: 'number={phone}' });
-    await assert.rejects(sender.send(SMS), /\{message\}.*fieldsTemplate/s);
+    await assert.rejects(sender.sendSms(SMS), /\{message\}.*fieldsTemplate/s);
   });
 });

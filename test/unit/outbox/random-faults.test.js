@@ -15,7 +15,7 @@ import {
 const UIDS = ['teacher-a', 'teacher-b'];
 const REQUEST_STEPS = ['putPhoto', 'writeDocuments', 'submitReport'];
 const STORAGE_STEPS = ['getAllKeys', 'multiGet', 'getItem', 'setItem', 'removeItem'];
-const FILE_STEPS = ['copyFromUri', 'readBytes', 'remove'];
+const FILE_STEPS = ['copyFromUri', 'readBytes', 'removePath'];
 
 const buildAction = (type, parameters = {}) =>
   fc.record({ type: fc.constant(type), ...parameters });

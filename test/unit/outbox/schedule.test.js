@@ -149,7 +149,7 @@ describe('a report whose next try is an hour away', () => {
     const { session, outbox } = phone.getApp();
     const cachedState = session.getState();
     session.setState({ status: 'starting', user: null });
-    session.start = async () => session.setState(cachedState);
+    session.ensureStarted = async () => session.setState(cachedState);
     await outbox.sendForCurrentUser();
     assert.equal(phone.listReceivedIds().length, 1);
   });

@@ -10,11 +10,11 @@ import { SAMPLE_CLASS_FIELDS } from '../../support/outbox-fakes/sample-report.js
 import { openSimulatedPhone } from '../../support/outbox-fakes/simulated-phone.js';
 
 const FIXTURE = JSON.parse(
-  readFileSync(new URL('../../fixtures/outbox-storage-v1.json', import.meta.url)),
+  readFileSync(new URL('../../formats/outbox-retry-v1.json', import.meta.url)),
 );
 const [RECORD, [[, SENT_CAPTURE_MS]]] = Object.values(FIXTURE);
 
-describe('storage of format version 1', () => {
+describe('an outbox of format version 1 that is waiting for a retry', () => {
   async function openPhoneWithFixture(t) {
     const phone = await openSimulatedPhone(t);
     Object.entries(FIXTURE).forEach(([key, value]) =>
@@ -52,8 +52,8 @@ it("uses under a tenth of Android's 6 MB AsyncStorage for 6,500 schools and a tw
   const schoolCache = createSchoolCache({ ...phone.getApp().device, schoolsService }).getUserCache(
     'officer',
   );
-  await schoolCache.open([GENERATED_DIVISION_ID]);
-  await schoolCache.refresh();
+  await schoolCache.openAreas([GENERATED_DIVISION_ID]);
+  await schoolCache.refreshSchools();
 
   await phone.setOnline(false);
   const fields = { ...SAMPLE_CLASS_FIELDS, topic: 'ক'.repeat(120), note: 'খ'.repeat(300) };

@@ -19,7 +19,7 @@ function createDevice() {
   /** Opens the cache as a newly started app would, with nothing in memory. */
   async function startApp({ uid = 'officer', areaIds = [GENERATED_DIVISION_ID] } = {}) {
     const cache = createSchoolCache({ schoolsService: server, files, clock }).getUserCache(uid);
-    await cache.open(areaIds);
+    await cache.openAreas(areaIds);
     return cache;
   }
 
@@ -29,7 +29,7 @@ function createDevice() {
 async function createSyncedDevice() {
   const device = createDevice();
   const cache = await device.startApp();
-  await cache.refresh();
+  await cache.refreshSchools();
   device.server.usage.readCount = 0;
   return { ...device, cache };
 }
@@ -57,7 +57,7 @@ describe('offline', () => {
     const { cache, server, clock } = await createSyncedDevice();
     server.usage.requestLimit = 0;
     clock.now = () => 2000;
-    await cache.refresh();
+    await cache.refreshSchools();
     const { error, refreshedAtMs } = cache.getState();
     assert.deepEqual(
       [error.code, refreshedAtMs, countSchools(cache)],
@@ -74,7 +74,7 @@ describe('offline', () => {
 describe('refresh', () => {
   it('downloads nothing after a restart when nothing changed', async () => {
     const { server, startApp } = await createSyncedDevice();
-    await (await startApp()).refresh();
+    await (await startApp()).refreshSchools();
     assert.equal(server.usage.readCount, 0);
   });
 
@@ -82,7 +82,7 @@ describe('refresh', () => {
     const { cache, server, files } = await createSyncedDevice();
     const writeText = t.mock.method(files, 'writeText');
     server.writeSchool({ id: 'school-100', mmcCount: 9 });
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.deepEqual(
       new Set(writeText.mock.calls.map((call) => call.arguments[0])),
       new Set(['schools/officer/upazila-1.schools.json', 'schools/officer/manifest.json']),
@@ -92,11 +92,11 @@ describe('refresh', () => {
   it('continues an interrupted first download after its last page', async (t) => {
     const { server, startApp } = createDevice();
     server.usage.requestLimit = 2;
-    await (await startApp()).refresh();
+    await (await startApp()).refreshSchools();
     server.usage.requestLimit = Infinity;
     const fetchPage = t.mock.method(server, 'fetchSchoolChanges');
     const cache = await startApp();
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.deepEqual([fetchPage.mock.callCount(), countSchools(cache)], [1, SCHOOLS.length]);
   });
 
@@ -104,7 +104,7 @@ describe('refresh', () => {
     const { server, startApp } = createDevice();
     server.usage.requestLimit = 2;
     const cache = await startApp();
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.deepEqual([countSchools(cache), cache.getState().refreshedAtMs], [200, null]);
   });
 
@@ -112,7 +112,7 @@ describe('refresh', () => {
     const { cache, server } = await createSyncedDevice();
     assert.deepEqual(cache.searchByName('Xylem'), []);
     server.writeSchool({ id: 'school-5', name: 'Xylem Academy' });
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.equal(cache.searchByName('Xylem')[0].id, 'school-5');
   });
 });
@@ -120,15 +120,15 @@ describe('refresh', () => {
 describe('a changed assignment', () => {
   it('hides the former area’s schools without a connection', async () => {
     const { cache } = await createSyncedDevice();
-    await cache.open(['upazila-1']);
+    await cache.openAreas(['upazila-1']);
     assert.deepEqual(listUpazilaIds(cache), ['upazila-1']);
   });
 
   it('deletes the former area’s schools and findings from the phone', async () => {
     const { cache, files } = await createSyncedDevice();
-    await cache.open(['upazila-1']);
-    await cache.refresh();
-    assert.deepEqual((await files.list('schools/officer')).sort(), [
+    await cache.openAreas(['upazila-1']);
+    await cache.refreshSchools();
+    assert.deepEqual((await files.listFileNames('schools/officer')).sort(), [
       'manifest.json',
       'upazila-1.schools.json',
     ]);
@@ -136,10 +136,10 @@ describe('a changed assignment', () => {
 
   it('downloads an area in full when it is assigned again', async () => {
     const { cache } = await createSyncedDevice();
-    await cache.open(['upazila-1']);
-    await cache.refresh();
-    await cache.open([GENERATED_DIVISION_ID]);
-    await cache.refresh();
+    await cache.openAreas(['upazila-1']);
+    await cache.refreshSchools();
+    await cache.openAreas([GENERATED_DIVISION_ID]);
+    await cache.refreshSchools();
     assert.equal(countSchools(cache), SCHOOLS.length);
   });
 });
@@ -155,16 +155,16 @@ describe('corrupt or failing storage', () => {
       await files.writeText('schools/officer/upazila-1.schools.json', text);
       const cache = await startApp();
       assert.deepEqual(listUpazilaIds(cache), ['upazila-0', 'upazila-2']);
-      await cache.refresh();
+      await cache.refreshSchools();
       assert.equal(countSchools(cache), SCHOOLS.length);
     });
   }
 
   it('saves lost findings again at the next refresh', async () => {
     const { cache, files, server } = await createSyncedDevice();
-    await files.remove('schools/officer/upazila-0.visits.json');
+    await files.removePath('schools/officer/upazila-0.visits.json');
     await cache.loadLastVisit(VISITED_SCHOOL);
-    await cache.refresh();
+    await cache.refreshSchools();
     server.usage.requestLimit = 0;
     assert.deepEqual(await cache.loadLastVisit(VISITED_SCHOOL), VISIT);
   });
@@ -174,7 +174,7 @@ describe('corrupt or failing storage', () => {
     const expectedTable = new Map(table);
     server.usage.requestLimit = 0;
     t.mock.method(files, 'readText', () => Promise.reject(new Error('EIO')));
-    await (await startApp()).refresh();
+    await (await startApp()).refreshSchools();
     assert.deepEqual(table, expectedTable);
   });
 
@@ -182,7 +182,7 @@ describe('corrupt or failing storage', () => {
     const { files, startApp } = createDevice();
     t.mock.method(files, 'writeText', () => Promise.reject(new Error('ENOSPC')));
     const cache = await startApp();
-    await cache.refresh();
+    await cache.refreshSchools();
     assert.deepEqual(
       [cache.getState().error.code, countSchools(cache)],
       ['storage_failed', SCHOOLS.length],
@@ -195,8 +195,8 @@ describe('corrupt or failing storage', () => {
       times: 1,
     });
     const cache = await startApp();
-    await cache.refresh();
-    await cache.refresh();
+    await cache.refreshSchools();
+    await cache.refreshSchools();
     assert.equal(countSchools(await startApp()), SCHOOLS.length);
   });
 });

@@ -15,7 +15,7 @@ export default function EditorScreen({ editor, title, subtitle, submitLabel, chi
         icon="check"
         label={submitLabel ?? t('common.save')}
         isLoading={editor.isSaving}
-        onPress={editor.submit}
+        onPress={editor.submitForm}
       />
     </>
   );

@@ -18,7 +18,7 @@ const schema = z.object({ code: loginCodeSchema });
 export default function CodeStep({ title, flow }) {
   const { t } = useTranslation();
   const { formatPhone } = useFormatter();
-  const { getFieldProps, submit, isSubmitting, error, clearError } = useAccountForm({
+  const { getFieldProps, submitForm, isSubmitting, error, clearError } = useAccountForm({
     schema,
     defaultValues: { code: '' },
     fieldsByErrorCode: { login_code_incorrect: 'code', login_code_expired: 'code' },
@@ -27,10 +27,12 @@ export default function CodeStep({ title, flow }) {
 
   function handleCodeChange(code) {
     clearError();
-    if (code.length === LOGIN_CODE_LENGTH) submit();
+    if (code.length === LOGIN_CODE_LENGTH) submitForm();
   }
 
-  const footer = <Button label={t('common.continue')} isLoading={isSubmitting} onPress={submit} />;
+  const footer = (
+    <Button label={t('common.continue')} isLoading={isSubmitting} onPress={submitForm} />
+  );
   return (
     <Screen title={title} footer={footer}>
       <StepIntro

@@ -16,7 +16,7 @@ const schema = z.object({ newPassword: passwordSchema });
 export default function PasswordStep({ title, flow }) {
   const { t } = useTranslation();
   const skip = useOnlineAction(flow.signIn);
-  const { getFieldProps, submit, isSubmitting, error } = useAccountForm({
+  const { getFieldProps, submitForm, isSubmitting, error } = useAccountForm({
     schema,
     defaultValues: { newPassword: '' },
     fieldsByErrorCode: { weak_password: 'newPassword' },
@@ -28,7 +28,7 @@ export default function PasswordStep({ title, flow }) {
       label={t('accounts.password.save')}
       disabled={skip.isRunning}
       isLoading={isSubmitting}
-      onPress={submit}
+      onPress={submitForm}
     />
   );
   return (
@@ -38,7 +38,11 @@ export default function PasswordStep({ title, flow }) {
         title={t('accounts.password.setTitle')}
         message={t('accounts.password.setMessage')}
       />
-      <FormField {...getFieldProps('newPassword')} as={NewPasswordField} onSubmitEditing={submit} />
+      <FormField
+        {...getFieldProps('newPassword')}
+        as={NewPasswordField}
+        onSubmitEditing={submitForm}
+      />
       <ErrorNotice error={error ?? skip.error} />
       <Button
         label={t('accounts.password.skip')}
@@ -46,7 +50,7 @@ export default function PasswordStep({ title, flow }) {
         variant="text"
         disabled={isSubmitting}
         isLoading={skip.isRunning}
-        onPress={skip.run}
+        onPress={skip.runAction}
       />
     </Screen>
   );

@@ -15,14 +15,14 @@ const schema = z.object({ phone: phoneSchema });
 export default function PhoneStep({ title, flow }) {
   const { t } = useTranslation();
   const { formatPhone } = useFormatter();
-  const { getFieldProps, submit, isSubmitting, error } = useAccountForm({
+  const { getFieldProps, submitForm, isSubmitting, error } = useAccountForm({
     schema,
     defaultValues: { phone: formatPhone(flow.phone ?? '') },
     onSubmit: ({ phone }) => flow.requestCode(phone),
   });
 
   const footer = (
-    <Button label={t('accounts.code.send')} isLoading={isSubmitting} onPress={submit} />
+    <Button label={t('accounts.code.send')} isLoading={isSubmitting} onPress={submitForm} />
   );
   return (
     <Screen title={title} footer={footer}>
@@ -41,7 +41,7 @@ export default function PhoneStep({ title, flow }) {
         autoFocus={!flow.phone}
         enterKeyHint="send"
         inputMode="tel"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { useOnlineAction } from '../../../hooks/useOnlineAction.js';
 export default function ResendControl({ resendAtMs, onResend }) {
   const { t } = useTranslation();
   const remainingSeconds = useCountdown(resendAtMs);
-  const { run, isRunning, error } = useOnlineAction(onResend);
+  const { runAction, isRunning, error } = useOnlineAction(onResend);
 
   if (remainingSeconds > 0) {
     return (
@@ -28,7 +28,7 @@ export default function ResendControl({ resendAtMs, onResend }) {
         size="small"
         variant="secondary"
         isLoading={isRunning}
-        onPress={run}
+        onPress={runAction}
       />
     </>
   );

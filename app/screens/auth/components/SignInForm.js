@@ -17,7 +17,7 @@ export default function SignInForm({ user, onSignedIn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session } = useServices();
-  const { form, getFieldProps, submit, isSubmitting, error } = useAccountForm({
+  const { form, getFieldProps, submitForm, isSubmitting, error } = useAccountForm({
     schema: passwordSignInSchema,
     defaultValues: { identifier: user?.username ?? user?.phone ?? '', password: '' },
     fieldsByErrorCode: { invalid_credentials: 'password' },
@@ -53,7 +53,7 @@ export default function SignInForm({ user, onSignedIn }) {
           as={PasswordField}
           label={t('accounts.signIn.password')}
           enterKeyHint="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         <TextLink
           label={t('accounts.signIn.forgotPassword')}
@@ -62,7 +62,7 @@ export default function SignInForm({ user, onSignedIn }) {
         />
       </View>
       <ErrorNotice error={error} />
-      <Button label={t('accounts.signIn.title')} isLoading={isSubmitting} onPress={submit} />
+      <Button label={t('accounts.signIn.title')} isLoading={isSubmitting} onPress={submitForm} />
       <Button
         label={t('accounts.signIn.useCode')}
         icon="message-text-outline"

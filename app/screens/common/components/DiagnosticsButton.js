@@ -13,7 +13,7 @@ export default function DiagnosticsButton({ sentMessage, onSend, ...buttonProps 
   const { t } = useTranslation();
   const { user, needsSignIn } = useSession();
   const [isSent, setIsSent] = useState(false);
-  const { run, isRunning, error } = useOnlineAction(async () => {
+  const { runAction, isRunning, error } = useOnlineAction(async () => {
     await onSend();
     setIsSent(true);
   });
@@ -25,7 +25,7 @@ export default function DiagnosticsButton({ sentMessage, onSend, ...buttonProps 
   return (
     <>
       <ErrorNotice error={error} />
-      <Button size="small" isLoading={isRunning} onPress={run} {...buttonProps} />
+      <Button size="small" isLoading={isRunning} onPress={runAction} {...buttonProps} />
     </>
   );
 }

@@ -14,12 +14,12 @@ const PERMISSION_ICONS = { camera: 'camera-off-outline', location: 'map-marker-o
 /** Blocks capture, and says which of the `states` of `useCapturePermissions` to change, and how. */
 export default function PermissionExplainer({ states, onRequest }) {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const { openSystemSettings } = useServices();
 
   const footer = (
     <ButtonRow>
       <Button variant="secondary" label={t('capture.permissions.askAgain')} onPress={onRequest} />
-      <Button label={t('common.openSettings')} onPress={systemSettings.open} />
+      <Button label={t('common.openSettings')} onPress={openSystemSettings} />
     </ButtonRow>
   );
 

@@ -16,8 +16,8 @@ const STATES = {
 /** The help `topic` 'camera' or 'location'. `permission` is the result of usePermissionState. */
 export default function PermissionHelp({ topic, icon, permission, children }) {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
-  const { state, request } = permission;
+  const { openSystemSettings } = useServices();
+  const { state, requestPermission } = permission;
   const { tone = 'neutral', requestKey, offersSettings } = STATES[state] ?? {};
   const label = state ? t(`accounts.help.${topic}.state.${state}`) : t('accounts.help.checking');
 
@@ -25,7 +25,11 @@ export default function PermissionHelp({ topic, icon, permission, children }) {
     <HelpTopic topic={topic} icon={icon} status={{ tone, label }}>
       {children}
       {requestKey && (
-        <Button label={t(`accounts.help.${topic}.${requestKey}`)} size="small" onPress={request} />
+        <Button
+          label={t(`accounts.help.${topic}.${requestKey}`)}
+          size="small"
+          onPress={requestPermission}
+        />
       )}
       {offersSettings && (
         <Button
@@ -33,7 +37,7 @@ export default function PermissionHelp({ topic, icon, permission, children }) {
           icon="cog-outline"
           size="small"
           variant={requestKey ? 'secondary' : 'primary'}
-          onPress={systemSettings.open}
+          onPress={openSystemSettings}
         />
       )}
     </HelpTopic>

@@ -14,7 +14,7 @@ import FlagSheet from './FlagSheet.js';
 export default function ReviewActions({ report, queueFilter }) {
   const { t } = useTranslation();
   const userId = useCurrentUser().id;
-  const { run: runDecision, isRunning, error } = useReviewDecision(queueFilter);
+  const { runAction: runDecision, isRunning, error } = useReviewDecision(queueFilter);
   const [seenDecisionCount] = useState(report.reviewHistory.length);
   const [requestedStatus, setRequestedStatus] = useState(null);
   // The report as it was when the sheet opened, so that a decision made meanwhile is a conflict.
