@@ -7,7 +7,7 @@ export default {
     contentRelevance: 'কনটেন্টের প্রাসঙ্গিকতা',
     teacherMadeContent: 'শিক্ষকের নিজের তৈরি কনটেন্ট',
     studentEngagement: 'শিক্ষার্থীদের অংশগ্রহণ',
-    interaction: 'পারস্পরিক আলোচনা',
+    interaction: 'মিথস্ক্রিয়া',
     timeUse: 'সময়ের ব্যবহার',
     equipmentHandling: 'যন্ত্রপাতি পরিচালনা',
     classroomManagement: 'শ্রেণি ব্যবস্থাপনা',
@@ -16,7 +16,7 @@ export default {
     late_clock: 'দেরি/ঘড়ির গরমিল',
     weak_gps: 'দুর্বল জিপিএস',
     no_location: 'অবস্থান নেই',
-    mock_location: 'নকল অবস্থান',
+    mock_location: 'ভুয়া অবস্থান',
     away_from_school: 'প্রতিষ্ঠান থেকে দূরে',
   },
   activeCountTooHigh: 'সংখ্যাটি প্রতিষ্ঠানের নিবন্ধিত ক্লাসরুমের চেয়ে বেশি।',
@@ -36,6 +36,7 @@ export default {
     photo_missing: 'ছবিটি সার্ভারে পৌঁছায়নি। আবার পাঠানো হবে।',
     invalid_flag_reason: 'সর্বোচ্চ ৩০০ অক্ষরে আপত্তির কারণ লিখুন।',
     school_position_exists: 'এই প্রতিষ্ঠানের অবস্থান আগেই দেওয়া আছে।',
-    visit_position_unreliable: 'এই পরিদর্শনের অবস্থানে সতর্কতা আছে, তাই এটি ব্যবহার করা যাবে না।',
+    visit_position_unreliable:
+      'এই পরিদর্শনে অবস্থান নিয়ে সতর্কতা আছে, তাই অবস্থানটি ব্যবহার করা যাবে না।',
   },
 };
