@@ -1,8 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import App from '../../app/App.js';
 import { createFakeServices } from './fakes/index.js';
-import { enterText, pressButton, queryHeading } from './support/queries.js';
+import { enterText, pressButton, pressByRole, queryHeading } from './support/queries.js';
 import { DEFAULT_USER } from './support/records.js';
 
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
@@ -30,7 +30,7 @@ async function renderApp(user) {
 }
 
 function openTab(name) {
-  return act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+  return pressByRole('tab', name);
 }
 
 test.each([

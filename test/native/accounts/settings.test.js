@@ -1,17 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import Deactivated from '../../../app/screens/auth/deactivated.js';
 import Help from '../../../app/screens/common/help.js';
 import Settings from '../../../app/screens/common/settings.js';
-import { submitSampleReport } from '../../support/outbox-fakes/sample-report.js';
-import { pressButton, queryHeading } from '../support/queries.js';
-import { DEFAULT_USER, NOW_MS } from '../support/records.js';
+import { queueReportOffline } from '../support/outbox.js';
+import { pressButton, queryHeading, selectOption } from '../support/queries.js';
+import { NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
-
-async function queueReportOffline({ network, outbox }) {
-  network.setState(false);
-  await submitSampleReport(outbox.getUserOutbox(DEFAULT_USER.id), { capturedAtMs: NOW_MS });
-}
 
 describe('Settings', () => {
   it("shows a reviewer's areas", async () => {
@@ -27,19 +22,19 @@ describe('Settings', () => {
   ])('changes the setting %s', async (rowName, optionName, expectedPreferences) => {
     const { services } = await renderScreen(Settings);
     await pressButton(rowName);
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: optionName })));
+    await selectOption(optionName);
     expect(services.preferences.getState()).toMatchObject(expectedPreferences);
   });
 
   it('warns before signing out with a queued report', async () => {
-    const { services } = await renderScreen(Settings, { prepare: queueReportOffline });
+    const { services } = await renderScreen(Settings, { prepareServices: queueReportOffline });
     await pressButton('Sign out');
     expect(queryHeading('1 report is not sent yet')).toBeOnTheScreen();
     expect(services.session.signOut).not.toHaveBeenCalled();
   });
 
   it('says so when the sign-out fails', async () => {
-    const { services } = await renderScreen(Settings, { prepare: queueReportOffline });
+    const { services } = await renderScreen(Settings, { prepareServices: queueReportOffline });
     services.session.signOut.mockRejectedValue({ code: 'storage_failed' });
     await pressButton('Sign out');
     await pressButton('Sign out anyway');
@@ -48,7 +43,8 @@ describe('Settings', () => {
 
   it('offers a new sign-in when Firebase has dropped the session', async () => {
     const { navigation } = await renderScreen(Settings, {
-      prepare: ({ session }) => session.setState({ ...session.getState(), needsSignIn: true }),
+      prepareServices: ({ session }) =>
+        session.setState({ ...session.getState(), needsSignIn: true }),
     });
     await pressButton('Sign in again');
     expect(navigation.navigate).toHaveBeenCalledWith('SignInAgain');
@@ -57,7 +53,7 @@ describe('Settings', () => {
 
 describe('Deactivated', () => {
   it('says that the queued reports are kept', async () => {
-    await renderScreen(Deactivated, { prepare: queueReportOffline });
+    await renderScreen(Deactivated, { prepareServices: queueReportOffline });
     expect(screen.getByText('1 report is kept on this phone')).toBeOnTheScreen();
   });
 });
@@ -119,7 +115,7 @@ describe('Help', () => {
   });
 
   it('says why a report is stuck', async () => {
-    await renderScreen(Help, { prepare: queueReportOffline });
+    await renderScreen(Help, { prepareServices: queueReportOffline });
     await pressButton('Upload stuck');
     await pressButton('Send now');
     expect(screen.getByText(/The server cannot be reached/)).toBeOnTheScreen();
@@ -135,7 +131,7 @@ describe('Help', () => {
   });
 
   it('sends the permissions, queue counts and error codes as diagnostics', async () => {
-    const { services } = await renderScreen(Help, { prepare: queueReportOffline });
+    const { services } = await renderScreen(Help, { prepareServices: queueReportOffline });
     await pressButton('Send diagnostics');
     expect(services.diagnostics.sendDiagnostics.mock.lastCall[0]).toMatchObject({
       permissions: { camera: 'granted', location: 'granted' },

@@ -4,12 +4,12 @@ import ChangePassword from '../../../app/screens/auth/change-password.js';
 import CodeSignIn from '../../../app/screens/auth/code-sign-in.js';
 import SignInAgain from '../../../app/screens/auth/sign-in-again.js';
 import SignIn from '../../../app/screens/auth/sign-in.js';
-import { enterText, pressButton, queryHeading } from '../support/queries.js';
+import { OFFLINE_ERROR } from '../support/errors.js';
+import { enterText, findAndPressButton, pressButton, queryHeading } from '../support/queries.js';
 import { DEFAULT_USER, NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 
 const { phone } = DEFAULT_USER;
-const NO_NETWORK = { code: 'network_unavailable' };
 
 describe('Sign in', () => {
   async function renderFilledForm(identifier = 'rahima') {
@@ -38,7 +38,7 @@ describe('Sign in', () => {
 
   it('shows the no-internet dialog, and no inline error, when the server is unreachable', async () => {
     const { session } = await renderFilledForm();
-    session.signInWithPassword.mockRejectedValue(NO_NETWORK);
+    session.signInWithPassword.mockRejectedValue(OFFLINE_ERROR);
     await pressButton('Sign in');
     expect(queryHeading('No internet connection')).toBeOnTheScreen();
     expect(screen.queryByRole('alert', { includeHiddenElements: true })).toBeNull();
@@ -100,7 +100,7 @@ describe('Sign in by SMS', () => {
 
   it('does not spend the code again on Retry when the connection failed after its check', async () => {
     const { account, session } = await renderCodeStep();
-    session.signInWithToken.mockRejectedValueOnce(NO_NETWORK);
+    session.signInWithToken.mockRejectedValueOnce(OFFLINE_ERROR);
     await enterText('6-digit code', '123456');
     await pressButton('Retry');
     expect(account.verifyLoginCode).toHaveBeenCalledTimes(1);
@@ -113,8 +113,7 @@ describe('Sign in by SMS', () => {
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
     clock.now = () => NOW_MS + 60_000;
-    await screen.findByRole('button', { name: 'Send a new code' });
-    await pressButton('Send a new code');
+    await findAndPressButton('Send a new code');
     expect(account.requestLoginCode).toHaveBeenCalledTimes(2);
   });
 

@@ -7,7 +7,8 @@ import UpazilaFormScreen from '../../../app/screens/admin/upazila-form.js';
 import UserProfileScreen from '../../../app/screens/admin/user-profile.js';
 import UserTransferScreen from '../../../app/screens/admin/user-transfer.js';
 import { REGISTERED_SCHOOL as school, REGISTERED_TEACHER as user } from '../fakes/admin.js';
-import { fillFields, findAndPressButton, renderAdminScreen } from '../support/admin.js';
+import { fillFields, renderAdminScreen } from '../support/admin.js';
+import { findAndPressButton } from '../support/queries.js';
 import { AREAS } from '../support/records.js';
 
 describe('the school form', () => {

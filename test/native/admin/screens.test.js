@@ -9,7 +9,8 @@ import SchoolsScreen from '../../../app/screens/admin/schools.js';
 import UserRecordScreen from '../../../app/screens/admin/user-record.js';
 import UsersScreen from '../../../app/screens/admin/users.js';
 import { createPageFake } from '../fakes/admin.js';
-import { fillFields, findAndPressButton, renderAdminScreen } from '../support/admin.js';
+import { fillFields, renderAdminScreen } from '../support/admin.js';
+import { findAndPressButton } from '../support/queries.js';
 import { NOW_MS } from '../support/records.js';
 
 function expectLastFilter(fetchPage, expectedFields) {

@@ -2,24 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import Capture from '../../../app/screens/common/capture.js';
 import { SAMPLE_SCHOOL } from '../../support/outbox-fakes/sample-report.js';
-import { DEFAULT_USER } from '../support/records.js';
+import { getOutbox } from '../support/outbox.js';
+import { advanceTime, pressButton } from '../support/queries.js';
 import { renderScreen } from '../support/render.js';
-
-/** Advances Jest's fake timers, and lets the resulting updates render. */
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
-export function pressButton(name) {
-  // The handler's promise is not awaited: the shutter's ends only after `loadStampImage`.
-  return act(async () => {
-    fireEvent.press(getButton(name));
-  });
-}
 
 /** Reports the hidden stamp view's image as loaded, and waits for the next frame. */
 export async function loadStampImage() {
@@ -44,7 +29,7 @@ export async function renderCapture({ kind = 'class', services: overrides, ...op
   return {
     services,
     navigation,
-    listDrafts: () => services.outbox.getUserOutbox(DEFAULT_USER.id).getState().items,
+    listDrafts: () => getOutbox(services).getState().items,
     setAppActive: (isActive) => act(async () => services.appState.setState(isActive)),
     emitFix: (fields) =>
       act(async () =>

@@ -1,15 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { submitSampleReport } from '../../support/outbox-fakes/sample-report.js';
-import { DEFAULT_USER, NOW_MS } from '../support/records.js';
-import {
-  advanceTime,
-  getButton,
-  loadStampImage,
-  pressButton,
-  renderCapture,
-  takePhoto,
-} from './capture-driver.js';
+import { getOutbox } from '../support/outbox.js';
+import { advanceTime, getButton, pressButton } from '../support/queries.js';
+import { NOW_MS } from '../support/records.js';
+import { loadStampImage, renderCapture, takePhoto } from './capture-driver.js';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 
@@ -88,9 +83,9 @@ describe('camera', () => {
   });
 
   it('warns of a duplicate without blocking the shot', async () => {
-    const prepare = ({ outbox }) =>
-      submitSampleReport(outbox.getUserOutbox(DEFAULT_USER.id), { capturedAtMs: NOW_MS - 120_000 });
-    await renderCapture({ prepare });
+    const prepareServices = (services) =>
+      submitSampleReport(getOutbox(services), { capturedAtMs: NOW_MS - 120_000 });
+    await renderCapture({ prepareServices });
     expect(screen.getByText(/less than 5 minutes ago/)).toBeOnTheScreen();
     expect(getButton('Take photo')).toBeEnabled();
   });

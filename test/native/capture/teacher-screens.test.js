@@ -1,4 +1,4 @@
-import { CodedError, DAY_MS } from '@pathchitra/functions/domain';
+import { DAY_MS } from '@pathchitra/functions/domain';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -15,9 +15,11 @@ import {
   SAMPLE_SCHOOL,
   submitSampleReport,
 } from '../../support/outbox-fakes/sample-report.js';
+import { rejectWithOfflineError } from '../support/errors.js';
+import { getOutbox, queueReportOffline } from '../support/outbox.js';
+import { enterText, pressButton } from '../support/queries.js';
 import { DEFAULT_USER, NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
-import { pressButton } from './capture-driver.js';
 import { buildReceivedReport, FLAG_FIELDS, serveReports } from './received-reports.js';
 
 const SCHOOL = { ...SAMPLE_SCHOOL, areaId: 'savar', closedAtMs: null };
@@ -26,12 +28,11 @@ const uid = DEFAULT_USER.id;
 describe('teacher home', () => {
   const flaggedReport = buildReceivedReport(FLAG_FIELDS);
   const flagTitle = 'Flagged: Class 8 · Mathematics';
-  const failOffline = () => Promise.reject(new CodedError('network_unavailable', 'Offline.'));
 
-  function renderHome({ reports = [], fetchSchool = async () => SCHOOL, prepare } = {}) {
+  function renderHome({ reports = [], fetchSchool = async () => SCHOOL, prepareServices } = {}) {
     return renderScreen(TeacherHome, {
       services: { schools: { fetchSchool }, reports: serveReports(reports) },
-      prepare,
+      prepareServices,
     });
   }
 
@@ -50,16 +51,16 @@ describe('teacher home', () => {
 
   it('can report offline with the stored school', async () => {
     await renderHome({
-      fetchSchool: failOffline,
-      prepare: ({ storage }) => writeOwnSchool(storage, uid, SCHOOL),
+      fetchSchool: rejectWithOfflineError,
+      prepareServices: ({ storage }) => writeOwnSchool(storage, uid, SCHOOL),
     });
     expect(await screen.findByRole('button', { name: 'Report ongoing class' })).toBeEnabled();
   });
 
   it('reads the stored school again on Retry after a failed read', async () => {
     const { services } = await renderHome({
-      fetchSchool: failOffline,
-      async prepare({ storage }) {
+      fetchSchool: rejectWithOfflineError,
+      async prepareServices({ storage }) {
         await writeOwnSchool(storage, uid, SCHOOL);
         jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('The database is locked.'));
       },
@@ -72,8 +73,9 @@ describe('teacher home', () => {
 
   it('does not use the stored school of an earlier assignment', async () => {
     await renderHome({
-      fetchSchool: failOffline,
-      prepare: ({ storage }) => writeOwnSchool(storage, uid, { ...SCHOOL, id: 'old-school' }),
+      fetchSchool: rejectWithOfflineError,
+      prepareServices: ({ storage }) =>
+        writeOwnSchool(storage, uid, { ...SCHOOL, id: 'old-school' }),
     });
     expect(await screen.findByText('Your school is not on this phone yet')).toBeOnTheScreen();
   });
@@ -90,10 +92,7 @@ describe('teacher home', () => {
   it('lists and counts a queued report before the sent ones', async () => {
     await renderHome({
       reports: [buildReceivedReport(), buildReceivedReport({ id: 'report-2' })],
-      prepare({ network, outbox }) {
-        network.setState(false);
-        return submitSampleReport(outbox.getUserOutbox(uid), { capturedAtMs: NOW_MS - DAY_MS });
-      },
+      prepareServices: (services) => queueReportOffline(services, NOW_MS - DAY_MS),
     });
     await screen.findByLabelText('Sent this month: 2');
     expect(screen.getByLabelText('Waiting to send: 1')).toBeOnTheScreen();
@@ -118,7 +117,7 @@ describe('teacher home', () => {
     const earlierFlag = { ...flaggedReport, reviewedAtMs: NOW_MS - DAY_MS };
     await renderHome({
       reports: [flaggedReport],
-      prepare: ({ storage }) => addSeenFlag(storage, uid, earlierFlag),
+      prepareServices: ({ storage }) => addSeenFlag(storage, uid, earlierFlag),
     });
     expect(await screen.findByText(flagTitle)).toBeOnTheScreen();
   });
@@ -130,7 +129,7 @@ describe('class details', () => {
     const { services } = await renderScreen(ClassDetails, {
       params,
       services: { reports: serveReports(reports) },
-      async prepare({ outbox }) {
+      async prepareServices({ outbox }) {
         const draft = await createSampleDraft(outbox.getUserOutbox(uid), {
           school,
           capturedAtMs: NOW_MS,
@@ -138,7 +137,7 @@ describe('class details', () => {
         params.itemId = draft.id;
       },
     });
-    return services.outbox.getUserOutbox(uid);
+    return getOutbox(services);
   }
 
   async function openPicker(label) {
@@ -148,15 +147,12 @@ describe('class details', () => {
       .find(({ props }) => props.accessibilityLabel === label);
   }
 
-  const typeTopic = (text) =>
-    act(async () => fireEvent.changeText(screen.getByLabelText('Topic'), text));
-
   it('sets class, subject and content type from one recent class', async () => {
     const outbox = await renderDetails({
       reports: [buildReceivedReport({ contentType: 'video' })],
     });
     await pressButton('8 · Mathematics');
-    await typeTopic('Ratios');
+    await enterText('Topic', 'Ratios');
     await pressButton('Submit');
     const fields = { grade: '8', subject: 'mathematics', contentType: 'video', topic: 'Ratios' };
     await waitFor(() => expect(outbox.getState().sentItems).toMatchObject([{ fields }]));
@@ -166,7 +162,7 @@ describe('class details', () => {
     const outbox = await renderDetails({ reports: [buildReceivedReport()] });
     await act(() => submitSampleReport(outbox, { capturedAtMs: NOW_MS - 120_000 }));
     await pressButton('8 · Mathematics');
-    await typeTopic('Ratios');
+    await enterText('Topic', 'Ratios');
     await pressButton('Submit');
     expect(await screen.findByRole('button', { name: /^Duplicate report/ })).toHaveTextContent(
       /delete this draft/,
@@ -176,7 +172,7 @@ describe('class details', () => {
 
   it('saves and counts the topic as it is typed', async () => {
     const outbox = await renderDetails();
-    await typeTopic('Ratios');
+    await enterText('Topic', 'Ratios');
     expect(screen.getByText('6/120')).toBeOnTheScreen();
     expect(outbox.getState().items).toMatchObject([
       { status: 'draft', fields: { topic: 'Ratios' } },
@@ -185,7 +181,7 @@ describe('class details', () => {
 
   it('names the missing fields beside Submit', async () => {
     await renderDetails();
-    await typeTopic('   ');
+    await enterText('Topic', '   ');
     await pressButton('Submit');
     expect(screen.getByText('Still needed: Class, Subject, Topic, Content type')).toBeOnTheScreen();
   });

@@ -4,9 +4,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import Dashboard from '../../../app/screens/reviewer/dashboard.js';
 import { buildDailyStats, buildStats } from '../../support/sample-statistics.js';
 import { buildReceivedReport, serveReports } from '../capture/received-reports.js';
-import { pressButton } from '../support/queries.js';
+import { OFFLINE_ERROR } from '../support/errors.js';
+import { pressButton, selectFilter, selectOption } from '../support/queries.js';
 import { NOW_MS } from '../support/records.js';
-import { OFFLINE_ERROR, renderForReviewer, selectFilter, selectOption } from './reviewer-driver.js';
+import { renderForReviewer } from './reviewer-driver.js';
 
 const SEVEN_REPORTS = [buildStats({ activeMmc: 4, classReports: 7 })];
 

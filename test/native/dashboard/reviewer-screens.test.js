@@ -7,13 +7,13 @@ import MonthlyReport from '../../../app/screens/reviewer/monthly-report.js';
 import Ranking from '../../../app/screens/reviewer/ranking.js';
 import { buildSchoolStats, buildStats } from '../../support/sample-statistics.js';
 import { buildReceivedReport, serveReports } from '../capture/received-reports.js';
-import { pressButton } from '../support/queries.js';
+import { rejectWithOfflineError } from '../support/errors.js';
+import { getButton, pressButton, selectFilter, selectOption } from '../support/queries.js';
 import { NOW_MS } from '../support/records.js';
-import { OFFLINE_ERROR, renderForReviewer, selectFilter, selectOption } from './reviewer-driver.js';
+import { renderForReviewer } from './reviewer-driver.js';
 
 const SCHOOL = buildSchoolStats();
 const SCHOOL_ROUTE = ['SchoolDetail', { schoolId: SCHOOL.id }];
-const failRequest = () => Promise.reject(OFFLINE_ERROR);
 
 describe('the ranking', () => {
   it('orders areas by share and includes one without reports', async () => {
@@ -48,7 +48,9 @@ describe('the ranking', () => {
   });
 
   it('does not rank areas at zero without a connection', async () => {
-    await renderForReviewer(Ranking, { services: { stats: { fetchSubAreaStats: failRequest } } });
+    await renderForReviewer(Ranking, {
+      services: { stats: { fetchSubAreaStats: rejectWithOfflineError } },
+    });
     await screen.findByText('This needs the internet');
     expect(screen.queryByText('0%')).toBeNull();
   });
@@ -87,7 +89,7 @@ describe('the non-reporting schools', () => {
   });
 
   it('are not reported as none without a connection', async () => {
-    await renderFollowUp(failRequest);
+    await renderFollowUp(rejectWithOfflineError);
     await screen.findByText('This needs the internet');
     expect(screen.queryByText('No schools to follow up')).toBeNull();
   });
@@ -158,9 +160,11 @@ describe('the monthly report', () => {
   });
 
   it('shares nothing and offers Retry without a connection', async () => {
-    const { documents } = await renderMonthlyReport({ stats: { fetchSchoolStats: failRequest } });
+    const { documents } = await renderMonthlyReport({
+      stats: { fetchSchoolStats: rejectWithOfflineError },
+    });
     await pressButton('Share PDF');
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(getButton('Retry')).toBeOnTheScreen();
     expect(documents.sharePdf).not.toHaveBeenCalled();
   });
 
@@ -174,7 +178,7 @@ describe('the monthly report', () => {
 
   it('asks for a district in place of a CSV of too many schools', async () => {
     await renderMonthlyReport({ areaIds: ['khulna-division'] });
-    expect(screen.getByRole('button', { name: 'Share CSV' })).toBeDisabled();
+    expect(getButton('Share CSV')).toBeDisabled();
     expect(screen.getByText(/Choose a district/)).toBeOnTheScreen();
   });
 });

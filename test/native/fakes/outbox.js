@@ -1,5 +1,3 @@
-import { CodedError } from '@pathchitra/functions/domain';
-
 import { createOutbox } from '../../../app/services/outbox/outbox.js';
 import { createPhotoCache } from '../../../app/services/outbox/photo-cache.js';
 import { createMemoryFiles } from '../../support/memory-files.js';
@@ -7,6 +5,7 @@ import {
   createMemoryServer,
   createServerClients,
 } from '../../support/outbox-fakes/memory-server.js';
+import { OFFLINE_ERROR } from '../support/errors.js';
 
 /**
  * Returns the real outbox and photo cache on memory files. `reportServer` stands in for the server,
@@ -18,8 +17,7 @@ export function createOutboxFakes({ session, ...device }) {
   const getUid = () => session.getState().user?.id;
 
   async function sendRequest(name, ...parameters) {
-    if (device.network.getState() === false)
-      throw new CodedError('network_unavailable', 'Offline.');
+    if (device.network.getState() === false) throw OFFLINE_ERROR;
     return reportServer.handlers[name](getUid(), ...parameters);
   }
 

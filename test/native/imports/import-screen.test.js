@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import ImportScreen from '../../../app/screens/admin/import.js';
-import { pressButton } from '../support/queries.js';
+import { enterText, pressButton, selectOption } from '../support/queries.js';
+import { ADMIN } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 
 const DHAKA = { type: 'upazila', parentId: 'dhaka' };
@@ -45,14 +46,13 @@ function buildUnmatchedArea(name, suggestedName = null) {
   };
 }
 
-function selectOption(name) {
-  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
 /** Opens the screen and chooses a file. The server gives each of `replies` in turn. */
 async function chooseFile(replies, { subject = 'schools', language = 'en' } = {}) {
-  const user = { role: 'admin', schoolId: null };
-  const { services } = await renderScreen(ImportScreen, { user, params: { subject }, language });
+  const { services } = await renderScreen(ImportScreen, {
+    user: ADMIN,
+    params: { subject },
+    language,
+  });
   for (const reply of replies) {
     if (reply.code) services.imports.previewImport.mockRejectedValueOnce(reply);
     else services.imports.previewImport.mockResolvedValueOnce(buildPreview(reply));
@@ -79,7 +79,7 @@ describe('defaults', () => {
 
   test('are asked once, and the import uses them', async () => {
     const imports = await chooseFile([preview, preview]);
-    fireEvent.changeText(screen.getByLabelText('Multimedia classrooms'), '২');
+    await enterText('Multimedia classrooms', '২');
     await pressButton('Secondary');
     await pressButton('Continue');
     await pressButton('Import 2 rows');

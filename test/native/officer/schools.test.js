@@ -1,13 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@pathchitra/functions/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import OfficerHome from '../../../app/screens/officer/home.js';
 import SchoolDetail from '../../../app/screens/officer/school-detail.js';
 import SchoolList from '../../../app/screens/officer/school-list.js';
 import { SCHOOL } from '../fakes/officer.js';
-import { NOW_MS } from '../support/records.js';
+import { enterText, findAndPressButton } from '../support/queries.js';
+import { NOW_MS, OFFICER, REVIEWER } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
-import { createVisitDraft, OFFICER, pressControl, queueVisit } from './visits.js';
+import { createVisitDraft, queueVisit } from './visits.js';
 
 const VISITED_AT_MS = NOW_MS - 45 * DAY_MS;
 const VISITED_SCHOOL = {
@@ -37,8 +38,8 @@ const OUTSIDE_SCHOOL = {
 };
 
 /** Renders a screen on a phone that saved the officer's schools two hours ago. */
-function renderWithCache(Component, { isOffline = false, prepare, ...options } = {}) {
-  async function prepareServices(services) {
+function renderWithCache(Component, { isOffline = false, prepareServices, ...options } = {}) {
+  async function fillSchoolCache(services) {
     const { schools, schoolCache, clock } = services;
     [VISITED_SCHOOL, OUTSIDE_SCHOOL].forEach(schools.writeSchool);
     const cache = schoolCache.getUserCache(OFFICER.id);
@@ -46,14 +47,14 @@ function renderWithCache(Component, { isOffline = false, prepare, ...options } =
     await cache.openAreas(OFFICER.areaIds);
     await cache.refreshSchools();
     if (isOffline) schools.usage.requestLimit = 0;
-    await prepare?.(services);
+    await prepareServices?.(services);
   }
-  return renderScreen(Component, { user: OFFICER, prepare: prepareServices, ...options });
+  return renderScreen(Component, { user: OFFICER, prepareServices: fillSchoolCache, ...options });
 }
 
 async function searchEiin(text) {
-  fireEvent.changeText(screen.getByLabelText('Find a school by EIIN'), text);
-  await pressControl('button', 'Search');
+  await enterText('Find a school by EIIN', text);
+  await findAndPressButton('Search');
 }
 
 const listSchoolNames = () =>
@@ -82,14 +83,14 @@ describe('EIIN search', () => {
     const { navigation, services } = await renderWithCache(OfficerHome);
     await searchEiin('108473');
     services.schools.writeSchool({ ...SCHOOL, id: 'new', eiin: '108473' });
-    await pressControl('button', /Retry/);
+    await findAndPressButton(/Retry/);
     expect(navigation.navigate).toHaveBeenCalledWith('SchoolDetail', { schoolId: 'new' });
   });
 
   it('does not call a number unknown while offline', async () => {
     await renderWithCache(OfficerHome, { isOffline: true });
     await searchEiin(OUTSIDE_SCHOOL.eiin);
-    await pressControl('button', 'Close');
+    await findAndPressButton('Close');
     expect(await screen.findByText(/not saved on this phone/)).toBeOnTheScreen();
     expect(screen.queryByText('No school with this number')).toBeNull();
   });
@@ -102,13 +103,13 @@ describe('officer home', () => {
   });
 
   it('does not list a school as due while its visit is queued', async () => {
-    await renderWithCache(OfficerHome, { prepare: queueVisit });
+    await renderWithCache(OfficerHome, { prepareServices: queueVisit });
     expect(listSchoolNames()).toEqual([VISITED_SCHOOL.name]);
   });
 
   it('counts a queued visit as waiting and as one of this month’s', async () => {
     const services = { reports: { countReports: async () => 4 } };
-    await renderWithCache(OfficerHome, { services, prepare: queueVisit });
+    await renderWithCache(OfficerHome, { services, prepareServices: queueVisit });
     expect(await screen.findByLabelText('Visits this month: 5')).toBeOnTheScreen();
     expect(screen.getByLabelText('Waiting to send: 1')).toBeOnTheScreen();
   });
@@ -126,8 +127,8 @@ describe('officer home', () => {
   });
 
   it('does not call the area empty when the first download fails', async () => {
-    const prepare = ({ schools }) => Object.assign(schools.usage, { requestLimit: 0 });
-    await renderScreen(OfficerHome, { user: OFFICER, prepare });
+    const prepareServices = ({ schools }) => Object.assign(schools.usage, { requestLimit: 0 });
+    await renderScreen(OfficerHome, { user: OFFICER, prepareServices });
     expect(screen.getByText('This needs the internet')).toBeOnTheScreen();
     expect(screen.queryByText('No schools in your areas')).toBeNull();
   });
@@ -136,7 +137,7 @@ describe('officer home', () => {
 describe('school list', () => {
   it.each(['jonakee', 'জোনাকি', '১০৮৪৮০'])('finds a school offline by %s', async (text) => {
     await renderWithCache(SchoolList, { isOffline: true });
-    fireEvent.changeText(screen.getByLabelText('Name or EIIN'), text);
+    await enterText('Name or EIIN', text);
     expect(listSchoolNames()).toEqual([VISITED_SCHOOL.name]);
   });
 });
@@ -153,12 +154,12 @@ describe('school detail', () => {
   });
 
   it('shows the findings of a visit that is still queued', async () => {
-    await renderDetail(SCHOOL, { prepare: queueVisit });
+    await renderDetail(SCHOOL, { prepareServices: queueVisit });
     expect(screen.getByText('Power cut')).toBeOnTheScreen();
   });
 
   it('offers to resume the school’s unfinished visit', async () => {
-    await renderDetail(SCHOOL, { prepare: createVisitDraft });
+    await renderDetail(SCHOOL, { prepareServices: createVisitDraft });
     expect(screen.getByText('Unfinished visits')).toBeOnTheScreen();
   });
 
@@ -169,22 +170,24 @@ describe('school detail', () => {
   });
 
   it('withdraws the actions of a saved school that has moved away', async () => {
-    const prepare = ({ schools }) => schools.writeSchool({ ...OUTSIDE_SCHOOL, id: SCHOOL.id });
-    await renderDetail(SCHOOL, { prepare });
+    const prepareServices = ({ schools }) =>
+      schools.writeSchool({ ...OUTSIDE_SCHOOL, id: SCHOOL.id });
+    await renderDetail(SCHOOL, { prepareServices });
     await screen.findByText(/outside your areas/);
     expect(listActions()).toEqual([]);
   });
 
   it('offers no visit to a closed school', async () => {
-    const prepare = ({ schools }) => schools.writeSchool({ id: SCHOOL.id, closedAtMs: NOW_MS });
-    await renderDetail(SCHOOL, { prepare });
+    const prepareServices = ({ schools }) =>
+      schools.writeSchool({ id: SCHOOL.id, closedAtMs: NOW_MS });
+    await renderDetail(SCHOOL, { prepareServices });
     await screen.findByText(/marked closed on 10 Jan 2027/);
     expect(listActions()).toEqual(['Archive']);
   });
 
   it('offers a reviewer only the archive', async () => {
     await renderScreen(SchoolDetail, {
-      user: { ...OFFICER, role: 'reviewer' },
+      user: REVIEWER,
       params: { schoolId: SCHOOL.id },
     });
     await screen.findByText(SCHOOL.name);

@@ -15,7 +15,9 @@ import {
   createSampleDraft,
   SAMPLE_CLASS_FIELDS,
 } from '../../support/outbox-fakes/sample-report.js';
-import { pressButton, queryHeading } from '../support/queries.js';
+import { rejectWithOfflineError } from '../support/errors.js';
+import { failStorageWrites, getOutbox } from '../support/outbox.js';
+import { enterText, getButton, pressButton, queryHeading } from '../support/queries.js';
 import { DEFAULT_USER, NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 
@@ -39,18 +41,13 @@ describe("a draft's form", () => {
   async function renderForm({ savedFields = {}, fieldName } = {}) {
     const params = { fieldName };
     let outbox;
-    async function prepare(services) {
-      outbox = services.outbox.getUserOutbox(DEFAULT_USER.id);
+    async function prepareServices(services) {
+      outbox = getOutbox(services);
       params.itemId = (await createSampleDraft(outbox, { capturedAtMs: NOW_MS })).id;
       await outbox.updateDraft(params.itemId, savedFields);
     }
-    return { ...(await renderScreen(DraftForm, { params, prepare })), outbox };
+    return { ...(await renderScreen(DraftForm, { params, prepareServices })), outbox };
   }
-
-  const typeTopic = (text) =>
-    act(async () => fireEvent.changeText(screen.getByLabelText('Topic'), text));
-  const fillDisk = ({ storage }) =>
-    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 
   it('starts from the saved values', async () => {
     await renderForm({ savedFields: { topic: 'Frac' } });
@@ -59,8 +56,8 @@ describe("a draft's form", () => {
 
   it('saves each change, under fieldName if it has one', async () => {
     const { outbox } = await renderForm({ savedFields: { note: 'Kept' }, fieldName: 'evaluation' });
-    await typeTopic('Frac');
-    await typeTopic('Fractions');
+    await enterText('Topic', 'Frac');
+    await enterText('Topic', 'Fractions');
     expect(outbox.getState().items[0].fields).toEqual({
       note: 'Kept',
       evaluation: { topic: 'Fractions' },
@@ -69,15 +66,15 @@ describe("a draft's form", () => {
 
   it('warns once when the typed values cannot be saved', async () => {
     const showToast = jest.spyOn(Toast, 'show');
-    fillDisk((await renderForm()).services);
-    await typeTopic('Frac');
-    await typeTopic('Fractions');
+    failStorageWrites((await renderForm()).services);
+    await enterText('Topic', 'Frac');
+    await enterText('Topic', 'Fractions');
     expect(showToast).toHaveBeenCalledTimes(1);
   });
 
   it('makes one report and one confirmation when Submit is tapped twice', async () => {
     const { services, navigation } = await renderForm();
-    const submitButton = screen.getByRole('button', { name: 'Submit' });
+    const submitButton = getButton('Submit');
     await act(async () => [fireEvent.press(submitButton), fireEvent.press(submitButton)]);
     expect(services.reportServer.receivedReports).toHaveLength(1);
     expect(navigation.reset).toHaveBeenCalledTimes(1);
@@ -85,7 +82,7 @@ describe("a draft's form", () => {
 
   it('stays and says that the report is not saved when the disk is full', async () => {
     const { services, navigation } = await renderForm();
-    fillDisk(services);
+    failStorageWrites(services);
     await pressButton('Submit');
     expect(screen.getByText(/could not be saved on the phone/)).toBeOnTheScreen();
     expect(navigation.reset).not.toHaveBeenCalled();
@@ -95,8 +92,8 @@ describe("a draft's form", () => {
 it('shows the cached thumbnail when a full photo cannot be downloaded', async () => {
   const thumbnail = { uid: DEFAULT_USER.id, photoKey: 'a/1', size: 'thumbnail' };
   await renderScreen(() => <ReportPhoto photoKey="a/1" size="full" />, {
-    services: { mediaStore: { get: () => Promise.reject({ code: 'network_unavailable' }) } },
-    prepare: ({ photoCache }) => photoCache.addPhoto(thumbnail, Uint8Array.of(1)),
+    services: { mediaStore: { get: rejectWithOfflineError } },
+    prepareServices: ({ photoCache }) => photoCache.addPhoto(thumbnail, Uint8Array.of(1)),
   });
   await waitFor(() =>
     expect(screen.UNSAFE_getByType(Image).props.source.uri).toContain('/thumbnail/'),

@@ -5,11 +5,11 @@ import Confirmation from '../../../app/screens/common/confirmation.js';
 import Outbox from '../../../app/screens/common/outbox.js';
 import { selectOutboxCounts } from '../../../app/store/outbox-slice.js';
 import { createSampleDraft, submitSampleReport } from '../../support/outbox-fakes/sample-report.js';
-import { pressButton, queryHeading } from '../support/queries.js';
+import { getOutbox } from '../support/outbox.js';
+import { advanceTime, getButton, pressButton, queryHeading } from '../support/queries.js';
 import { DEFAULT_USER, NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 
-const getOutbox = (services) => services.outbox.getUserOutbox(DEFAULT_USER.id);
 const goOffline = (services) => services.network.setState(false);
 
 function stallUploads(services) {
@@ -30,19 +30,22 @@ function acceptSubmits({ reportServer }) {
 /** Renders a screen after `setCondition(services)` and the submission of one report. */
 function renderWithReport(Component, setCondition = () => {}) {
   const params = {};
-  async function prepare(services) {
+  async function prepareServices(services) {
     setCondition(services);
     params.itemId = (
       await submitSampleReport(getOutbox(services), { capturedAtMs: NOW_MS - HOUR_MS })
     ).id;
   }
-  return renderScreen(Component, { params, prepare }).then((result) => ({ ...result, params }));
+  return renderScreen(Component, { params, prepareServices }).then((result) => ({
+    ...result,
+    params,
+  }));
 }
 
 async function renderWithDraft({ kind = 'class', role = 'teacher' } = {}) {
-  const prepare = (services) =>
+  const prepareServices = (services) =>
     createSampleDraft(getOutbox(services), { kind, capturedAtMs: NOW_MS });
-  const result = await renderScreen(Outbox, { user: { role }, prepare });
+  const result = await renderScreen(Outbox, { user: { role }, prepareServices });
   return { ...result, itemId: getOutbox(result.services).getState().items[0].id };
 }
 
@@ -78,7 +81,7 @@ describe('Outbox', () => {
 
   it('disables Retry while a report is uploading', async () => {
     await renderWithReport(Outbox, stallUploads);
-    expect(screen.getByRole('button', { name: 'Sending…' })).toBeDisabled();
+    expect(getButton('Sending…')).toBeDisabled();
   });
 
   it('lists a report that failed eight times under Needs attention', async () => {
@@ -102,7 +105,7 @@ describe('Outbox', () => {
 
   it('shows no dialog after five background failures', async () => {
     const { services } = await renderWithReport(Outbox, failSubmits('network_unavailable'));
-    await act(() => jest.advanceTimersByTimeAsync(2 * HOUR_MS));
+    await advanceTime(2 * HOUR_MS);
     expect(getOutbox(services).getState().items[0].attempts).toBe(5);
     expect(queryHeading('No internet connection')).toBeNull();
   });
@@ -132,8 +135,9 @@ describe('Outbox', () => {
   });
 
   it('lists a corrupt record as a damaged report', async () => {
-    const prepare = ({ storage }) => storage.setItem(`outbox:v1:${DEFAULT_USER.id}:item:1`, '{');
-    await renderScreen(Outbox, { prepare });
+    const prepareServices = ({ storage }) =>
+      storage.setItem(`outbox:v1:${DEFAULT_USER.id}:item:1`, '{');
+    await renderScreen(Outbox, { prepareServices });
     expect(screen.getByText('Damaged report')).toBeOnTheScreen();
   });
 });
@@ -149,7 +153,7 @@ describe('Confirmation', () => {
   it('returns Home by itself after the receipt', async () => {
     const { navigation } = await renderWithReport(Confirmation);
     expect(queryHeading('Report sent')).toBeOnTheScreen();
-    await act(() => jest.advanceTimersByTimeAsync(2500));
+    await advanceTime(2500);
     expect(navigation.popTo).toHaveBeenCalledWith(...HOME_ARGUMENTS);
   });
 
@@ -163,7 +167,7 @@ describe('Confirmation', () => {
     const { navigation } = await renderWithReport(Confirmation, goOffline);
     await pressButton('Save for later');
     expect(queryHeading('Saved to the outbox')).toBeOnTheScreen();
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceTime(5000);
     expect(navigation.popTo).toHaveBeenCalledWith(...HOME_ARGUMENTS);
   });
 

@@ -1,22 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import ReportDetail from '../../../app/screens/common/report-detail.js';
 import ReviewQueue from '../../../app/screens/reviewer/review-queue.js';
 import { serveReports } from '../capture/received-reports.js';
-import { pressButton } from '../support/queries.js';
-import { NOW_MS } from '../support/records.js';
+import { enterText, pressButton, selectFilter, selectOption } from '../support/queries.js';
+import { NOW_MS, REVIEWER } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
-import { buildClassReport, createReviewReply, REVIEWER } from './reports.js';
+import { buildClassReport, createReviewReply } from './reports.js';
 
 const REPORT = buildClassReport();
 const SECOND_REPORT = buildClassReport({ id: 'report-2' });
 const MOCKED_REPORT = buildClassReport({ id: 'report-3', badges: ['mock_location'] });
 const QUEUE_FILTER = { ownAreaIds: ['dhaka'], status: 'sent', badge: null };
-
-function chooseOption(name) {
-  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
 
 describe('deciding on one report', () => {
   function renderDetail({ reviewReports = createReviewReply('reviewed'), queue } = {}) {
@@ -34,7 +30,7 @@ describe('deciding on one report', () => {
 
   async function flagWithText(reason) {
     await pressButton('Flag');
-    fireEvent.changeText(screen.getByLabelText('Reason'), reason);
+    await enterText('Reason', reason);
     await pressButton('Flag report');
   }
 
@@ -127,7 +123,7 @@ describe('the Review tab', () => {
   async function acceptReportsWithoutBadges(...outcomes) {
     const reviewReports = createReviewReply(...outcomes);
     await renderQueue([REPORT, MOCKED_REPORT, SECOND_REPORT], reviewReports);
-    await chooseOption('Photo grid');
+    await selectOption('Photo grid');
     await pressButton('Select without warnings');
     await pressButton('Accept 2 reports');
     return reviewReports;
@@ -142,8 +138,7 @@ describe('the Review tab', () => {
   test('filters by badge', async () => {
     const { services } = await renderQueue([REPORT]);
 
-    await pressButton('Show: All reports');
-    await chooseOption('Mock location');
+    await selectFilter('Show: All reports', 'Mock location');
 
     expect(services.reports.fetchPage.mock.lastCall[0]).toEqual({
       ...QUEUE_FILTER,

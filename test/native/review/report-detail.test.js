@@ -4,9 +4,9 @@ import { screen } from '@testing-library/react-native';
 import ReportDetail from '../../../app/screens/common/report-detail.js';
 import { serveReports } from '../capture/received-reports.js';
 import { pressButton } from '../support/queries.js';
-import { NOW_MS } from '../support/records.js';
+import { NOW_MS, REVIEWER } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
-import { buildClassReport, buildVisitReport, EVALUATION, REVIEWER } from './reports.js';
+import { buildClassReport, buildVisitReport, EVALUATION } from './reports.js';
 
 const ADOPT_LABEL = "Use as the school's location";
 

@@ -1,14 +1,11 @@
-import { EVALUATION_CRITERIA, MINUTE_MS } from '@pathchitra/functions/domain';
+import { MINUTE_MS } from '@pathchitra/functions/domain';
 
 import { SAMPLE_SCHOOL } from '../../support/outbox-fakes/sample-report.js';
 import { buildReceivedReport } from '../capture/received-reports.js';
-
-export const REVIEWER = { id: 'reviewer-1', role: 'reviewer', schoolId: null, areaIds: ['dhaka'] };
+import { buildScores } from '../support/records.js';
 
 export const EVALUATION = {
-  scores: Object.fromEntries(
-    [5, 4, 4, 3, 5, 4, 4, 3].map((score, index) => [EVALUATION_CRITERIA[index], score]),
-  ),
+  scores: buildScores([5, 4, 4, 3, 5, 4, 4, 3]),
   average: 4,
   strengths: 'Clear slides',
   suggestions: '',

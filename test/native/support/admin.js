@@ -1,9 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
-import { enterText, pressButton } from './queries.js';
+import { enterText } from './queries.js';
+import { ADMIN } from './records.js';
 import { renderScreen } from './render.js';
-
-const ADMIN = { id: 'admin-1', name: 'Farzana Haque', role: 'admin', schoolId: null };
 
 /** Renders a screen for an admin. `methods` replace those of the fake admin service. */
 export async function renderAdminScreen(Component, { methods = {}, ...options } = {}) {
@@ -15,13 +12,7 @@ export async function renderAdminScreen(Component, { methods = {}, ...options } 
   return { admin: services.admin, navigation };
 }
 
-/** Waits for the button whose name matches, and presses it. */
-export async function findAndPressButton(name) {
-  await screen.findByRole('button', { name });
-  await pressButton(name);
-}
-
-/** Types into the fields that the keys of `textByLabel` label. */
+/** Types into several fields. `textByLabel` maps a field's label to its text. */
 export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
     await enterText(label, text);

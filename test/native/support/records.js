@@ -1,4 +1,5 @@
 // Fictional records that screen tests share.
+import { EVALUATION_CRITERIA } from '@pathchitra/functions/domain';
 
 /** 10:05 on Sunday 10 January 2027 in Bangladesh. */
 export const NOW_MS = Date.parse('2027-01-10T10:05:00+06:00');
@@ -31,3 +32,15 @@ export const DEFAULT_USER = {
   active: true,
   claimsVersion: 1,
 };
+
+// Overrides of DEFAULT_USER for the other roles.
+export const OFFICER = { id: 'officer-1', role: 'officer', schoolId: null, areaIds: ['savar'] };
+export const REVIEWER = { id: 'reviewer-1', role: 'reviewer', schoolId: null, areaIds: ['dhaka'] };
+export const ADMIN = { id: 'admin-1', name: 'Farzana Haque', role: 'admin', schoolId: null };
+
+/** Maps each criterion to the score at its index in `scoreList`, or to null. */
+export function buildScores(scoreList) {
+  return Object.fromEntries(
+    EVALUATION_CRITERIA.map((criterion, index) => [criterion, scoreList[index] ?? null]),
+  );
+}

@@ -33,7 +33,7 @@ const NAVIGATION_METHODS = [
 const Stack = createNativeStackNavigator();
 const cleanupCallbacks = [];
 
-afterEach(() => act(async () => cleanupCallbacks.splice(0).forEach((cleanUp) => cleanUp())));
+afterEach(() => act(async () => cleanupCallbacks.splice(0).forEach((runCleanup) => runCleanup())));
 
 function ScreenWithSpies({ Component, spies, navigation, route }) {
   const spiedNavigation = useMemo(() => ({ ...navigation, ...spies }), [navigation, spies]);
@@ -45,15 +45,15 @@ function ScreenWithSpies({ Component, spies, navigation, route }) {
 }
 
 /**
- * Renders a screen on fake services, for a teacher unless `user` says otherwise (null is signed
- * out). `prepare(services)` runs first. The returned `navigation` records calls and goes nowhere.
+ * Renders a screen on fake services. `user` overrides fields of DEFAULT_USER, and null is signed
+ * out. `prepareServices(services)` runs first. The methods of the returned `navigation` are mocks.
  */
 export async function renderScreen(Component, options = {}) {
-  const { params, language = 'en', prepare } = options;
+  const { params, language = 'en', prepareServices } = options;
   const user = options.user === null ? null : { ...DEFAULT_USER, ...options.user };
   const services = createFakeServices({ user, language, overrides: options.services });
   const navigation = Object.fromEntries(NAVIGATION_METHODS.map((name) => [name, jest.fn()]));
-  await prepare?.(services);
+  await prepareServices?.(services);
 
   const store = createStore(services);
   if (user) cleanupCallbacks.push(connectOutbox({ store, services, uid: user.id }));
@@ -80,7 +80,7 @@ export async function renderScreen(Component, options = {}) {
       </SafeAreaProvider>
     </ServicesContext>,
   );
-  // Lets the fakes' first replies arrive.
+  // Renders the fakes' first responses.
   await act(async () => {});
   return { services, navigation, store };
 }
