@@ -8,8 +8,8 @@ import { parseEnv } from 'node:util';
 import { FUNCTIONS_REGION } from '@pathchitra/functions/domain';
 
 import { EMULATOR_ENVIRONMENT, ROOT_DIRECTORY } from '../../dev/environment.js';
+import { serverContext } from '../../dev/server-context.js';
 import { createFunctions } from '../../functions/src/create-functions.js';
-import { serverContext } from '../support/server.js';
 import { runInTemporaryDirectory } from '../support/temporary-directory.js';
 import { runCommand } from './support/commands.js';
 
