@@ -1,5 +1,5 @@
-import { idSchema, MAX_REVIEW_BATCH_SIZE, REPORT_KINDS, ROLES, z } from '../../domain/index.js';
-import { defineCallable } from '../callable.js';
+import { idSchema, MAX_REVIEW_BATCH_SIZE, REPORT_KINDS, z } from '../../domain/index.js';
+import { CHECKED_BY_HANDLER, defineCallable } from '../callable.js';
 import { adoptVisitLocation } from './adopt-visit-location.js';
 import { reviewReports } from './review-reports.js';
 import { submitReport } from './submit-report.js';
@@ -26,8 +26,11 @@ const reviewSchema = z.object({
 /** Returns the functions that receive and review reports. */
 export function createReportFunctions(context) {
   return {
-    // The handler checks the role, since a former teacher or officer may still have a queue.
-    submitReport: defineCallable(context, { roles: ROLES, schema: submitSchema }, submitReport),
+    submitReport: defineCallable(
+      context,
+      { roles: CHECKED_BY_HANDLER, schema: submitSchema },
+      submitReport,
+    ),
     reviewReports: defineCallable(
       context,
       { roles: ['reviewer'], schema: reviewSchema },

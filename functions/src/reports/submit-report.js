@@ -5,7 +5,7 @@ import {
   REPORT_KINDS,
   toRecord,
 } from '../../domain/index.js';
-import { requireHeldRole } from '../authorization.js';
+import { requireCurrentUser, requireHeldRole } from '../authorization.js';
 import { getUploadReference } from '../photos/store-photo.js';
 import {
   indexContributions,
@@ -26,16 +26,16 @@ const TRANSACTION_OPTIONS = { maxAttempts: 8 };
 /**
  * Receives a report whose photo and documents the phone has already written, and returns its
  * receipt. One transaction stores the report, its evaluation and its statistics, or none of them.
- * A repeated call returns the stored receipt and writes nothing.
+ * A repeated call returns the stored receipt and writes nothing. `caller` needs only its `id` and
+ * `claimsVersion`: the transaction reads the user document.
  */
-export async function submitReport({ db, clock }, author, { kind, reportId, deviceSentAtMs }) {
-  requireHeldRole(author, [REPORT_KINDS[kind].authorRole]);
-  const request = { kind, reportId, author, deviceSentAtMs, receivedAtMs: clock.now() };
+export async function submitReport({ db, clock }, caller, { kind, reportId, deviceSentAtMs }) {
+  const request = { kind, reportId, deviceSentAtMs, receivedAtMs: clock.now() };
 
   const { status, receivedAtMs, dateKey, badges } = await db.runTransaction(async (transaction) => {
-    const submission = await readSubmission(db, transaction, request);
+    const { author, ...submission } = await readSubmission(db, transaction, caller, request);
     if (isReceived(submission.report)) return submission.report;
-    return receiveReport(db, transaction, request, validateSubmission(submission));
+    return receiveReport(db, transaction, { ...request, author }, validateSubmission(submission));
   }, TRANSACTION_OPTIONS);
   return { reportId, status, receivedAtMs, dateKey, badges };
 }
@@ -44,12 +44,16 @@ function getEvaluationReference(db, reportId) {
   return db.collection('evaluations').doc(reportId);
 }
 
-async function readSubmission(db, transaction, { kind, reportId, author }) {
-  const [reportSnapshot, uploadSnapshot, evaluationSnapshot] = await transaction.getAll(
-    getReportReference(db, { kind, reportId }),
-    getUploadReference(db, author.id, reportId),
-    ...(kind === 'visit' ? [getEvaluationReference(db, reportId)] : []),
-  );
+async function readSubmission(db, transaction, caller, { kind, reportId }) {
+  const [userSnapshot, reportSnapshot, uploadSnapshot, evaluationSnapshot] =
+    await transaction.getAll(
+      db.collection('users').doc(caller.id),
+      getReportReference(db, { kind, reportId }),
+      getUploadReference(db, caller.id, reportId),
+      ...(kind === 'visit' ? [getEvaluationReference(db, reportId)] : []),
+    );
+  const author = requireCurrentUser(userSnapshot, caller);
+  requireHeldRole(author, [REPORT_KINDS[kind].authorRole]);
   if (!reportSnapshot.exists) {
     throw new CodedError('report_missing', `${reportSnapshot.ref.path} does not exist.`);
   }
@@ -57,6 +61,7 @@ async function readSubmission(db, transaction, { kind, reportId, author }) {
     throw new CodedError('forbidden', `Report ${reportId} belongs to another user.`);
   }
   return {
+    author,
     report: { ...toRecord(reportSnapshot), kind },
     reportData: reportSnapshot.data(),
     evaluationData: evaluationSnapshot?.data(),
@@ -64,14 +69,18 @@ async function readSubmission(db, transaction, { kind, reportId, author }) {
   };
 }
 
-// Without a class in progress, an evaluation is never received, so its scores count nowhere.
 function validateSubmission({ report, reportData, evaluationData, hasPhoto }) {
   validateReportFields(report.kind, reportData);
   const needsEvaluation = report.kind === 'visit' && report.classInProgress;
   if (needsEvaluation) validateEvaluation(evaluationData, report);
-  if (!hasPhoto)
+  if (!hasPhoto) {
     throw new CodedError('photo_missing', `Report ${report.id} has no uploaded photo.`);
-  return { report, evaluation: needsEvaluation ? evaluationData : null };
+  }
+  return {
+    report,
+    evaluation: needsEvaluation ? evaluationData : null,
+    hasUnusedEvaluation: !needsEvaluation && evaluationData !== undefined,
+  };
 }
 
 async function readSchoolState(db, transaction, { author, receivedAtMs }, report) {
@@ -85,8 +94,9 @@ async function readSchoolState(db, transaction, { author, receivedAtMs }, report
     ...contributionReferences,
     ...(report.kind === 'class' ? listLimitReferences(db, author, report) : []),
   );
-  if (!schoolSnapshot.exists)
+  if (!schoolSnapshot.exists) {
     throw new CodedError('report_school_unknown', `No school has the id ${schoolId}.`);
+  }
   return {
     school: toRecord(schoolSnapshot),
     activity: toRecord(activitySnapshot),
@@ -95,7 +105,12 @@ async function readSchoolState(db, transaction, { author, receivedAtMs }, report
   };
 }
 
-async function receiveReport(db, transaction, request, { report, evaluation }) {
+async function receiveReport(
+  db,
+  transaction,
+  request,
+  { report, evaluation, hasUnusedEvaluation },
+) {
   const { school, activity, contributions, limitSnapshots } = await readSchoolState(
     db,
     transaction,
@@ -126,5 +141,7 @@ async function receiveReport(db, transaction, request, { report, evaluation }) {
     const { evaluationAverage: average, areaPath, receivedAt } = serverFields;
     transaction.update(getEvaluationReference(db, report.id), { average, areaPath, receivedAt });
   }
+  // The nightly clean-up finds evaluations only through unreceived visits.
+  if (hasUnusedEvaluation) transaction.delete(getEvaluationReference(db, report.id));
   return received;
 }
