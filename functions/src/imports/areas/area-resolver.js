@@ -33,7 +33,7 @@ export function createAreaResolver(areaIndex, areaChoices) {
     ]),
   );
 
-  function findArea(query) {
+  function findIndexedArea(query) {
     const area = areaIndex.findArea(query);
     return area ?? (query.nameBn ? areaIndex.findArea({ ...query, name: query.nameBn }) : null);
   }
@@ -58,24 +58,30 @@ export function createAreaResolver(areaIndex, areaChoices) {
     return groupsByKey.get(key);
   }
 
+  /**
+   * Returns the stored area of a row, or null, and raises no question. `registeredAreaId` is where
+   * the row's school is now, if it exists; it informs the suggestion for an unmatched name.
+   */
+  function findArea(query, registeredAreaId) {
+    const area = findIndexedArea(query);
+    if (!area && registeredAreaId) getGroup(query).registeredAreaIds.push(registeredAreaId);
+    return area;
+  }
+
   return {
     findArea,
     getArea: areaIndex.getArea,
 
-    /**
-     * Returns the stored or chosen area for a row that needs one, or null. `registeredAreaId` is
-     * where the row's school is now, if it exists.
-     */
+    /** Like `findArea`, for a row that needs an area: the result can also be the chosen one. */
     resolveArea(query, registeredAreaId) {
-      const area = findArea(query);
+      const area = findArea(query, registeredAreaId);
       if (area) return area;
       const group = getGroup(query);
       group.rowCount += 1;
-      if (registeredAreaId) group.registeredAreaIds.push(registeredAreaId);
       return group.target;
     },
 
     /** Lists the names that `resolveArea` could not match, each with its chosen `target` or null. */
-    listGroups: () => [...groupsByKey.values()],
+    listGroups: () => [...groupsByKey.values()].filter(({ rowCount }) => rowCount > 0),
   };
 }

@@ -1,4 +1,4 @@
-import { listAreaNames } from './area-names.js';
+import { buildAreaKey, listAreaNames, SADAR_KEY } from './area-names.js';
 import { describeNames, findSimilarName } from './similar-names.js';
 
 // Covers a renamed upazila, whose two names do not sound alike.
@@ -8,11 +8,18 @@ function findMajorityArea(candidates, areaIds) {
   );
 }
 
+// Lists of police stations call a district's headquarters Kotwali. The reverse is no suggestion,
+// because a city has a Kotwali thana beside its Sadar upazila.
+function findKotwaliOfSadar({ type, district, name }, areaIndex) {
+  if (buildAreaKey(name, district) !== SADAR_KEY) return null;
+  return areaIndex.findArea({ type, district, name: 'Kotwali' });
+}
+
 /**
  * Describes each group of rows with an unmatched area name for the admin, with the areas that it
  * can be mapped to and a `suggestedName`, or null. The suggestion is a stored area with a similar
- * name, else the one where most of the group's schools are registered, else a similar name earlier
- * in the same list.
+ * name, else the one where most of the group's schools are registered, else a Sadar's Kotwali, else
+ * a similar name earlier in the same list.
  */
 export function describeUnmatchedAreas(groups, areaIndex) {
   const newNamesByParentId = new Map();
@@ -27,6 +34,7 @@ export function describeUnmatchedAreas(groups, areaIndex) {
     const suggestedName =
       findSimilarName(subject, storedNames) ??
       findMajorityArea(candidates, registeredAreaIds)?.name ??
+      findKotwaliOfSadar(group, areaIndex)?.name ??
       findSimilarName(subject, newNames);
     if (district && !suggestedName) newNamesByParentId.set(parentId, [...newNames, subject]);
 

@@ -42,7 +42,7 @@ function planExistingSchool({ cells, fields: listedFields }, school, areaResolve
   const { district, upazila, cause } = locateSchool(cells, (query) =>
     options.updatesExisting
       ? areaResolver.resolveArea(query, school.areaId)
-      : areaResolver.findArea(query),
+      : areaResolver.findArea(query, school.areaId),
   );
   const listedSchool = {
     name: listedFields.name,
