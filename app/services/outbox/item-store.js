@@ -1,5 +1,6 @@
 import { createObservable } from '../../utils/observable.js';
 import { changeItem, parseItem, serializeItem } from './item-format.js';
+import { createRecordStorage } from './record-storage.js';
 import { runStorageOperation } from './storage-operation.js';
 
 /** `sentItems` holds the items that were received since the app started; it is never stored. */
@@ -15,21 +16,19 @@ export const INITIAL_OUTBOX_STATE = {
  * Returns one user's outbox items as observable state. Each item has its own storage key, and no
  * write depends on an earlier read, so a failed read or a corrupt record cannot affect other items.
  */
-export function createItemStore({ storage, uid }) {
-  const keyPrefix = `outbox:v1:${uid}:item:`;
+export function createItemStore({ storage, files, uid }) {
+  const records = createRecordStorage({ storage, files, uid });
   const { getState, setState, subscribe } = createObservable(INITIAL_OUTBOX_STATE);
   const updateState = (changes) => setState({ ...getState(), ...changes });
   let loadPromise = null;
 
   async function readItems() {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-    const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
     const items = [];
     const corruptItemIds = [];
-    for (const [key, text] of entries) {
+    for (const [id, text] of await records.readRecords()) {
       const item = parseItem(text);
       if (item) items.push(item);
-      else corruptItemIds.push(key.slice(keyPrefix.length));
+      else corruptItemIds.push(id);
     }
     updateState({ loadStatus: 'loaded', items: items.sort(compareItems), corruptItemIds });
   }
@@ -75,8 +74,8 @@ export function createItemStore({ storage, uid }) {
     },
 
     writeRecord: (item) =>
-      runStorageOperation(() => storage.setItem(keyPrefix + item.id, serializeItem(item))),
-    removeRecord: (id) => runStorageOperation(() => storage.removeItem(keyPrefix + id)),
+      runStorageOperation(() => records.writeRecord(item.id, serializeItem(item))),
+    removeRecord: (id) => runStorageOperation(() => records.removeRecord(id)),
   };
 }
 

@@ -11,7 +11,7 @@ import { createSentHistory } from './sent-history.js';
 export function createUserOutbox(dependencies) {
   const { uid, device, session } = dependencies;
   const { storage, files, network, appState, clock, createId } = device;
-  const store = createItemStore({ storage, uid });
+  const store = createItemStore({ storage, files, uid });
   const sentHistory = createSentHistory({ storage, uid });
   const drafts = createDrafts({ uid, store, sentHistory, files, createId });
   const delivery = createDelivery({ ...dependencies, store, sentHistory });
