@@ -4,9 +4,6 @@ const INITIAL_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 const RESUBSCRIBE_DELAY_MS = 5000;
 
-// Firestore ends a listener that the server refuses. After a network error it reconnects by itself.
-const TERMINAL_ERROR_CODES = ['forbidden', 'unauthenticated', 'rate_limited'];
-
 /**
  * Returns a watch that delivers an active user's profile only once the ID token has the same
  * `claimsVersion`. Screens query by the profile's role and areas, and the rules deny an older token.
@@ -45,7 +42,8 @@ export function createProfileSync({ authClient, profileSource, appState }) {
     }
 
     function handleError({ code }) {
-      if (!TERMINAL_ERROR_CODES.includes(code)) return;
+      // After a network error Firestore reconnects by itself. Any other error ends the listener.
+      if (code === 'network_unavailable') return;
       endSubscription();
       retryTimer = setTimeout(renewSubscription, RESUBSCRIBE_DELAY_MS);
     }
