@@ -73,20 +73,20 @@ describe('Change password with a typed value', () => {
     await enterText('New password', 'doyel-2028');
   });
 
-  it('asks before Back discards it', async () => {
+  it('asks for confirmation before Back discards it', async () => {
     await pressButton('Back');
 
     expect(queryHeading('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('closes without a question after a save', async () => {
+  it('closes without confirmation after a save', async () => {
     await enterText('Current password', 'shapla2027');
     await pressButton('Save password');
 
     expect(queryHeading('Settings')).toBeOnTheScreen();
   });
 
-  it('closes without a question after a reset by SMS code', async () => {
+  it('closes without confirmation after a reset by SMS code', async () => {
     await pressButton(/Forgot it/);
     await pressButton('Send code');
     await enterText('6-digit code', '123456');
@@ -97,7 +97,7 @@ describe('Change password with a typed value', () => {
   });
 });
 
-test('asks before Back discards a login code that was sent', async () => {
+test('asks for confirmation before Back discards a login code that was sent', async () => {
   await renderApp(null);
   await pressButton('Get a code by SMS');
   await enterText('Mobile number', '01712345678');

@@ -33,7 +33,7 @@ describe('Settings', () => {
     expect(services.session.signOut).not.toHaveBeenCalled();
   });
 
-  it('says so when the sign-out fails', async () => {
+  it('shows an error when the sign-out fails', async () => {
     const { services } = await renderScreen(Settings, { prepareServices: queueReportOffline });
     services.session.signOut.mockRejectedValue({ code: 'storage_failed' });
     await pressButton('Sign out');
@@ -52,7 +52,7 @@ describe('Settings', () => {
 });
 
 describe('Deactivated', () => {
-  it('says that the queued reports are kept', async () => {
+  it('shows that the queued reports are kept', async () => {
     await renderScreen(Deactivated, { prepareServices: queueReportOffline });
     expect(screen.getByText('1 report is kept on this phone')).toBeOnTheScreen();
   });
@@ -64,14 +64,14 @@ describe('Help', () => {
     return renderScreen(Help, { user: null, services: { [deviceName]: { getPermission } } });
   }
 
-  it("leads to the phone's settings when only approximate location is allowed", async () => {
+  it('opens the system settings when only approximate location is allowed', async () => {
     const { services } = await renderWithPermission('location', 'approximate');
     await pressButton('Only approximate location');
     await pressButton('Open settings');
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 
-  it('asks for the camera only when the user presses Allow', async () => {
+  it('requests the camera permission only when the user presses Allow', async () => {
     const { services } = await renderWithPermission('camera', 'undetermined');
     await pressButton('Camera permission');
     expect(services.camera.requestPermission).not.toHaveBeenCalled();
@@ -79,7 +79,7 @@ describe('Help', () => {
     expect(screen.getByText('Camera is allowed')).toBeOnTheScreen();
   });
 
-  it("checks a permission again on return from the phone's settings", async () => {
+  it('checks a permission again on return from the system settings', async () => {
     const { services } = await renderWithPermission('camera', 'denied');
     services.camera.getPermission.mockResolvedValue('granted');
     await act(async () => services.appState.setState(true));
@@ -100,9 +100,10 @@ describe('Help', () => {
     expect(screen.getByText('GPS is weak here: accurate to 250 m.')).toBeOnTheScreen();
   });
 
-  it('stops GPS when its answer is closed', async () => {
+  it('stops GPS when its topic is closed', async () => {
     const { services } = await renderWithPermission('location', 'granted');
     await pressButton('No GPS fix');
+    expect(services.location.isWatching()).toBe(true);
     await pressButton('No GPS fix');
     expect(services.location.isWatching()).toBe(false);
   });
@@ -114,7 +115,7 @@ describe('Help', () => {
     expect(services.location.isWatching()).toBe(false);
   });
 
-  it('says why a report is stuck', async () => {
+  it('shows why a queued report is not sent', async () => {
     await renderScreen(Help, { prepareServices: queueReportOffline });
     await pressButton('Upload stuck');
     await pressButton('Send now');
@@ -140,7 +141,13 @@ describe('Help', () => {
     });
   });
 
-  it('does not confirm diagnostics that the server never got', async () => {
+  it('confirms diagnostics that the server stored', async () => {
+    await renderScreen(Help);
+    await pressButton('Send diagnostics');
+    expect(screen.getByText('Diagnostics sent.')).toBeOnTheScreen();
+  });
+
+  it('does not confirm diagnostics whose request timed out', async () => {
     const { services } = await renderScreen(Help);
     services.diagnostics.sendDiagnostics.mockRejectedValue({ code: 'timeout' });
     await pressButton('Send diagnostics');

@@ -19,13 +19,21 @@ describe('Sign in', () => {
     return { ...services, navigation };
   }
 
-  it('shows a wrong password inline and keeps what was typed', async () => {
+  async function submitWrongPassword() {
     const { session } = await renderFilledForm();
     session.signInWithPassword.mockRejectedValue({ code: 'invalid_credentials' });
     await pressButton('Sign in');
+  }
+
+  it('shows an inline error for a wrong password', async () => {
+    await submitWrongPassword();
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Wrong phone number, username or password.',
     );
+  });
+
+  it('keeps the input after a wrong password', async () => {
+    await submitWrongPassword();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('shapla2027');
   });
 
@@ -90,7 +98,7 @@ describe('Sign in by SMS', () => {
     expect(session.signInWithToken).toHaveBeenCalledWith({ customToken: 'token' });
   });
 
-  it('says how many tries are left after a wrong code', async () => {
+  it('shows the remaining attempts after a wrong code', async () => {
     const { account } = await renderCodeStep();
     const details = { remainingAttemptCount: 4 };
     account.verifyLoginCode.mockRejectedValue({ code: 'login_code_incorrect', details });
@@ -98,7 +106,7 @@ describe('Sign in by SMS', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Wrong code. Tries left: 4.');
   });
 
-  it('does not spend the code again on Retry when the connection failed after its check', async () => {
+  it('does not verify the code again on Retry when the connection failed afterwards', async () => {
     const { account, session } = await renderCodeStep();
     session.signInWithToken.mockRejectedValueOnce(OFFLINE_ERROR);
     await enterText('6-digit code', '123456');
@@ -152,14 +160,14 @@ describe('Sign in again', () => {
 
 describe('Change password', () => {
   async function submitChange(newPassword, services) {
-    const rendered = await renderScreen(ChangePassword, { services });
+    const result = await renderScreen(ChangePassword, { services });
     await enterText('Current password', 'shapla2027');
     await enterText('New password', newPassword);
     await pressButton('Save password');
-    return rendered;
+    return result;
   }
 
-  it('refuses a new password of seven characters', async () => {
+  it('rejects a new password of seven characters', async () => {
     const { services } = await submitChange('1234567');
     expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters.');
     expect(services.account.changePassword).not.toHaveBeenCalled();

@@ -32,7 +32,7 @@ describe('the school form', () => {
     ).toBeOnTheScreen();
   });
 
-  it('keeps what was typed when the save fails', async () => {
+  it('keeps the input when the save fails', async () => {
     const updateSchool = jest.fn().mockRejectedValue({ code: 'server_error' });
     const { navigation } = await renderEditForm({ updateSchool });
     await fillFields({ 'Name in English': 'Padma School' });
@@ -71,7 +71,7 @@ describe('the upazila form', () => {
 });
 
 describe('the new user form', () => {
-  it("asks for a teacher's school", async () => {
+  it("requires a teacher's school", async () => {
     await renderAdminScreen(NewUserScreen);
     await fillFields({ Name: 'Abdul Karim', 'Mobile number': '01812345678' });
     await findAndPressButton('Save');

@@ -35,7 +35,7 @@ describe("the admin's home", () => {
 });
 
 describe('the school list', () => {
-  it('says that nothing matches a search, not that there are no schools', async () => {
+  it('shows "Nothing matches" for a search without results', async () => {
     await renderAdminScreen(SchoolsScreen, { methods: { fetchSchoolPage: createPageFake([]) } });
     await screen.findByText('No schools yet');
     await fillFields({ 'EIIN or school name': 'padma' });
@@ -54,12 +54,21 @@ describe('the user list', () => {
 });
 
 describe('closing a school', () => {
-  it('waits for a confirmation that mentions its teachers', async () => {
+  async function openConfirmation() {
     const { admin } = await renderAdminScreen(SchoolRecordScreen, {
       params: { schoolId: 'school-1' },
     });
     await findAndPressButton('Close this school');
+    return admin;
+  }
+
+  it('warns that a teacher is still assigned', async () => {
+    await openConfirmation();
     expect(screen.getByText(/1 teacher is still assigned/)).toBeOnTheScreen();
+  });
+
+  it('sends its request only after the confirmation', async () => {
+    const admin = await openConfirmation();
     expect(admin.setSchoolClosed).not.toHaveBeenCalled();
     await findAndPressButton('Close school');
     expect(admin.setSchoolClosed).toHaveBeenCalledWith({ schoolId: 'school-1', isClosed: true });
@@ -76,7 +85,7 @@ describe('deactivating a user', () => {
     expect(admin.setUserActive).not.toHaveBeenCalled();
   });
 
-  it('explains that the last admin must stay', async () => {
+  it('explains that the last admin cannot be deactivated', async () => {
     const setUserActive = jest.fn().mockRejectedValue({ code: 'last_admin' });
     await renderAdminScreen(UserRecordScreen, { params, methods: { setUserActive } });
     await findAndPressButton('Deactivate account');

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import Archive from '../../../app/screens/common/archive.js';
 import { SAMPLE_SCHOOL } from '../../support/outbox-fakes/sample-report.js';
@@ -44,7 +43,7 @@ it('downloads thumbnails only', async () => {
   await waitFor(() => expect(get.mock.calls).toEqual([['user-1/report-1', 'thumbnail']]));
 });
 
-it('never says "No reports yet" when the server cannot be reached', async () => {
+it('does not show "No reports yet" when the server cannot be reached', async () => {
   await renderScreen(Archive, { services: { reports: { fetchPage: rejectWithOfflineError } } });
   await screen.findByText('This needs the internet');
   expect(screen.queryByText('No reports yet')).toBeNull();
@@ -84,7 +83,7 @@ it('moves the end of a date range that would come before its start', async () =>
   ]) {
     await pressButton(fieldName);
     await act(async () => fireEvent(screen.getByTestId('date-picker'), 'select', dateKey));
-    if (Platform.OS === 'ios') await pressButton('Done');
+    await pressButton('Done');
   }
   await screen.findByText('No matching reports');
   expect(getLastFilter()).toMatchObject({

@@ -35,7 +35,7 @@ describe('camera', () => {
     expect(await camera.getPermission()).toBe('denied');
   });
 
-  it('follows a phone that is held sideways', () => {
+  it('follows the device orientation while the screen orientation is locked', () => {
     render(<camera.Preview />);
     expect(screen.root).toHaveProp('responsiveOrientationWhenOrientationLocked', true);
   });
@@ -71,7 +71,7 @@ describe('location permission', () => {
     },
   );
 
-  it('asks the system to turn location on', async () => {
+  it('asks the system to enable location services', async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
     Location.hasServicesEnabledAsync.mockResolvedValue(false);
@@ -98,7 +98,7 @@ describe('location watch', () => {
     return { fixes, remove, stopWatching, emitPosition };
   }
 
-  it('ignores an old first fix', () => {
+  it('ignores a stale first fix', () => {
     const { fixes, emitPosition } = startWatch();
     emitPosition({ latitude: 22.3, ageMs: 600_000 });
     emitPosition({ latitude: 23.8 });
@@ -111,7 +111,7 @@ describe('location watch', () => {
     expect(fixes).toEqual([]);
   });
 
-  it('passes on the mock flag, which iOS omits', () => {
+  it('forwards the mock flag, which iOS omits', () => {
     const { fixes, emitPosition } = startWatch();
     [true, undefined].forEach((mocked) => emitPosition({ mocked }));
     expect(fixes.map((fix) => fix.mockLocation)).toEqual([true, false]);
@@ -181,7 +181,7 @@ describe('photo processor', () => {
   );
 
   it.each([1, 2.75, 3])(
-    'takes the snapshot pixel for pixel at a pixel ratio of %d',
+    'takes the snapshot at the size of the photo at a pixel ratio of %d',
     async (pixelRatio) => {
       const processor = createProcessor(pixelRatio);
       await processor.saveSnapshot(processor.getViewSize(photo), photo);
@@ -194,7 +194,7 @@ describe('photo processor', () => {
     expect(imagesByUri.get('saved')).toEqual({ ...photo, format: 'jpeg', compress: 0.7 });
   });
 
-  it('refuses to enlarge a snapshot that is too small', async () => {
+  it('rejects a snapshot that is smaller than the photo', async () => {
     await expect(
       createProcessor().saveSnapshot({ width: 360, height: 270 }, photo),
     ).rejects.toThrow('The snapshot is 720×540 px; expected 1600×1200 px.');

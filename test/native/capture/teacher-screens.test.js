@@ -1,7 +1,6 @@
 import { DAY_MS } from '@pathchitra/functions/domain';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import {
   addSeenFlag,
@@ -17,7 +16,7 @@ import {
 } from '../../support/outbox-fakes/sample-report.js';
 import { rejectWithOfflineError } from '../support/errors.js';
 import { getOutbox, queueReportOffline } from '../support/outbox.js';
-import { enterText, pressButton } from '../support/queries.js';
+import { enterText, findAndPressButton, pressButton } from '../support/queries.js';
 import { DEFAULT_USER, NOW_MS } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 import { buildReceivedReport, FLAG_FIELDS, serveReports } from './received-reports.js';
@@ -83,37 +82,49 @@ describe('teacher home', () => {
   it.each([
     ['This school is marked closed', { ...SCHOOL, closedAtMs: NOW_MS }],
     ['No school is linked to your account', null],
-  ])('says "%s" in place of the report button', async (expectedTitle, school) => {
+  ])('shows "%s" instead of the report button', async (expectedTitle, school) => {
     await renderHome({ fetchSchool: async () => school });
     await screen.findByText(expectedTitle);
     expect(screen.queryByText('Report ongoing class')).toBeNull();
   });
 
-  it('lists and counts a queued report before the sent ones', async () => {
-    await renderHome({
+  function renderWithQueuedReport() {
+    return renderHome({
       reports: [buildReceivedReport(), buildReceivedReport({ id: 'report-2' })],
       prepareServices: (services) => queueReportOffline(services, NOW_MS - DAY_MS),
     });
-    await screen.findByLabelText('Sent this month: 2');
+  }
+
+  it('counts queued and sent reports separately', async () => {
+    await renderWithQueuedReport();
+    expect(await screen.findByLabelText('Sent this month: 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Waiting to send: 1')).toBeOnTheScreen();
-    expect(screen.getAllByText(/^(Queued|Sent)$/).map((pill) => pill.props.children)).toEqual([
-      'Queued',
-      'Sent',
-      'Sent',
-    ]);
   });
 
-  it('points to a flagged report and its reason until it is opened', async () => {
+  it('lists a queued report before the sent ones', async () => {
+    await renderWithQueuedReport();
+    await screen.findAllByText('Sent');
+    const statuses = screen.getAllByText(/^(Queued|Sent)$/).map((pill) => pill.props.children);
+    expect(statuses).toEqual(['Queued', 'Sent', 'Sent']);
+  });
+
+  it('opens a flagged report from its notice', async () => {
     const { navigation } = await renderHome({ reports: [flaggedReport] });
-    fireEvent.press(await screen.findByRole('button', { name: FLAG_FIELDS.flagReason }));
-    await waitFor(() => expect(screen.queryAllByText(flagTitle).length).toBe(0));
+    await findAndPressButton(FLAG_FIELDS.flagReason);
     expect(navigation.navigate).toHaveBeenCalledWith(
       'ReportDetail',
       expect.objectContaining({ reportId: 'report-1' }),
     );
   });
 
-  it('points to a report that was flagged again after it was opened', async () => {
+  it('removes the notice of a flagged report once it is opened', async () => {
+    await renderHome({ reports: [flaggedReport] });
+    await screen.findByText(flagTitle);
+    await pressButton(FLAG_FIELDS.flagReason);
+    await waitFor(() => expect(screen.queryAllByText(flagTitle).length).toBe(0));
+  });
+
+  it('shows the notice again for a report that was flagged again after it was opened', async () => {
     const earlierFlag = { ...flaggedReport, reviewedAtMs: NOW_MS - DAY_MS };
     await renderHome({
       reports: [flaggedReport],
@@ -141,7 +152,7 @@ describe('class details', () => {
   }
 
   async function openPicker(label) {
-    if (Platform.OS === 'ios') await pressButton(new RegExp(`^${label}`));
+    await pressButton(new RegExp(`^${label}`));
     return screen
       .UNSAFE_getAllByType(Picker)
       .find(({ props }) => props.accessibilityLabel === label);
@@ -158,7 +169,7 @@ describe('class details', () => {
     await waitFor(() => expect(outbox.getState().sentItems).toMatchObject([{ fields }]));
   });
 
-  it('refuses a duplicate at Submit and keeps the draft', async () => {
+  it('rejects a duplicate at Submit and keeps the draft', async () => {
     const outbox = await renderDetails({ reports: [buildReceivedReport()] });
     await act(() => submitSampleReport(outbox, { capturedAtMs: NOW_MS - 120_000 }));
     await pressButton('8 · Mathematics');
@@ -170,13 +181,18 @@ describe('class details', () => {
     expect(outbox.getState().items).toMatchObject([{ status: 'draft' }]);
   });
 
-  it('saves and counts the topic as it is typed', async () => {
+  it('saves the topic as it is typed', async () => {
     const outbox = await renderDetails();
     await enterText('Topic', 'Ratios');
-    expect(screen.getByText('6/120')).toBeOnTheScreen();
     expect(outbox.getState().items).toMatchObject([
       { status: 'draft', fields: { topic: 'Ratios' } },
     ]);
+  });
+
+  it('counts the characters of the topic', async () => {
+    await renderDetails();
+    await enterText('Topic', 'Ratios');
+    expect(screen.getByText('6/120')).toBeOnTheScreen();
   });
 
   it('names the missing fields beside Submit', async () => {

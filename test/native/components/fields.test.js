@@ -10,6 +10,7 @@ import FormField from '../../../app/components/FormField.js';
 import PasswordField from '../../../app/components/PasswordField.js';
 import PickerField from '../../../app/components/PickerField.js';
 import TextField from '../../../app/components/TextField.js';
+import { pressButton } from '../support/queries.js';
 import { renderScreen } from '../support/render.js';
 
 const GRADES = [
@@ -32,7 +33,7 @@ function TopicForm({ schema }) {
 
 async function submitEmptyForm(schema) {
   await renderScreen(() => <TopicForm schema={schema} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+  await pressButton('Submit');
   return screen.findByRole('alert');
 }
 
@@ -43,6 +44,8 @@ test('shows the translation of a validation message', async () => {
 });
 
 test('announces a validation message', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
   await submitEmptyForm(createRequiredTextSchema(120));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('This is required.');
@@ -64,19 +67,18 @@ test('reveals a password on request', async () => {
   await renderScreen(() => <PasswordField label="Password" value="secret" />);
   expect(screen.getByDisplayValue('secret')).toHaveProp('secureTextEntry', true);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
+  await pressButton('Show password');
 
   expect(screen.getByDisplayValue('secret')).toHaveProp('secureTextEntry', false);
 });
 
-test('chooses an option in the picker, which iOS shows in a sheet', async () => {
+test("selects an option in the sheet of iOS's picker", async () => {
   const onChange = jest.fn();
   await renderScreen(() => (
     <PickerField label="Class" options={GRADES} value="7" onChange={onChange} />
   ));
 
-  if (Platform.OS === 'ios')
-    fireEvent.press(screen.getByRole('button', { name: 'Class: Class 7' }));
+  await pressButton('Class: Class 7');
   fireEvent(screen.getByLabelText('Class'), 'valueChange', '8');
 
   expect(onChange).toHaveBeenCalledWith('8');
@@ -85,7 +87,7 @@ test('chooses an option in the picker, which iOS shows in a sheet', async () => 
 test('opens the calendar of an empty date field on today', async () => {
   await renderScreen(() => <DateField label="From" value={null} />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'From' }));
+  await pressButton('From');
 
   expect(screen.getByTestId('date-picker')).toHaveProp('dateKey', '2027-01-10');
 });
@@ -96,14 +98,12 @@ test('keeps the keyboard open when the return key moves to the next field', asyn
   expect(screen.getByLabelText('Name')).toHaveProp('submitBehavior', 'submit');
 });
 
-test("chooses the date that iOS's calendar opened on with Done", async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+test("selects the initial date of iOS's calendar on Done", async () => {
   const onChange = jest.fn();
   await renderScreen(() => <DateField label="From" value={null} onChange={onChange} />);
 
-  fireEvent.press(screen.getByRole('button', { name: 'From' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-  platform.restore();
+  await pressButton('From');
+  await pressButton('Done');
 
   expect(onChange).toHaveBeenCalledWith('2027-01-10');
 });

@@ -40,7 +40,7 @@ describe('the no-internet dialog, while a sheet is open', () => {
 });
 
 describe('the keyboard', () => {
-  /** Opens it over 300 points of content, for an input of 100. Returns the `scrollTo` mock. */
+  /** Shows it with a 300-point viewport and a 100-point input at `inputY`. Returns `scrollTo`. */
   async function openKeyboard({ inputY }) {
     await renderScreen(() => <Screen title="Form" />);
     const scrollView = screen.UNSAFE_getByType(ScrollView);

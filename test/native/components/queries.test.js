@@ -25,11 +25,11 @@ describe('a live query', () => {
       unsubscribe,
       publishData: (data) => act(() => subscribe.mock.lastCall[1](data)),
       publishError: (error) => act(() => subscribe.mock.lastCall[2](error)),
-      setIsAppActive: (isActive) => act(() => services.appState.setState(isActive)),
+      setAppActive: (isActive) => act(() => services.appState.setState(isActive)),
     };
   }
 
-  test('shows a skeleton until the first reply', async () => {
+  test('shows a skeleton until the first response', async () => {
     await renderLiveQuery();
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
@@ -64,12 +64,13 @@ describe('a live query', () => {
   });
 
   test('replaces its listener after the app was in the background', async () => {
-    const { setIsAppActive, subscribe, unsubscribe } = await renderLiveQuery();
+    const { setAppActive, subscribe, unsubscribe } = await renderLiveQuery();
 
-    setIsAppActive(false);
-    setIsAppActive(true);
+    setAppActive(false);
+    setAppActive(true);
 
-    expect([unsubscribe.mock.calls.length, subscribe.mock.calls.length]).toEqual([1, 2]);
+    expect(unsubscribe).toHaveBeenCalledTimes(1);
+    expect(subscribe).toHaveBeenCalledTimes(2);
   });
 });
 
@@ -88,7 +89,7 @@ test('lists the reports of a cluster that zooming cannot separate', async () => 
   expect(screen.getAllByRole('radio')).toHaveLength(2);
 });
 
-test('offers a way back after a screen fails to render', async () => {
+test('renders again on "Back to Home" after a render error', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const renderHome = jest.fn(() => {
     throw new Error('Render failed.');

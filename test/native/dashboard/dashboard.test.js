@@ -9,7 +9,7 @@ import { pressButton, selectFilter, selectOption } from '../support/queries.js';
 import { NOW_MS } from '../support/records.js';
 import { renderForReviewer } from './reviewer-driver.js';
 
-const SEVEN_REPORTS = [buildStats({ activeMmc: 4, classReports: 7 })];
+const SEVEN_REPORT_STATS = [buildStats({ activeMmc: 4, classReports: 7 })];
 
 /** Renders the dashboard on a server that holds `totalStats` and `dailyStats` for every period. */
 async function renderDashboard({
@@ -21,11 +21,11 @@ async function renderDashboard({
 } = {}) {
   const server = { totalStats, nowMs, isReachable: true };
   function subscribeToStats(filter, period, onData, onError) {
-    server.publish = () =>
+    server.publishStats = () =>
       server.isReachable
         ? onData({ period, dailyStats, totalStats: server.totalStats })
         : onError(OFFLINE_ERROR);
-    server.publish();
+    server.publishStats();
     return () => {};
   }
   const fakes = {
@@ -41,7 +41,7 @@ async function renderDashboard({
 
   return {
     ...result,
-    publishChange: (changes) => act(async () => Object.assign(server, changes).publish()),
+    publishChange: (changes) => act(async () => Object.assign(server, changes).publishStats()),
     async changeInBackground(changes) {
       await act(async () => result.services.appState.setState(false));
       Object.assign(server, changes);
@@ -61,7 +61,7 @@ describe('the statistics', () => {
     expect(screen.getByText('No reports today')).toBeOnTheScreen();
   });
 
-  it('keep a flagged report in the total and say so', async () => {
+  it('count a flagged report in the total, with a caption', async () => {
     await renderDashboard({
       totalStats: [buildStats({ activeMmc: 2, classReports: 3, flaggedClassReports: 1 })],
     });
@@ -69,8 +69,8 @@ describe('the statistics', () => {
     expect(screen.getByText('3 reports (1 flagged)')).toBeOnTheScreen();
   });
 
-  it("give the daily average beside a week's active classrooms", async () => {
-    const counts = {
+  it("show the daily average beside a week's active classrooms", async () => {
+    const countsByDateKey = {
       '2027-01-10': 2,
       '2027-01-11': 1,
       '2027-01-12': 3,
@@ -80,7 +80,7 @@ describe('the statistics', () => {
     const totalStats = [buildStats({ activeMmc: 5 })];
     await renderDashboard({
       totalStats,
-      dailyStats: buildDailyStats(counts),
+      dailyStats: buildDailyStats(countsByDateKey),
       nowMs: NOW_MS + 6 * DAY_MS,
     });
     await selectOption('This week');
@@ -96,19 +96,19 @@ describe('the statistics', () => {
     expectTile('Average score: 3.2 of 5');
   });
 
-  it('count the classrooms of an area inside another of the reviewer once', async () => {
+  it('count an area once when another of the reviewer’s areas contains it', async () => {
     await renderDashboard({ areaIds: ['dhaka', 'savar', 'jashore'] });
     expectTile('Active classrooms: 0 of 100');
   });
 
-  it('rise when the server reports a change', async () => {
+  it('update when the server publishes a change', async () => {
     const { publishChange } = await renderDashboard();
-    await publishChange({ totalStats: SEVEN_REPORTS });
+    await publishChange({ totalStats: SEVEN_REPORT_STATS });
     expectTile('Teacher reports: 7');
   });
 
   it('use Bangla digits in Bangla', async () => {
-    await renderDashboard({ totalStats: SEVEN_REPORTS, language: 'bn' });
+    await renderDashboard({ totalStats: SEVEN_REPORT_STATS, language: 'bn' });
     expectTile('শিক্ষকের প্রতিবেদন: ৭');
   });
 
@@ -193,11 +193,11 @@ describe('the map', () => {
 
 describe('without a connection, the dashboard', () => {
   it('shows neither zeros nor "No reports" when nothing is saved', async () => {
-    const failListener = (filter, argument, onData, onError) => onError(OFFLINE_ERROR);
+    const subscribeWithError = (filter, periodOrCount, onData, onError) => onError(OFFLINE_ERROR);
     await renderDashboard({
       services: {
-        stats: { subscribeToStats: failListener },
-        reports: { subscribeToLatest: failListener },
+        stats: { subscribeToStats: subscribeWithError },
+        reports: { subscribeToLatest: subscribeWithError },
       },
     });
     expect(screen.getByText('This needs the internet')).toBeOnTheScreen();
@@ -205,7 +205,7 @@ describe('without a connection, the dashboard', () => {
   });
 
   it('shows the last statistics and their age', async () => {
-    const { publishChange } = await renderDashboard({ totalStats: SEVEN_REPORTS });
+    const { publishChange } = await renderDashboard({ totalStats: SEVEN_REPORT_STATS });
     await publishChange({ isReachable: false, nowMs: NOW_MS + 5 * MINUTE_MS });
     expectTile('Teacher reports: 7');
     expect(screen.getByText('Showing data saved 5 minutes ago')).toBeOnTheScreen();
@@ -213,7 +213,7 @@ describe('without a connection, the dashboard', () => {
   });
 
   it("keeps yesterday's statistics after midnight and names their day", async () => {
-    const { changeInBackground } = await renderDashboard({ totalStats: SEVEN_REPORTS });
+    const { changeInBackground } = await renderDashboard({ totalStats: SEVEN_REPORT_STATS });
     await changeInBackground({ isReachable: false, nowMs: NOW_MS + DAY_MS });
     expectTile('Teacher reports: 7');
     expect(screen.getByText('These are the figures of Sunday, 10 January')).toBeOnTheScreen();
@@ -223,13 +223,13 @@ describe('without a connection, the dashboard', () => {
 describe('a dashboard that stays open', () => {
   afterEach(() => jest.useRealTimers());
 
-  it('catches up on its return from the background', async () => {
+  it('updates on its return from the background', async () => {
     const { changeInBackground } = await renderDashboard();
-    await changeInBackground({ totalStats: SEVEN_REPORTS });
+    await changeInBackground({ totalStats: SEVEN_REPORT_STATS });
     expectTile('Teacher reports: 7');
   });
 
-  it('moves on to the new day at midnight', async () => {
+  it('switches to the new day at midnight', async () => {
     jest.useFakeTimers({ now: Date.parse('2027-01-10T23:59:50+06:00') });
     await renderDashboard({ services: { clock: { now: () => Date.now() } } });
     await act(async () => jest.advanceTimersByTime(20_000));

@@ -79,7 +79,7 @@ describe('the documents adapter', () => {
     expect(shareAsync).not.toHaveBeenCalled();
   });
 
-  it('times out when printing never ends', async () => {
+  it('times out when printing never completes', async () => {
     jest.useFakeTimers();
     printToFileAsync.mockReturnValue(new Promise(() => {}));
     const errorPromise = documents.sharePdf(DOCUMENT).catch((error) => error);
@@ -87,7 +87,7 @@ describe('the documents adapter', () => {
     expect(await errorPromise).toMatchObject({ code: 'document_failed' });
   });
 
-  it('returns the fonts that it can read and leaves out the others', async () => {
+  it('returns the fonts that it can read and omits the others', async () => {
     Asset.loadAsync
       .mockResolvedValueOnce([{ localUri: writeCacheFile('regular.ttf', 'font') }])
       .mockRejectedValueOnce(new Error('Unable to download asset'));

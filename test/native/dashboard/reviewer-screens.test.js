@@ -79,7 +79,7 @@ describe('the non-reporting schools', () => {
     expect(await screen.findByText('Padma School')).toBeOnTheScreen();
   });
 
-  it('give the date on which equipment was not working', async () => {
+  it('show the date on which equipment was not working', async () => {
     await renderFollowUp(async ({ equipmentStatus }) => ({
       items: [{ ...SCHOOL, lastVisit: { equipmentStatus, capturedAtMs: NOW_MS } }],
       nextCursor: null,
@@ -88,7 +88,7 @@ describe('the non-reporting schools', () => {
     expect(await screen.findByText('Not working on 10 Jan 2027')).toBeOnTheScreen();
   });
 
-  it('are not reported as none without a connection', async () => {
+  it('do not show the empty state without a connection', async () => {
     await renderFollowUp(rejectWithOfflineError);
     await screen.findByText('This needs the internet');
     expect(screen.queryByText('No schools to follow up')).toBeNull();
@@ -136,14 +136,14 @@ describe('the monthly report', () => {
     expect(documents.sharePdf.mock.lastCall[0].fileName).toBe('pathchitra-dhaka-district-2026-12');
   });
 
-  it('is made in Bangla while the app stays in English', async () => {
+  it('is generated in Bangla while the app stays in English', async () => {
     const { documents } = await renderMonthlyReport();
     await selectOption('বাংলা');
     await pressButton('Share CSV');
     expect(documents.shareCsv.mock.lastCall[0].csv).toContain(SCHOOL.nameBn);
   });
 
-  it('makes the PDF and the CSV from one download', async () => {
+  it('generates the PDF and the CSV from one download', async () => {
     const { documents, stats } = await renderMonthlyReport();
     await pressButton('Share PDF');
     await pressButton('Share CSV');
@@ -152,10 +152,11 @@ describe('the monthly report', () => {
   });
 
   it('downloads again after a change of area', async () => {
-    const { documents } = await renderMonthlyReport();
+    const { documents, stats } = await renderMonthlyReport();
     await pressButton('Share PDF');
     await selectFilter('Area: All upazilas', 'Savar upazila');
     await pressButton('Share PDF');
+    expect(stats.fetchSchoolStats).toHaveBeenCalledTimes(2);
     expect(documents.sharePdf.mock.lastCall[0].fileName).toContain('savar');
   });
 
@@ -168,7 +169,7 @@ describe('the monthly report', () => {
     expect(documents.sharePdf).not.toHaveBeenCalled();
   });
 
-  it('says so when the file cannot be made', async () => {
+  it('shows an error when the file cannot be generated', async () => {
     await renderMonthlyReport({
       documents: { sharePdf: () => Promise.reject({ code: 'document_failed' }) },
     });
@@ -176,7 +177,7 @@ describe('the monthly report', () => {
     expect(screen.getByText(/^The file could not be made/)).toBeOnTheScreen();
   });
 
-  it('asks for a district in place of a CSV of too many schools', async () => {
+  it('disables the CSV for an area with too many schools', async () => {
     await renderMonthlyReport({ areaIds: ['khulna-division'] });
     expect(getButton('Share CSV')).toBeDisabled();
     expect(screen.getByText(/Choose a district/)).toBeOnTheScreen();

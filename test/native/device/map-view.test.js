@@ -26,7 +26,7 @@ function renderMap({ markers = [], circles = [] }) {
   render(<MapView markers={markers} circles={circles} theme={{ colors: LIGHT_COLORS }} />);
 }
 
-function createBuild({ platform, hasGoogleMapsKey }) {
+function createDeviceForBuild({ platform, hasGoogleMapsKey }) {
   jest.replaceProperty(Platform, 'OS', platform);
   Constants.expoConfig.extra = { hasGoogleMapsKey };
   return createDevice();
@@ -35,15 +35,17 @@ function createBuild({ platform, hasGoogleMapsKey }) {
 afterEach(() => jest.restoreAllMocks());
 
 test('has no map on Android without a Google Maps key', () => {
-  expect(createBuild({ platform: 'android', hasGoogleMapsKey: false }).MapView).toBeNull();
+  expect(createDeviceForBuild({ platform: 'android', hasGoogleMapsKey: false }).MapView).toBeNull();
 });
 
 test('has a map on Android with a key', () => {
-  expect(createBuild({ platform: 'android', hasGoogleMapsKey: true }).MapView).toBe(MapView);
+  expect(createDeviceForBuild({ platform: 'android', hasGoogleMapsKey: true }).MapView).toBe(
+    MapView,
+  );
 });
 
 test('has a map on iOS without a key', () => {
-  expect(createBuild({ platform: 'ios', hasGoogleMapsKey: false }).MapView).toBe(MapView);
+  expect(createDeviceForBuild({ platform: 'ios', hasGoogleMapsKey: false }).MapView).toBe(MapView);
 });
 
 test('converts the position of a marker', () => {

@@ -15,7 +15,7 @@ test('is unknown before the first event', () => {
   expect(createNetwork().getState()).toBeNull();
 });
 
-test("turns off NetInfo's reachability requests", () => {
+test("disables NetInfo's reachability requests", () => {
   createNetwork();
   const [{ reachabilityShouldRun }] = NetInfo.configure.mock.lastCall;
 

@@ -35,7 +35,7 @@ export const REGISTERED_TEACHER = {
   createdAtMs: NOW_MS,
 };
 
-/** Returns a fake page request that answers with `items` as the only page. */
+/** Returns a mock page request that resolves to `items` as the only page. */
 export function createPageFake(items) {
   return jest.fn(async () => ({ items, nextCursor: null }));
 }

@@ -1,4 +1,4 @@
-/** Returns a stats service whose areas have no reports, and a share sheet that records its calls. */
+/** Returns a stats service whose areas have no reports, and a documents service of mocks. */
 export function createDashboardFakes() {
   return {
     stats: {

@@ -1,4 +1,4 @@
-/** A picker that returns one file, and a server that writes every row as it was previewed. */
+/** Returns a file picker with one file, and an imports service that accepts every entry. */
 export function createImportsFakes() {
   return {
     filePicker: { pickFile: jest.fn(async () => ({ name: 'list.csv', base64: 'RUlJTg==' })) },

@@ -27,7 +27,7 @@ function mergeServices(services, replacements) {
 
 /**
  * Returns fakes of every service for `user`. `overrides` replaces single methods, such as
- * `{ reports: { fetchPage } }`. Each factory receives the services so far, and the user.
+ * `{ reports: { fetchPage } }`. Each factory receives the earlier services and the user.
  */
 export function createFakeServices({ user, language, overrides = {} }) {
   const sessionState = { status: user ? 'signedIn' : 'signedOut', user, needsSignIn: false };

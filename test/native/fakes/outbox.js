@@ -8,8 +8,8 @@ import {
 import { OFFLINE_ERROR } from '../support/errors.js';
 
 /**
- * Returns the real outbox and photo cache on memory files. `reportServer` stands in for the server,
- * and cannot be reached while `network` is offline.
+ * Returns the real outbox and photo cache on memory files. `reportServer` is an in-memory server,
+ * which is unreachable while `network` is offline.
  */
 export function createOutboxFakes({ session, ...device }) {
   const files = createMemoryFiles();

@@ -16,7 +16,7 @@ function FakeMapView({ markers, circles }) {
   );
 }
 
-/** Fakes of the small services. Tests drive `network` and `appState` with their `setState`. */
+/** Returns fakes of the system services. Tests change `network` and `appState` with `setState`. */
 export function createSystemFakes({ language = 'en' } = {}) {
   const storage = createMemoryStorage();
   const network = createNetworkState(true);

@@ -28,10 +28,15 @@ test("returns the original name and the content of the picker's copy", async () 
   expect(File).toHaveBeenLastCalledWith('file:///cache/DocumentPicker/1.csv');
 });
 
+test('requests a copy, so that the original file is never deleted', async () => {
+  mockChosenFile();
+  await pickFile();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: true });
+});
+
 test('deletes the copy after reading it', async () => {
   const file = mockChosenFile();
   await pickFile();
-  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: true });
   expect(file.delete).toHaveBeenCalledTimes(1);
 });
 

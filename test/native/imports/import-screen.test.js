@@ -5,8 +5,6 @@ import { enterText, pressButton, selectOption } from '../support/queries.js';
 import { ADMIN } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
 
-const DHAKA = { type: 'upazila', parentId: 'dhaka' };
-
 function buildEntries(count, overrides) {
   return Array.from({ length: count }, (_, index) => ({
     rowNumber: index + 2,
@@ -35,7 +33,8 @@ function buildUnmatchedArea(name, suggestedName = null) {
   const parent = { name: 'Dhaka', nameBn: 'ঢাকা' };
   const candidates = [{ name: 'Savar', nameBn: null }];
   return {
-    ...DHAKA,
+    type: 'upazila',
+    parentId: 'dhaka',
     parent,
     name,
     rowCount: 1,
@@ -46,24 +45,24 @@ function buildUnmatchedArea(name, suggestedName = null) {
   };
 }
 
-/** Opens the screen and chooses a file. The server gives each of `replies` in turn. */
-async function chooseFile(replies, { subject = 'schools', language = 'en' } = {}) {
+/** Opens the screen and chooses a file. `previewImport` settles with `responses` in order. */
+async function chooseFile(responses, { subject = 'schools', language = 'en' } = {}) {
   const { services } = await renderScreen(ImportScreen, {
     user: ADMIN,
     params: { subject },
     language,
   });
-  for (const reply of replies) {
-    if (reply.code) services.imports.previewImport.mockRejectedValueOnce(reply);
-    else services.imports.previewImport.mockResolvedValueOnce(buildPreview(reply));
+  for (const response of responses) {
+    if (response.code) services.imports.previewImport.mockRejectedValueOnce(response);
+    else services.imports.previewImport.mockResolvedValueOnce(buildPreview(response));
   }
   await pressButton(language === 'en' ? 'Choose file' : 'ফাইল বাছুন');
   return services.imports;
 }
 
-const getLastOptions = (request) => request.mock.lastCall[0].options;
+const getLastOptions = (requestMock) => requestMock.mock.lastCall[0].options;
 
-test('says how to save a file that is not UTF-8', async () => {
+test('explains how to save a file that is not UTF-8', async () => {
   await chooseFile([{ code: 'import_not_utf8' }]);
   expect(screen.getByText(/choose Save As, then "CSV UTF-8"/)).toBeOnTheScreen();
 });
@@ -77,7 +76,7 @@ test('sends the same file again after a network failure', async () => {
 describe('defaults', () => {
   const preview = { defaultedCounts: { mmcCount: 2, level: 1 } };
 
-  test('are asked once, and the import uses them', async () => {
+  test('are sent with the import', async () => {
     const imports = await chooseFile([preview, preview]);
     await enterText('Multimedia classrooms', '২');
     await pressButton('Secondary');
@@ -89,7 +88,7 @@ describe('defaults', () => {
     });
   });
 
-  test('must be given before the preview', async () => {
+  test('are required before the preview', async () => {
     const imports = await chooseFile([preview]);
     await pressButton('Continue');
     expect(screen.getAllByRole('alert')).toHaveLength(2);
@@ -135,25 +134,30 @@ test('shows the row number and cause of a rejection in Bangla', async () => {
 
 describe('a registered school that differs', () => {
   const changes = [{ field: 'mmcCount', from: 3, to: 5 }];
-  const [skipped, changed] = ['skipped', 'changed'].map((status) => ({
+  const [skippedPreview, changedPreview] = ['skipped', 'changed'].map((status) => ({
     entries: buildEntries(1, { status, changes }),
   }));
 
-  test('is listed with its difference, and gives nothing to import', async () => {
-    await chooseFile([skipped]);
+  test('is listed with its difference', async () => {
+    await chooseFile([skippedPreview]);
     expect(screen.getByText('Multimedia classrooms: 3 → 5')).toBeOnTheScreen();
+  });
+
+  test('has no Import button while it is skipped', async () => {
+    await chooseFile([skippedPreview]);
+    expect(screen.getByRole('radio', { name: 'Skip' })).toBeChecked();
     expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
   });
 
-  test('is updated once the admin chooses so', async () => {
-    const imports = await chooseFile([skipped, changed]);
+  test('is updated when the admin selects Update', async () => {
+    const imports = await chooseFile([skippedPreview, changedPreview]);
     await selectOption('Update');
     await pressButton('Import 1 row');
     expect(getLastOptions(imports.importEntries).updatesExisting).toBe(true);
   });
 
   test('stays skipped when the new preview fails', async () => {
-    await chooseFile([skipped, { code: 'timeout' }]);
+    await chooseFile([skippedPreview, { code: 'timeout' }]);
     await selectOption('Update');
     expect(screen.getByRole('radio', { name: 'Skip' })).toBeChecked();
   });
@@ -185,10 +189,10 @@ describe('an import whose second batch fails', () => {
   });
 });
 
-test('reports what the server did, not what the preview expected', async () => {
+test("summarizes the server's results, not the preview", async () => {
   const imports = await chooseFile([{}]);
-  const [first, second] = buildEntries(2);
-  imports.importEntries.mockResolvedValueOnce([first, { ...second, status: 'skipped' }]);
+  const [firstEntry, secondEntry] = buildEntries(2);
+  imports.importEntries.mockResolvedValueOnce([firstEntry, { ...secondEntry, status: 'skipped' }]);
   await pressButton('Import 2 rows');
   expect(screen.getByText('1 added, 0 updated')).toBeOnTheScreen();
 });

@@ -37,7 +37,7 @@ const OUTSIDE_SCHOOL = {
   areaPath: ['dhaka-division', 'dhaka', 'dhamrai'],
 };
 
-/** Renders a screen on a phone that saved the officer's schools two hours ago. */
+/** Renders a screen with a school cache that was refreshed two hours ago. */
 function renderWithCache(Component, { isOffline = false, prepareServices, ...options } = {}) {
   async function fillSchoolCache(services) {
     const { schools, schoolCache, clock } = services;
@@ -61,7 +61,7 @@ const listSchoolNames = () =>
   screen.queryAllByText(/High School$/).map((text) => text.props.children);
 
 describe('EIIN search', () => {
-  it.each(['12345', '1084720', '10847a'])('asks for six digits after %s', async (text) => {
+  it.each(['12345', '1084720', '10847a'])('rejects the input %s', async (text) => {
     await renderWithCache(OfficerHome);
     await searchEiin(text);
     expect(screen.getByText('Enter a 6-digit number.')).toBeOnTheScreen();
@@ -73,7 +73,7 @@ describe('EIIN search', () => {
     expect(navigation.navigate).toHaveBeenCalledWith('SchoolDetail', { schoolId: SCHOOL.id });
   });
 
-  it('does not take 108473 for 108472', async () => {
+  it('does not match 108472 for the input 108473', async () => {
     await renderWithCache(OfficerHome);
     await searchEiin('108473');
     expect(await screen.findByText('No school with this number')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ describe('EIIN search', () => {
     expect(navigation.navigate).toHaveBeenCalledWith('SchoolDetail', { schoolId: 'new' });
   });
 
-  it('does not call a number unknown while offline', async () => {
+  it('does not report an uncached EIIN as unknown while offline', async () => {
     await renderWithCache(OfficerHome, { isOffline: true });
     await searchEiin(OUTSIDE_SCHOOL.eiin);
     await findAndPressButton('Close');
@@ -114,7 +114,7 @@ describe('officer home', () => {
     expect(screen.getByLabelText('Waiting to send: 1')).toBeOnTheScreen();
   });
 
-  it('gives the age of the saved schools offline', async () => {
+  it('shows the age of the saved schools offline', async () => {
     await renderWithCache(OfficerHome, { isOffline: true });
     expect(screen.getByText('Saved for offline use 2 hours ago')).toBeOnTheScreen();
   });
@@ -126,7 +126,7 @@ describe('officer home', () => {
     expect(listSchoolNames()).toEqual([VISITED_SCHOOL.name]);
   });
 
-  it('does not call the area empty when the first download fails', async () => {
+  it('does not show the empty state when the first download fails', async () => {
     const prepareServices = ({ schools }) => Object.assign(schools.usage, { requestLimit: 0 });
     await renderScreen(OfficerHome, { user: OFFICER, prepareServices });
     expect(screen.getByText('This needs the internet')).toBeOnTheScreen();
@@ -169,7 +169,7 @@ describe('school detail', () => {
     expect(listActions()).toEqual([]);
   });
 
-  it('withdraws the actions of a saved school that has moved away', async () => {
+  it('removes the actions of a cached school that has moved to another area', async () => {
     const prepareServices = ({ schools }) =>
       schools.writeSchool({ ...OUTSIDE_SCHOOL, id: SCHOOL.id });
     await renderDetail(SCHOOL, { prepareServices });

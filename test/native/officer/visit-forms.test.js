@@ -39,7 +39,7 @@ describe('visit report', () => {
     expect(getItem().status).toBe('draft');
   });
 
-  it('asks for each of the three unanswered questions', async () => {
+  it('marks each of the three empty required fields', async () => {
     await renderForm(VisitReport);
     await pressButton('Submit');
     expect(screen.getAllByText('This is required.')).toHaveLength(3);
@@ -52,7 +52,7 @@ describe('visit report', () => {
     expect(getItem()).toMatchObject({ status: 'queued', fields: { activeMmcCount: 0 } });
   });
 
-  it('steps the count no further than the registered classrooms', async () => {
+  it('increments the count only up to the registered classrooms', async () => {
     await renderForm(VisitReport, { activeMmcCount: '1' });
     await pressButton('One more');
     expect(screen.getByLabelText(COUNT_LABEL)).toHaveDisplayValue('2');
@@ -114,7 +114,7 @@ describe('evaluation', () => {
     });
   });
 
-  it('stays open and says so when the disk is full', async () => {
+  it('stays open with an error when the disk is full', async () => {
     const { services, navigation } = await renderForm(
       Evaluation,
       buildEvaluatedVisit([5, 4, 4, 3, 5, 4, 4, 3]),

@@ -42,16 +42,24 @@ describe('the files adapter', () => {
     expect(await files.readText('replaced.json')).toBe('দ্বিতীয়');
   });
 
-  it('keeps the earlier content when a write is interrupted', async () => {
-    await files.writeText('interrupted/list.json', 'complete');
-    const { write } = File.prototype;
-    jest.spyOn(File.prototype, 'write').mockImplementation(function writePartially(text) {
-      write.call(this, text.slice(0, 2));
-      throw new Error('ENOSPC');
+  describe('after an interrupted write', () => {
+    beforeEach(async () => {
+      await files.writeText('interrupted/list.json', 'complete');
+      const { write } = File.prototype;
+      jest.spyOn(File.prototype, 'write').mockImplementation(function writePartially(text) {
+        write.call(this, text.slice(0, 2));
+        throw new Error('ENOSPC');
+      });
+      await expect(files.writeText('interrupted/list.json', 'partial')).rejects.toThrow('ENOSPC');
     });
-    await expect(files.writeText('interrupted/list.json', 'partial')).rejects.toThrow('ENOSPC');
-    expect(await files.readText('interrupted/list.json')).toBe('complete');
-    expect(await files.listFileNames('interrupted')).toEqual(['list.json']);
+
+    it('keeps the earlier content', async () => {
+      expect(await files.readText('interrupted/list.json')).toBe('complete');
+    });
+
+    it('lists no temporary file', async () => {
+      expect(await files.listFileNames('interrupted')).toEqual(['list.json']);
+    });
   });
 
   it.each(['getUri', 'getInfo', 'readBytes', 'readText'])(
@@ -74,7 +82,7 @@ describe('the files adapter', () => {
     expect(await files.cache.getUri('cached.jpg')).toBe(new File(Paths.cache, 'cached.jpg').uri);
   });
 
-  it('gives the size and modification time that eviction needs', async () => {
+  it('returns the size and modification time that eviction needs', async () => {
     await files.cache.writeBytes('sized.jpg', PHOTO_BYTES);
     expect(await files.cache.getInfo('sized.jpg')).toEqual({
       byteCount: 3,
@@ -83,7 +91,7 @@ describe('the files adapter', () => {
   });
 });
 
-describe("a draft's photo is shown and uploaded", () => {
+describe("a draft's photo is found and uploaded", () => {
   function startApp({ session, photoCache, reportServer, ...device }) {
     const files = createFiles();
     const sendRequest = async (name, ...parameters) =>
@@ -108,11 +116,11 @@ describe("a draft's photo is shown and uploaded", () => {
     ],
   ])('after %s', async (description, changeFileSystem) => {
     const services = createFakeServices({ user: DEFAULT_USER });
-    const source = new File(Paths.cache, 'capture.jpg');
-    source.write(PHOTO_BYTES);
+    const sourceFile = new File(Paths.cache, 'capture.jpg');
+    sourceFile.write(PHOTO_BYTES);
     const draft = await createSampleDraft(startApp(services).outbox, {
       capturedAtMs: NOW_MS,
-      photoUri: source.uri,
+      photoUri: sourceFile.uri,
     });
 
     changeFileSystem();
@@ -134,7 +142,7 @@ describe('the background task', () => {
 
   const runTask = () => TaskManager.defineTask.mock.calls[0][1]();
 
-  it('is defined synchronously, as a start without views requires', () => {
+  it('is defined synchronously, as a headless launch requires', () => {
     registerTask({ status: BackgroundTaskStatus.Restricted });
     expect(TaskManager.defineTask).toHaveBeenCalledTimes(1);
   });

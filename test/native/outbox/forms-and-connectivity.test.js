@@ -54,7 +54,7 @@ describe("a draft's form", () => {
     expect(screen.getByLabelText('Topic')).toHaveDisplayValue('Frac');
   });
 
-  it('saves each change, under fieldName if it has one', async () => {
+  it('saves each change under its fieldName', async () => {
     const { outbox } = await renderForm({ savedFields: { note: 'Kept' }, fieldName: 'evaluation' });
     await enterText('Topic', 'Frac');
     await enterText('Topic', 'Fractions');
@@ -72,7 +72,7 @@ describe("a draft's form", () => {
     expect(showToast).toHaveBeenCalledTimes(1);
   });
 
-  it('makes one report and one confirmation when Submit is tapped twice', async () => {
+  it('creates one report and one confirmation when Submit is tapped twice', async () => {
     const { services, navigation } = await renderForm();
     const submitButton = getButton('Submit');
     await act(async () => [fireEvent.press(submitButton), fireEvent.press(submitButton)]);
@@ -80,7 +80,7 @@ describe("a draft's form", () => {
     expect(navigation.reset).toHaveBeenCalledTimes(1);
   });
 
-  it('stays and says that the report is not saved when the disk is full', async () => {
+  it('stays open with an error when the disk is full', async () => {
     const { services, navigation } = await renderForm();
     failStorageWrites(services);
     await pressButton('Submit');
@@ -105,25 +105,34 @@ describe('connectivity', () => {
 
   async function renderBanner() {
     const { services } = await renderScreen(OfflineBanner);
-    return { services, setConnected: (value) => act(async () => services.network.setState(value)) };
+    return {
+      services,
+      setConnected: (isConnected) => act(async () => services.network.setState(isConnected)),
+    };
   }
 
-  it('shows the dialog once when it drops, and then only the banner', async () => {
+  it('shows the banner while offline', async () => {
+    const { setConnected } = await renderBanner();
+    await setConnected(false);
+    await pressButton('Close');
+    expect(screen.getByText('You are offline')).toBeOnTheScreen();
+  });
+
+  it('does not reopen the dialog when the offline state passes through unknown', async () => {
     const { setConnected } = await renderBanner();
     await setConnected(false);
     await pressButton('Close');
     await setConnected(null);
     await setConnected(false);
     expect(queryDialog()).toBeNull();
-    expect(screen.getByText('You are offline')).toBeOnTheScreen();
   });
 
-  it('shows neither dialog nor banner while it is unknown', async () => {
+  it('shows neither dialog nor banner while the state is unknown', async () => {
     await (await renderBanner()).setConnected(null);
     expect([queryDialog(), screen.queryByText('You are offline')]).toEqual([null, null]);
   });
 
-  it('closes the dialog when it returns', async () => {
+  it('closes the dialog on reconnect', async () => {
     const { setConnected } = await renderBanner();
     await setConnected(false);
     await setConnected(true);
@@ -136,7 +145,7 @@ describe('connectivity', () => {
     expect(queryDialog()).toBeNull();
   });
 
-  it("tries the outbox on the dialog's Retry, although the phone reports no connection", async () => {
+  it("sends the outbox on the dialog's Retry, although the phone reports no connection", async () => {
     const { services, setConnected } = await renderBanner();
     const sendForCurrentUser = jest
       .spyOn(services.outbox, 'sendForCurrentUser')

@@ -7,15 +7,15 @@ import { serveReports } from '../capture/received-reports.js';
 import { enterText, pressButton, selectFilter, selectOption } from '../support/queries.js';
 import { NOW_MS, REVIEWER } from '../support/records.js';
 import { renderScreen } from '../support/render.js';
-import { buildClassReport, createReviewReply } from './reports.js';
+import { buildClassReport, createReviewReportsFake } from './reports.js';
 
 const REPORT = buildClassReport();
 const SECOND_REPORT = buildClassReport({ id: 'report-2' });
-const MOCKED_REPORT = buildClassReport({ id: 'report-3', badges: ['mock_location'] });
+const MOCK_LOCATION_REPORT = buildClassReport({ id: 'report-3', badges: ['mock_location'] });
 const QUEUE_FILTER = { ownAreaIds: ['dhaka'], status: 'sent', badge: null };
 
 describe('deciding on one report', () => {
-  function renderDetail({ reviewReports = createReviewReply('reviewed'), queue } = {}) {
+  function renderDetail({ reviewReports = createReviewReportsFake('reviewed'), queue } = {}) {
     return renderScreen(ReportDetail, {
       user: REVIEWER,
       services: { reviews: { reviewReports }, reports: serveReports(queue ?? []) },
@@ -28,7 +28,7 @@ describe('deciding on one report', () => {
     });
   }
 
-  async function flagWithText(reason) {
+  async function flagWithReason(reason) {
     await pressButton('Flag');
     await enterText('Reason', reason);
     await pressButton('Flag report');
@@ -37,7 +37,7 @@ describe('deciding on one report', () => {
   test('rejects a flag whose reason is three spaces', async () => {
     const { services } = await renderDetail();
 
-    await flagWithText('   ');
+    await flagWithReason('   ');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Give a reason for the flag.');
     expect(services.reviews.reviewReports).not.toHaveBeenCalled();
@@ -60,7 +60,7 @@ describe('deciding on one report', () => {
   test('keeps the typed reason when the request fails', async () => {
     await renderDetail({ reviewReports: () => Promise.reject({ code: 'server_error' }) });
 
-    await flagWithText('The room is empty');
+    await flagWithReason('The room is empty');
     await pressButton('Flag');
 
     expect(screen.getByDisplayValue('The room is empty')).toBeVisible();
@@ -86,7 +86,7 @@ describe('deciding on one report', () => {
   });
 
   test('stays on the report when another reviewer decided first', async () => {
-    const reviewReports = createReviewReply('conflict');
+    const reviewReports = createReviewReportsFake('conflict');
     const { navigation } = await renderDetail({ reviewReports, queue: [SECOND_REPORT] });
 
     await pressButton('Accept');
@@ -94,7 +94,7 @@ describe('deciding on one report', () => {
     expect(navigation.replace).not.toHaveBeenCalled();
   });
 
-  test('names a colleague who decides while the report is open', async () => {
+  test('names another reviewer who decides while the report is open', async () => {
     const { services } = await renderDetail();
     const [, publishReport] = services.reports.subscribeToReport.mock.lastCall;
     const decision = {
@@ -121,15 +121,15 @@ describe('the Review tab', () => {
   }
 
   async function acceptReportsWithoutBadges(...outcomes) {
-    const reviewReports = createReviewReply(...outcomes);
-    await renderQueue([REPORT, MOCKED_REPORT, SECOND_REPORT], reviewReports);
+    const reviewReports = createReviewReportsFake(...outcomes);
+    await renderQueue([REPORT, MOCK_LOCATION_REPORT, SECOND_REPORT], reviewReports);
     await selectOption('Photo grid');
     await pressButton('Select without warnings');
     await pressButton('Accept 2 reports');
     return reviewReports;
   }
 
-  test('says so when every report is reviewed', async () => {
+  test('shows the empty state when every report is reviewed', async () => {
     await renderQueue([buildClassReport({ status: 'accepted' })]);
 
     expect(await screen.findByText('All caught up')).toBeVisible();

@@ -15,7 +15,7 @@ function renderDetail(report, { user = REVIEWER, services } = {}) {
   return renderScreen(ReportDetail, { user, services, params });
 }
 
-function failListener(code) {
+function createFailingReportsService(code) {
   return {
     subscribeToReport(reportKey, onData, onError) {
       onError({ code });
@@ -71,7 +71,7 @@ test("shows a reviewer the teacher's earlier photos", async () => {
   expect(await screen.findByRole('button', { name: 'Yesterday, 10:05' })).toBeVisible();
 });
 
-test('offers a teacher no decision', async () => {
+test('shows a teacher no Accept button', async () => {
   await renderDetail(buildClassReport(), { user: { role: 'teacher' } });
 
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
@@ -79,14 +79,16 @@ test('offers a teacher no decision', async () => {
 
 test("keeps the list's copy of the report while offline", async () => {
   const report = buildClassReport();
-  await renderDetail(report, { services: { reports: failListener('network_unavailable') } });
+  await renderDetail(report, {
+    services: { reports: createFailingReportsService('network_unavailable') },
+  });
 
   expect(screen.getByText(report.topic)).toBeVisible();
 });
 
 test('hides a report that the user may no longer read', async () => {
   const report = buildClassReport();
-  await renderDetail(report, { services: { reports: failListener('forbidden') } });
+  await renderDetail(report, { services: { reports: createFailingReportsService('forbidden') } });
 
   expect(screen.queryByText(report.topic)).toBeNull();
 });
@@ -97,7 +99,7 @@ describe('a visit to a school without a position', () => {
     return renderDetail(buildVisitReport({ badges }), { services: { schools } });
   }
 
-  test('says that the location was not checked', async () => {
+  test('shows "Location not checked"', async () => {
     await renderVisit();
 
     expect(screen.getByText('Location not checked')).toBeVisible();
@@ -112,13 +114,13 @@ describe('a visit to a school without a position', () => {
     expect(services.reviews.adoptVisitLocation).toHaveBeenCalledWith('report-1');
   });
 
-  test('is not offered when it has a location badge', async () => {
+  test('is not offered as the location when it has a location badge', async () => {
     await renderVisit({ badges: ['mock_location'] });
 
     expect(screen.queryByRole('button', { name: ADOPT_LABEL })).toBeNull();
   });
 
-  test('is not offered once the school has a position', async () => {
+  test('is not offered as the location once the school has a position', async () => {
     await renderVisit({ schoolLat: 23.9 });
 
     expect(screen.queryByRole('button', { name: ADOPT_LABEL })).toBeNull();

@@ -43,8 +43,8 @@ export function buildVisitReport(overrides) {
   });
 }
 
-/** Returns a `reviewReports` that answers each report with the next of `outcomes`. */
-export function createReviewReply(...outcomes) {
+/** Returns a mock `reviewReports` that resolves to one result for each of `outcomes`. */
+export function createReviewReportsFake(...outcomes) {
   const results = outcomes.map((outcome) => ({
     outcome,
     status: 'flagged',

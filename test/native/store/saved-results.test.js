@@ -9,7 +9,7 @@ import { DEFAULT_USER } from '../support/records.js';
 
 describe("a user's saved results", () => {
   let services;
-  let disconnect;
+  let disconnectServices;
 
   async function openStore(user) {
     const userStore = createUserStore(services, user);
@@ -25,13 +25,13 @@ describe("a user's saved results", () => {
   beforeEach(async () => {
     services = createFakeServices({ user: DEFAULT_USER });
     const { store, connectServices } = await openStore(DEFAULT_USER);
-    disconnect = connectServices();
+    disconnectServices = connectServices();
     store.dispatch(saveResult({ cacheKey: 'reports', data: ['report-1'], savedAtMs: 1 }));
     await jest.runAllTimersAsync();
   });
 
-  it('survive a restart', async () => {
-    disconnect();
+  it('persist across a restart', async () => {
+    disconnectServices();
     await jest.runAllTimersAsync();
 
     expect(await readSavedData(DEFAULT_USER)).toEqual(['report-1']);
@@ -41,13 +41,13 @@ describe("a user's saved results", () => {
     expect(await readSavedData({ ...DEFAULT_USER, claimsVersion: 2 })).toBeUndefined();
   });
 
-  it('are not given to another user', async () => {
+  it('are not loaded for another user', async () => {
     expect(await readSavedData({ ...DEFAULT_USER, id: 'user-2' })).toBeUndefined();
   });
 
-  it('are erased from storage at sign-out', async () => {
+  it('are removed from storage at sign-out', async () => {
     services.session.setState({ status: 'signedOut', user: null });
-    disconnect();
+    disconnectServices();
     await jest.runAllTimersAsync();
 
     expect(await services.storage.getAllKeys()).toEqual([]);

@@ -1,3 +1,4 @@
+// The jest-expo preset runs the tests with Platform.OS set to 'ios'.
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
