@@ -22,12 +22,17 @@ describe('search tokens', () => {
     listQueryTokens(text).every((token) => buildSearchTokens([name])[token]);
 
   it('match the start of any word of a name, in any letter case', () => {
-    const words = fc.array(fc.stringMatching(/^[a-zকখগমলস]{2,14}$/), { minLength: 1 });
+    const wordsArbitrary = fc.array(fc.stringMatching(/^[a-zকখগমলস]{2,14}$/), { minLength: 1 });
     fc.assert(
-      fc.property(words, fc.nat(), fc.integer({ min: 2, max: 14 }), (nameWords, index, length) => {
-        const prefix = nameWords[index % nameWords.length].slice(0, length);
-        return matchesName(nameWords.join(' '), prefix.toUpperCase());
-      }),
+      fc.property(
+        wordsArbitrary,
+        fc.nat(),
+        fc.integer({ min: 2, max: 14 }),
+        (nameWords, index, length) => {
+          const prefix = nameWords[index % nameWords.length].slice(0, length);
+          return matchesName(nameWords.join(' '), prefix.toUpperCase());
+        },
+      ),
       { seed: 1 },
     );
   });
@@ -40,7 +45,7 @@ describe('search tokens', () => {
     assert.ok(matchesName("GOVT.GIRL'S HIGH SCHOOL", 'girls govt'));
   });
 
-  it('need every word of the search', () => {
+  it('require every word of the search', () => {
     assert.equal(matchesName('Shapla High School', 'shapla college'), false);
   });
 });
@@ -48,10 +53,16 @@ describe('search tokens', () => {
 describe('schoolSchema', () => {
   const school = { eiin: '108472', name: 'Shapla', level: 'secondary', mmcCount: 2, areaId: 'a' };
 
-  it('reads typed Bangla digits and spaces as clean input', () => {
-    const typed = { eiin: ' ১০৮৪৭২ ', name: ' Shapla ', mmcCount: '২', lat: '২৩.৮৫', lng: '90.2 ' };
+  it('normalizes Bangla digits and outer spaces', () => {
+    const typedFields = {
+      eiin: ' ১০৮৪৭২ ',
+      name: ' Shapla ',
+      mmcCount: '২',
+      lat: '২৩.৮৫',
+      lng: '90.2 ',
+    };
     const expected = { ...school, nameBn: null, lat: 23.85, lng: 90.2 };
-    assert.deepEqual(schoolSchema.parse({ ...school, ...typed }), expected);
+    assert.deepEqual(schoolSchema.parse({ ...school, ...typedFields }), expected);
   });
 
   it('reads blank coordinates as no position', () => {
@@ -92,7 +103,7 @@ describe('newUserSchema', () => {
     });
   }
 
-  it('reads a blank password as none', () => {
+  it('reads a blank password as null', () => {
     assert.equal(newUserSchema.parse({ ...user, password: '' }).password, null);
   });
 });

@@ -36,7 +36,7 @@ function buildFix({ offsetMs = 0, ageMs = 0, accuracyM = 8 } = {}) {
 describe('curriculum', () => {
   const listSubjectIds = (grade) => listSubjects(grade).map(({ id }) => id);
 
-  it('gives each school level its grades', () => {
+  it('lists the grades of each school level', () => {
     assert.deepEqual(listGrades('primary'), ['1', '2', '3', '4', '5']);
     assert.deepEqual(listGrades('secondary'), ['6', '7', '8', '9', '10']);
     assert.deepEqual(listGrades('higher_secondary'), ['11', '12']);
@@ -77,7 +77,7 @@ describe('photo format', () => {
     });
   });
 
-  it('leaves 1280×960 as it is', () => {
+  it('does not resize 1280×960', () => {
     assert.deepEqual(calculatePhotoSize({ width: 1280, height: 960 }), {
       width: 1280,
       height: 960,
@@ -85,8 +85,8 @@ describe('photo format', () => {
   });
 
   it('limits the long edge of any photo to 1600 px and never enlarges it', () => {
-    const edge = fc.integer({ min: 100, max: 12_000 });
-    const property = fc.property(edge, edge, (width, height) => {
+    const edgeArbitrary = fc.integer({ min: 100, max: 12_000 });
+    const property = fc.property(edgeArbitrary, edgeArbitrary, (width, height) => {
       const size = calculatePhotoSize({ width, height });
       assert.equal(Math.max(size.width, size.height), Math.min(1600, Math.max(width, height)));
     });
@@ -111,12 +111,12 @@ describe('fix freshness', () => {
     assert.equal(isFreshFix(buildFix({ ageMs: 10 * MINUTE_MS }), null), false);
   });
 
-  it('rejects an old fix that the provider repeats', () => {
+  it('rejects a stale fix that the provider repeats', () => {
     const firstFix = buildFix({ ageMs: 10 * MINUTE_MS });
     assert.equal(isFreshFix({ ...firstFix, receivedAtMs: NOW_MS + 1000 }, firstFix), false);
   });
 
-  it('rejects an old fix that follows an older one', () => {
+  it('rejects a stale fix that follows an older one', () => {
     assert.equal(
       isFreshFix(buildFix({ ageMs: 5 * MINUTE_MS }), buildFix({ ageMs: 10 * MINUTE_MS })),
       false,
@@ -142,7 +142,7 @@ describe('fix selection', () => {
     assert.equal(selectFix(fixes, NOW_MS).accuracyM, 40);
   });
 
-  it('takes the least weak fix when none is accurate', () => {
+  it('selects the smallest accuracy radius when every fix is weak', () => {
     const fixes = [900, 250, 400].map((accuracyM) => buildFix({ accuracyM }));
     assert.equal(selectFix(fixes, NOW_MS).accuracyM, 250);
   });

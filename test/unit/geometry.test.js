@@ -11,8 +11,8 @@ import {
 } from '../../app/utils/map-geometry.js';
 
 const SCHOOL = { lat: 23.8583, lng: 90.2667 };
-const SAME_SCHOOL = { lat: 23.8584, lng: 90.2668 };
-const OTHER_TOWN = { lat: 24.2, lng: 90.6 };
+const POINT_AT_SCHOOL = { lat: 23.8584, lng: 90.2668 };
+const DISTANT_POINT = { lat: 24.2, lng: 90.6 };
 
 test('measures one degree of latitude as 111,195 m', () => {
   assert.equal(
@@ -41,14 +41,14 @@ test('keeps the map region valid for a position across the globe', () => {
 });
 
 test('clusters only the pins that would overlap', () => {
-  const pins = [SCHOOL, SAME_SCHOOL, OTHER_TOWN];
+  const pins = [SCHOOL, POINT_AT_SCHOOL, DISTANT_POINT];
 
   const clusters = clusterPins(pins, calculateRegion(pins));
 
   assert.deepEqual(clusters.map((cluster) => cluster.pins.length).sort(), [1, 2]);
 });
 
-test('distinguishes the pins of one school from those of two towns', () => {
-  assert.equal(areAtOnePosition([SCHOOL, SAME_SCHOOL]), true);
-  assert.equal(areAtOnePosition([SCHOOL, OTHER_TOWN]), false);
+test('treats only nearby pins as one position', () => {
+  assert.equal(areAtOnePosition([SCHOOL, POINT_AT_SCHOOL]), true);
+  assert.equal(areAtOnePosition([SCHOOL, DISTANT_POINT]), false);
 });

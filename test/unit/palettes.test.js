@@ -22,20 +22,20 @@ function assertContrast(foregrounds, backgrounds, minContrast) {
       const contrast = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
       assert.ok(
         contrast >= minContrast,
-        `${foreground} on ${background} has contrast ${contrast}.`,
+        `${foreground} on ${background} has contrast ${contrast}; expected at least ${minContrast}.`,
       );
     }
   }
 }
 
-test('gives both palettes the same keys', () => {
+test('has the same keys in both palettes', () => {
   assert.deepEqual(Object.keys(DARK_COLORS), Object.keys(LIGHT_COLORS));
 });
 
-for (const [name, colors] of Object.entries({ light: LIGHT_COLORS, dark: DARK_COLORS })) {
+for (const [paletteName, colors] of Object.entries({ light: LIGHT_COLORS, dark: DARK_COLORS })) {
   const surfaces = [colors.page, colors.card, colors.muted, colors.tintedPanel];
 
-  describe(`the ${name} palette meets WCAG AA`, () => {
+  describe(`the ${paletteName} palette meets WCAG AA`, () => {
     test('for text on every surface', () => {
       const { text, textSecondary, textHint, brandText, danger } = colors;
       assertContrast(

@@ -15,7 +15,7 @@ describe('build settings', () => {
     assert.throws(() => parseSettings(variables), /Missing setting EXPO_PUBLIC_FIREBASE_API_KEY\./);
   });
 
-  test("derives the functions' address from the project", () => {
+  test("derives the functions' URL from the project", () => {
     const { functionsUrl } = parseSettings({
       EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
       EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo',
@@ -64,7 +64,7 @@ describe('network state', () => {
     return listener.mock.callCount();
   }
 
-  test('does not take the first known state for a reconnect', () => {
+  test('does not report the first known state as a reconnect', () => {
     assert.equal(countReconnects([true]), 0);
   });
 

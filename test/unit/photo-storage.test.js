@@ -44,7 +44,7 @@ function definePhotoStorageContract(storage) {
     assert.deepEqual(await storage.getObject(key), BYTES);
   });
 
-  it('has no object after remove', async () => {
+  it('has no object after removeObject', async () => {
     await storage.putObject(key, BYTES);
     await storage.removeObject(key);
     assert.equal(await storage.getObject(key), null);
@@ -99,7 +99,7 @@ describe('the S3 photo storage', { timeout: 60_000 }, () => {
     return createTestS3Storage({ endpoint: `http://127.0.0.1:${port}`, timeoutMs });
   }
 
-  it('times out when the server never replies', async (t) => {
+  it('times out when the server never responds', async (t) => {
     const storage = await connectToServer(t, () => {}, 200);
     await assert.rejects(storage.putObject('key', BYTES), { name: 'AbortError' });
   });

@@ -26,7 +26,7 @@ const listIssues = (schema, input) =>
   schema.safeParse(input).error?.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
 
 describe('badges', () => {
-  const CLEAN_REPORT = {
+  const REPORT_WITHOUT_BADGES = {
     capturedAtMs: NOW_MS,
     receivedAtMs: NOW_MS,
     deviceSentAtMs: NOW_MS,
@@ -51,8 +51,8 @@ describe('badges', () => {
       ['late_clock', 'weak_gps'],
     ],
   ]) {
-    it(`gives ${expectedBadges.join(' and ') || 'no badge'} for ${description}`, () => {
-      assert.deepEqual(getReportBadges({ ...CLEAN_REPORT, ...changes }), expectedBadges);
+    it(`returns ${expectedBadges.join(' and ') || 'no badge'} for ${description}`, () => {
+      assert.deepEqual(getReportBadges({ ...REPORT_WITHOUT_BADGES, ...changes }), expectedBadges);
     });
   }
 
@@ -71,27 +71,32 @@ describe('badges', () => {
     ],
     ['a clock exactly 10 minutes slow', { deviceSentAtMs: NOW_MS - 10 * MINUTE_MS }, null],
     ['a clock 11 minutes fast', { deviceSentAtMs: NOW_MS + 11 * MINUTE_MS }, 'clock_skew'],
-    ['a prompt report from a clock in 1970', { capturedAtMs: 0, deviceSentAtMs: 0 }, 'clock_skew'],
+    [
+      'an immediate delivery from a clock in 1970',
+      { capturedAtMs: 0, deviceSentAtMs: 0 },
+      'clock_skew',
+    ],
   ]) {
-    it(`gives the late reason ${expectedReason} for ${description}`, () => {
-      assert.equal(getLateReason({ ...CLEAN_REPORT, ...changes }), expectedReason);
+    it(`returns the late reason ${expectedReason} for ${description}`, () => {
+      assert.equal(getLateReason({ ...REPORT_WITHOUT_BADGES, ...changes }), expectedReason);
     });
   }
 });
 
 describe('effective time', () => {
-  const getTimeFor = (capturedAtMs) => getEffectiveTimeMs({ capturedAtMs, receivedAtMs: NOW_MS });
+  const getEffectiveTime = (capturedAtMs) =>
+    getEffectiveTimeMs({ capturedAtMs, receivedAtMs: NOW_MS });
 
   it('is the capture time up to 90 days before receipt', () => {
-    assert.equal(getTimeFor(NOW_MS - 90 * DAY_MS), NOW_MS - 90 * DAY_MS);
+    assert.equal(getEffectiveTime(NOW_MS - 90 * DAY_MS), NOW_MS - 90 * DAY_MS);
   });
 
   it('is the receipt time for an older capture', () => {
-    assert.equal(getTimeFor(NOW_MS - 90 * DAY_MS - 1), NOW_MS);
+    assert.equal(getEffectiveTime(NOW_MS - 90 * DAY_MS - 1), NOW_MS);
   });
 
   it('is the receipt time for a capture after receipt', () => {
-    assert.equal(getTimeFor(NOW_MS + 1), NOW_MS);
+    assert.equal(getEffectiveTime(NOW_MS + 1), NOW_MS);
   });
 });
 
@@ -115,7 +120,7 @@ describe('teacher limits', () => {
     assert.equal(findLimitViolation(NOW_MS, listHourlyTimes(9)), null);
   });
 
-  it('refuses the eleventh report of a day', () => {
+  it('rejects the eleventh report of a day', () => {
     assert.equal(findLimitViolation(NOW_MS, listHourlyTimes(10)), 'daily_limit_reached');
   });
 
@@ -133,7 +138,7 @@ describe('evaluation average', () => {
     assert.equal(calculateEvaluationAverage(buildScores([5, 5, 4, 4, 4, 4, 4, 4])), 4.3);
   });
 
-  it('leaves out the criteria that are not rated yet', () => {
+  it('excludes the criteria that are not rated yet', () => {
     assert.equal(calculateEvaluationAverage(buildScores([5, null, 4])), 4.5);
   });
 });
@@ -193,7 +198,7 @@ describe('report documents', () => {
       },
     });
 
-  it('gives a visit and its evaluation one id', () => {
+  it('uses one id for a visit and its evaluation', () => {
     assert.deepEqual(
       buildVisitDocuments(true).map(({ path }) => path),
       ['visitReports/r1', 'evaluations/r1'],

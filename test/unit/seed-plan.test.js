@@ -37,14 +37,14 @@ for (const localTime of [
     });
 
     it('has no report in the future', () => {
-      const times = reports.flatMap(({ capture, receivedAtMs }) => [
+      const timesMs = reports.flatMap(({ capture, receivedAtMs }) => [
         capture.capturedAtMs,
         receivedAtMs,
       ]);
-      assert.ok(Math.max(...times) <= nowMs);
+      assert.ok(Math.max(...timesMs) <= nowMs);
     });
 
-    it('lets the test teacher report at once', () => {
+    it('violates no limit for a new report of the test teacher', () => {
       const ownReports = reports.filter(
         ({ kind, school }) => kind === 'class' && school.eiin === TEST_SCHOOL_EIIN,
       );

@@ -9,13 +9,13 @@ import { readSetting } from '../../functions/src/settings.js';
 const PERSONAL_MESSAGE = 'Nasrin Akter\nhas the phone +8801712345678';
 const EMPTY_SETTING = { name: 'PHOTO_STORAGE_BUCKET', value: () => '' };
 
-/** Returns the one line that the synchronous `action` logs. */
-function captureLogLine(t, action) {
+/** Returns the one line that the synchronous `runAction` logs. */
+function captureLogLine(t, runAction) {
   const lines = [];
   for (const stream of [process.stdout, process.stderr]) {
     t.mock.method(stream, 'write', (line) => lines.push(line));
   }
-  action();
+  runAction();
   t.mock.restoreAll();
   assert.equal(lines.length, 1);
   return lines[0];

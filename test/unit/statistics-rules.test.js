@@ -28,7 +28,8 @@ function buildReport({ id, dayOfMonth = 10, level = 'secondary', mmcCount = 3, .
   };
 }
 
-const calculateWeek = (reports) => includeReports(new Map(), reports).get('school_W2027-01-10');
+const calculateWeeklyContribution = (reports) =>
+  includeReports(new Map(), reports).get('school_W2027-01-10');
 
 describe('active classrooms of a day', () => {
   const countActive = (classReports, visitReports = []) =>
@@ -42,7 +43,7 @@ describe('active classrooms of a day', () => {
     assert.equal(countActive([buildSlot('6'), { ...buildSlot('6'), subject: 'english' }]), 2);
   });
 
-  it('takes a null list for an empty one', () => {
+  it('treats a null list as empty', () => {
     assert.equal(countActive(null, null), 0);
   });
 
@@ -50,7 +51,7 @@ describe('active classrooms of a day', () => {
     assert.equal(countActive(['6', '7', '8', '9'].map((grade) => buildSlot(grade))), 3);
   });
 
-  it('leaves out a flagged report', () => {
+  it('excludes a flagged report', () => {
     assert.equal(countActive([buildSlot('6'), buildSlot('7'), buildSlot('8', 'flagged')]), 2);
   });
 
@@ -58,30 +59,32 @@ describe('active classrooms of a day', () => {
     assert.equal(countActive([buildSlot('6')], [{ activeMmcCount: 2, status: 'sent' }]), 2);
   });
 
-  it('leaves out a flagged visit', () => {
+  it('excludes a flagged visit', () => {
     assert.equal(countActive([buildSlot('6')], [{ activeMmcCount: 3, status: 'flagged' }]), 1);
   });
 });
 
 describe('a school’s contribution to a period', () => {
-  it('adds each school’s best day, and keeps the sum of its days', () => {
-    const calculateValues = (counts) =>
-      calculateWeek(
-        counts.map((activeMmcCount, id) =>
+  function sumWeeksOfTwoSchools() {
+    const calculateValues = (dailyCounts) =>
+      calculateWeeklyContribution(
+        dailyCounts.map((activeMmcCount, id) =>
           buildReport({ id, kind: 'visit', dayOfMonth: 10 + id, activeMmcCount }),
         ),
       ).values;
+    return sumStatValues([calculateValues([2, 1, 0, 2, 1]), calculateValues([0, 0, 3, 0, 0])]);
+  }
 
-    const total = sumStatValues([
-      calculateValues([2, 1, 0, 2, 1]),
-      calculateValues([0, 0, 3, 0, 0]),
-    ]);
-
-    assert.deepEqual([total.activeMmc, total.activeMmcDaySum / 5], [5, 1.8]);
+  it('adds its highest daily count to the active classrooms', () => {
+    assert.equal(sumWeeksOfTwoSchools().activeMmc, 5);
   });
 
-  it('leaves a flagged visit’s scores out of the average', () => {
-    const { values } = calculateWeek([
+  it('adds all its daily counts to the sum for the daily average', () => {
+    assert.equal(sumWeeksOfTwoSchools().activeMmcDaySum / 5, 1.8);
+  });
+
+  it('excludes a flagged visit’s scores from the average', () => {
+    const { values } = calculateWeeklyContribution([
       buildReport({ id: 'sent', kind: 'visit', activeMmcCount: 1, scoreSum: 24 }),
       buildReport({
         id: 'flagged',
@@ -104,13 +107,13 @@ describe('a school’s contribution to a period', () => {
     });
     const earlierReports = ['6', '7', '8'].map((grade) => buildReport({ id: grade, grade }));
 
-    const { level, values } = calculateWeek([latestReport, ...earlierReports]);
+    const { level, values } = calculateWeeklyContribution([latestReport, ...earlierReports]);
 
     assert.deepEqual([level, values.activeMmc], ['combined', 2]);
   });
 
   it('is the same for any order and any repetition of the reports', () => {
-    const fields = fc.record({
+    const fieldsArbitrary = fc.record({
       kind: fc.constantFrom('class', 'visit'),
       status: fc.constantFrom('sent', 'accepted', 'flagged'),
       grade: fc.constantFrom('6', '7', '8'),
@@ -120,13 +123,20 @@ describe('a school’s contribution to a period', () => {
       level: fc.constantFrom(...SCHOOL_LEVELS),
       mmcCount: fc.integer({ min: 1, max: 3 }),
     });
-    const property = fc.property(fc.array(fields), fc.gen(), (fieldsList, generate) => {
-      const reports = fieldsList.map((reportFields, id) => buildReport({ id, ...reportFields }));
-      const shuffled = generate(fc.shuffledSubarray, [...reports, ...reports], {
-        minLength: reports.length * 2,
-      });
-      assert.deepEqual(includeReports(new Map(), shuffled), includeReports(new Map(), reports));
-    });
+    const property = fc.property(
+      fc.array(fieldsArbitrary),
+      fc.gen(),
+      (fieldsList, generateValue) => {
+        const reports = fieldsList.map((reportFields, id) => buildReport({ id, ...reportFields }));
+        const shuffledReports = generateValue(fc.shuffledSubarray, [...reports, ...reports], {
+          minLength: reports.length * 2,
+        });
+        assert.deepEqual(
+          includeReports(new Map(), shuffledReports),
+          includeReports(new Map(), reports),
+        );
+      },
+    );
     fc.assert(property, { seed: 20270110, numRuns: 200 });
   });
 });
@@ -141,7 +151,7 @@ describe('area statistics', () => {
     assert.equal(sumStats(records, null).activeMmc, 22);
   });
 
-  it('keeps combined schools out of the secondary level', () => {
+  it('excludes combined schools from the secondary level', () => {
     assert.equal(sumStats(records, 'secondary').activeMmc, 10);
   });
 

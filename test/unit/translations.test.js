@@ -21,29 +21,29 @@ function listMatches(text, pattern) {
   return [...new Set([...text.matchAll(pattern)].map(([, match]) => match))].sort();
 }
 
-const english = new Map(flattenStrings(TRANSLATIONS.en));
-const bangla = new Map(flattenStrings(TRANSLATIONS.bn));
-const definedKeys = [...english.keys()].map((key) => key.replace(PLURAL_SUFFIX, ''));
+const englishStrings = new Map(flattenStrings(TRANSLATIONS.en));
+const banglaStrings = new Map(flattenStrings(TRANSLATIONS.bn));
+const definedKeys = [...englishStrings.keys()].map((key) => key.replace(PLURAL_SUFFIX, ''));
 const appSource = readdirSync(APP_URL, { recursive: true })
   .filter((filePath) => filePath.endsWith('.js') && !filePath.startsWith('locales'))
   .map((filePath) => readFileSync(new URL(filePath, APP_URL), 'utf8'))
   .join('\n');
 
 test('has the same keys in Bangla and English', () => {
-  assert.deepEqual([...bangla.keys()].sort(), [...english.keys()].sort());
+  assert.deepEqual([...banglaStrings.keys()].sort(), [...englishStrings.keys()].sort());
 });
 
 test('interpolates the same values in both languages, except in the time of day', () => {
   const listPlaceholders = (text) => listMatches(text, /{{(\w+)/g).join();
 
-  const differingKeys = [...english.keys()].filter(
-    (key) => listPlaceholders(english.get(key)) !== listPlaceholders(bangla.get(key)),
+  const differingKeys = [...englishStrings.keys()].filter(
+    (key) => listPlaceholders(englishStrings.get(key)) !== listPlaceholders(banglaStrings.get(key)),
   );
 
   assert.deepEqual(differingKeys, ['format.time']);
 });
 
-test('has a sentence for every error code', () => {
+test('has a message for every error code', () => {
   const codesWithoutText = Object.keys(ERROR_STATUSES).filter(
     (code) => !definedKeys.includes(`errors.${code}`),
   );
@@ -51,9 +51,10 @@ test('has a sentence for every error code', () => {
   assert.deepEqual(codesWithoutText, []);
 });
 
-test('defines every key that the app names', () => {
+test('defines every key that the app references', () => {
   const usedKeys = listMatches(appSource, /\bt\(\s*'([\w.]+)'/g);
 
+  assert.ok(usedKeys.length > 0, 'The pattern matches no t() call in appSource.');
   assert.deepEqual(
     usedKeys.filter((key) => !definedKeys.includes(key)),
     [],

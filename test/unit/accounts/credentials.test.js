@@ -14,7 +14,7 @@ import {
 import { getIssueMessage } from '../../support/schemas.js';
 
 describe('parseLoginIdentifier', () => {
-  it('takes a mobile number for a phone, not a username', () => {
+  it('parses a mobile number as a phone, not a username', () => {
     assert.deepEqual(parseLoginIdentifier('01712-345678'), { phone: '+8801712345678' });
   });
 
@@ -22,7 +22,7 @@ describe('parseLoginIdentifier', () => {
     assert.deepEqual(parseLoginIdentifier(' Rahima.K১২ '), { username: 'rahima.k12' });
   });
 
-  it('does not take an incomplete phone number for a username', () => {
+  it('does not parse an incomplete phone number as a username', () => {
     assert.equal(parseLoginIdentifier('0171234'), null);
   });
 });

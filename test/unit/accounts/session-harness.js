@@ -17,20 +17,20 @@ export function createSessionHarness(storage = createMemoryStorage()) {
   const events = new EventEmitter();
   const claims = { tokenVersion: 1, serverVersion: 1 };
 
-  function subscribe(eventName, listener) {
+  function subscribeToEvent(eventName, listener) {
     events.on(eventName, listener);
     return () => events.off(eventName, listener);
   }
 
-  async function emit(eventName, value) {
+  async function emitEvent(eventName, value) {
     events.emit(eventName, value);
     await flushPromises();
   }
 
   const authClient = {
-    subscribeToUid: (listener) => subscribe('uid', listener),
+    subscribeToUid: (listener) => subscribeToEvent('uid', listener),
     signInWithPassword: async () => {
-      await emit('uid', TEACHER.id);
+      await emitEvent('uid', TEACHER.id);
       return TEACHER.id;
     },
     signOut: mock.fn(() => new Promise(() => {})),
@@ -44,16 +44,16 @@ export function createSessionHarness(storage = createMemoryStorage()) {
     subscribeToProfile: mock.fn((_uid, onProfile, onError) => {
       queueMicrotask(() => onProfile(profileSource.storedProfile));
       events.once('profileError', onError);
-      return subscribe('profile', onProfile);
+      return subscribeToEvent('profile', onProfile);
     }),
   };
-  const appState = { subscribe: (listener) => subscribe('appState', listener) };
+  const appState = { subscribe: (listener) => subscribeToEvent('appState', listener) };
   const session = createSession({
     authClient,
     profileSync: createProfileSync({ authClient, profileSource, appState }),
     profileCache: createProfileCache(storage),
   });
-  return { session, storage, authClient, profileSource, claims, emit };
+  return { session, storage, authClient, profileSource, claims, emitEvent };
 }
 
 /** Returns a harness whose session has signed in as TEACHER. */
@@ -65,7 +65,7 @@ export async function createSignedInHarness() {
 
 /** Returns a started harness on the storage of `harness`, as after the app was killed. */
 export async function restartApp(harness) {
-  const restarted = createSessionHarness(harness.storage);
-  await restarted.session.ensureStarted();
-  return restarted;
+  const restartedHarness = createSessionHarness(harness.storage);
+  await restartedHarness.session.ensureStarted();
+  return restartedHarness;
 }

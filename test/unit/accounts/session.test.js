@@ -50,8 +50,8 @@ describe('starting the session', () => {
   }
 
   it('discards a Firebase user who is not the cached user', async () => {
-    const { authClient, emit } = await restartApp(await createSignedInHarness());
-    await emit('uid', 'karim');
+    const { authClient, emitEvent } = await restartApp(await createSignedInHarness());
+    await emitEvent('uid', 'karim');
     assert.equal(authClient.signOut.mock.callCount(), 1);
   });
 });
@@ -79,14 +79,14 @@ describe('signing in', () => {
 
 describe('when Firebase drops the session', () => {
   it('stays signed in and asks for a new sign-in', async () => {
-    const { session, emit } = await createSignedInHarness();
-    await emit('uid', null);
+    const { session, emitEvent } = await createSignedInHarness();
+    await emitEvent('uid', null);
     assert.deepEqual(session.getState(), { ...SIGNED_IN, needsSignIn: true });
   });
 
   it('recovers by a new sign-in without passing through the signed-out state', async () => {
-    const { session, emit } = await createSignedInHarness();
-    await emit('uid', null);
+    const { session, emitEvent } = await createSignedInHarness();
+    await emitEvent('uid', null);
     const publishedStates = [];
     session.subscribe((state) => publishedStates.push(state));
     await session.signInWithPassword({});
@@ -96,25 +96,25 @@ describe('when Firebase drops the session', () => {
 
 describe('following the user document', () => {
   it('keeps the state object when a snapshot changes nothing', async () => {
-    const { session, emit } = await createSignedInHarness();
-    const stateBefore = session.getState();
-    await emit('profile', { ...TEACHER });
-    assert.equal(session.getState(), stateBefore);
+    const { session, emitEvent } = await createSignedInHarness();
+    const previousState = session.getState();
+    await emitEvent('profile', { ...TEACHER });
+    assert.equal(session.getState(), previousState);
   });
 
   it('refreshes the token before it publishes a new role', async () => {
-    const { session, claims, emit } = await createSignedInHarness();
-    const published = [];
-    session.subscribe(({ user }) => published.push([user.role, claims.tokenVersion]));
+    const { session, claims, emitEvent } = await createSignedInHarness();
+    const publishedValues = [];
+    session.subscribe(({ user }) => publishedValues.push([user.role, claims.tokenVersion]));
     claims.serverVersion = 2;
-    await emit('profile', PROMOTED_TEACHER);
-    assert.deepEqual(published, [['officer', 2]]);
+    await emitEvent('profile', PROMOTED_TEACHER);
+    assert.deepEqual(publishedValues, [['officer', 2]]);
   });
 
   it('publishes a new role only once the token has its claims', async (t) => {
     t.mock.timers.enable({ apis: ['setTimeout'] });
-    const { session, claims, emit } = await createSignedInHarness();
-    await emit('profile', PROMOTED_TEACHER);
+    const { session, claims, emitEvent } = await createSignedInHarness();
+    await emitEvent('profile', PROMOTED_TEACHER);
     assert.equal(session.getState().user.role, 'teacher');
 
     claims.serverVersion = 2;
@@ -125,34 +125,34 @@ describe('following the user document', () => {
 
   it('caches a changed profile for the next offline start', async () => {
     const harness = await createSignedInHarness();
-    await harness.emit('profile', { ...TEACHER, name: 'Rahima Begum' });
+    await harness.emitEvent('profile', { ...TEACHER, name: 'Rahima Begum' });
     const { session } = await restartApp(harness);
     assert.equal(session.getState().user.name, 'Rahima Begum');
   });
 
   it('publishes a deactivation without waiting for claims', async () => {
-    const { session, emit } = await createSignedInHarness();
-    await emit('profile', { ...TEACHER, active: false, claimsVersion: 2 });
+    const { session, emitEvent } = await createSignedInHarness();
+    await emitEvent('profile', { ...TEACHER, active: false, claimsVersion: 2 });
     assert.equal(session.getState().status, 'deactivated');
   });
 
   it('treats a deleted user document as a deactivation', async () => {
-    const { session, emit } = await createSignedInHarness();
-    await emit('profile', null);
+    const { session, emitEvent } = await createSignedInHarness();
+    await emitEvent('profile', null);
     assert.equal(session.getState().status, 'deactivated');
   });
 
   it('subscribes again after the server ends the listener', async (t) => {
     t.mock.timers.enable({ apis: ['setTimeout'] });
-    const { profileSource, emit } = await createSignedInHarness();
-    await emit('profileError', { code: 'unauthenticated' });
+    const { profileSource, emitEvent } = await createSignedInHarness();
+    await emitEvent('profileError', { code: 'unauthenticated' });
     t.mock.timers.tick(5000);
     assert.equal(profileSource.subscribeToProfile.mock.callCount(), 2);
   });
 
   it('subscribes again when the app returns to the foreground', async () => {
-    const { profileSource, emit } = await createSignedInHarness();
-    await emit('appState', true);
+    const { profileSource, emitEvent } = await createSignedInHarness();
+    await emitEvent('appState', true);
     assert.equal(profileSource.subscribeToProfile.mock.callCount(), 2);
   });
 });
@@ -167,19 +167,19 @@ describe('signing out', () => {
   it('is completed at the next start when Firebase still has the user', async () => {
     const harness = await createSignedInHarness();
     await harness.session.signOut();
-    const { session, authClient, emit } = await restartApp(harness);
-    await emit('uid', TEACHER.id);
+    const { session, authClient, emitEvent } = await restartApp(harness);
+    await emitEvent('uid', TEACHER.id);
     assert.deepEqual(session.getState(), SIGNED_OUT);
     assert.equal(authClient.signOut.mock.callCount(), 1);
   });
 
   it('is not undone by a token refresh that was still running', async () => {
-    const { session, authClient, emit } = await createSignedInHarness();
-    let finishRefresh;
-    authClient.readClaimsVersion = () => new Promise((resolve) => (finishRefresh = resolve));
-    await emit('profile', PROMOTED_TEACHER);
+    const { session, authClient, emitEvent } = await createSignedInHarness();
+    let resolveRefresh;
+    authClient.readClaimsVersion = () => new Promise((resolve) => (resolveRefresh = resolve));
+    await emitEvent('profile', PROMOTED_TEACHER);
     await session.signOut();
-    finishRefresh(2);
+    resolveRefresh(2);
     await flushPromises();
     assert.deepEqual(session.getState(), SIGNED_OUT);
   });

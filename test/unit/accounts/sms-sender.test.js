@@ -15,11 +15,11 @@ function acceptMessage(response) {
 }
 
 /** Starts a loopback gateway for one test, and returns a sender to it and the received bodies. */
-async function startGateway(t, { reply = acceptMessage, timeoutMs, ...settings } = {}) {
+async function startGateway(t, { sendResponse = acceptMessage, timeoutMs, ...settings } = {}) {
   const requestBodies = [];
   const port = await startLoopbackServer(t, async (request, response) => {
     requestBodies.push(await text(request));
-    reply(response, requestBodies.at(-1));
+    sendResponse(response, requestBodies.at(-1));
   });
 
   const getSettings = () => ({
@@ -35,7 +35,10 @@ async function startGateway(t, { reply = acceptMessage, timeoutMs, ...settings }
 
 describe('the login code message', () => {
   it('fits one Unicode SMS segment', () => {
-    assert.ok(SMS.message.length <= 70, `length is ${SMS.message.length}`);
+    assert.ok(
+      SMS.message.length <= 70,
+      `message.length is ${SMS.message.length}; expected at most 70.`,
+    );
   });
 
   it('keeps the code in ASCII digits for autofill', () => {
@@ -56,33 +59,33 @@ describe('the HTTP SMS sender', () => {
     assert.deepEqual(JSON.parse(requestBodies[0]), EXPECTED_FIELDS);
   });
 
-  it('fails when the body of a 200 reply reports an error', async (t) => {
-    const reply = (response) => response.end('{"response_code":1007,"error":"No balance"}');
-    const { sender } = await startGateway(t, { reply });
+  it('fails when the body of a 200 response reports an error', async (t) => {
+    const sendResponse = (response) => response.end('{"response_code":1007,"error":"No balance"}');
+    const { sender } = await startGateway(t, { sendResponse });
     await assert.rejects(sender.sendSms(SMS), /replied 200.*No balance/);
   });
 
-  it('fails on an error status, whatever the body says', async (t) => {
-    const reply = (response) => acceptMessage(response.writeHead(503));
-    const { sender } = await startGateway(t, { reply });
+  it('fails on an error status, whatever the body holds', async (t) => {
+    const sendResponse = (response) => acceptMessage(response.writeHead(503));
+    const { sender } = await startGateway(t, { sendResponse });
     await assert.rejects(sender.sendSms(SMS), /replied 503/);
   });
 
-  it('fails when the gateway never answers', async (t) => {
-    const { sender } = await startGateway(t, { reply: () => {}, timeoutMs: 50 });
+  it('fails when the gateway never responds', async (t) => {
+    const { sender } = await startGateway(t, { sendResponse: () => {}, timeoutMs: 50 });
     await assert.rejects(sender.sendSms(SMS), { name: 'TimeoutError' });
   });
 
   it('does not follow a redirect with the secret', async (t) => {
-    const reply = (response) => response.writeHead(307, { Location: '/other' }).end();
-    const { sender, requestBodies } = await startGateway(t, { reply });
+    const sendResponse = (response) => response.writeHead(307, { Location: '/other' }).end();
+    const { sender, requestBodies } = await startGateway(t, { sendResponse });
     await assert.rejects(sender.sendSms(SMS));
     assert.equal(requestBodies.length, 1);
   });
 
-  it('keeps an echoed secret, number and code out of its error', async (t) => {
-    const reply = (response, requestBody) => response.end(requestBody);
-    const { sender } = await startGateway(t, { reply, encoding: 'json' });
+  it('omits an echoed secret, number and code from its error', async (t) => {
+    const sendResponse = (response, requestBody) => response.end(requestBody);
+    const { sender } = await startGateway(t, { sendResponse, encoding: 'json' });
     await assert.rejects(
       sender.sendSms(SMS),
       ({ message }) => !/secret|1712345678|012345/.test(message),

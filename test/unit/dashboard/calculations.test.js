@@ -25,7 +25,7 @@ describe('a period', () => {
     );
   });
 
-  it('is not earlier on its last day', () => {
+  it('is not marked isEarlier on its last day', () => {
     assert.equal(resolvePeriod({ periodType: 'month' }, '2027-01-31').isEarlier, false);
   });
 
@@ -54,7 +54,7 @@ describe('a trend', () => {
     assert.equal(calculateDailyAverage(trend), 1.7);
   });
 
-  it('leaves a Saturday class out of the daily average', () => {
+  it('excludes a Saturday class from the daily average', () => {
     const trend = buildSampleTrend('week', '2027-01-16', { '2027-01-10': 5, '2027-01-16': 3 });
     assert.equal(calculateDailyAverage(trend), 1);
   });

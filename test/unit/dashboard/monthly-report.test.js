@@ -67,7 +67,7 @@ describe('the CSV', () => {
     assert.match(await buildCsv({ language: 'bn' }), /,শাপলা মডেল স্কুল,ঢাকা,সাভার,মাধ্যমিক,/);
   });
 
-  it('states when it was made, in Bangladesh time', async () => {
+  it('states when it was generated, in Bangladesh time', async () => {
     const [row] = parseReportCsv(await buildCsv());
     assert.equal(row['Made at (Bangladesh time)'], '2027-01-11 00:30');
   });
@@ -102,7 +102,7 @@ describe('the PDF', () => {
     assert.doesNotMatch(html, /<b>/);
   });
 
-  it('states who made it and when', async () => {
+  it('states its author and creation time', async () => {
     assert.match(await buildText(), /by Mahbub Alam on 11 Jan 2027, 0:30/);
   });
 
@@ -131,7 +131,7 @@ describe('the PDF', () => {
     );
   });
 
-  it('lists a school that was visited but sent no teacher report', async () => {
+  it('lists a school as non-reporting when it has visits but no teacher report', async () => {
     const schools = [
       REPORTING_SCHOOL,
       buildSchoolStats({ name: 'Visited School', ...buildStats({ visits: 1 }) }),
@@ -141,7 +141,7 @@ describe('the PDF', () => {
     assert.doesNotMatch(text, /Shapla/);
   });
 
-  it('does not list a school that reported under its previous level', async () => {
+  it('does not list as non-reporting a school that reported under its previous level', async () => {
     const schools = [{ ...REPORTING_SCHOOL, level: 'combined' }];
     assert.doesNotMatch(await buildText({ schools, level: 'combined' }), /Shapla/);
   });

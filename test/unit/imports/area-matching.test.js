@@ -79,12 +79,12 @@ describe('an upazila matches', () => {
     ['in another transliteration', 'Kerani Gonj', 'keraniganj'],
     ['in another Bangla spelling', 'কেরাণিগঞ্জ উপজেলা', 'keraniganj'],
     ['in the other Unicode form', 'কোতো\u09dfালী', 'kotwali'],
-    ['by a remembered alias', 'old town', 'kotwali'],
+    ['by a stored alias', 'old town', 'kotwali'],
     ['as Sadar alone', 'সদর', 'dhaka sadar'],
     ["as Sadar under the district's older spelling", 'Dacca Sadar', 'dhaka sadar'],
   ];
-  for (const [form, name, expectedId] of CASES) {
-    test(form, () => assert.equal(resolveName(name).id, expectedId));
+  for (const [description, name, expectedId] of CASES) {
+    test(description, () => assert.equal(resolveName(name).id, expectedId));
   }
 
   test('only within its own district', () => {
@@ -92,8 +92,11 @@ describe('an upazila matches', () => {
   });
 
   test('never when a spelling fits two of them', () => {
-    const index = createAreaIndex([buildDhakaUpazila('Sonapur'), buildDhakaUpazila('Shonapur')]);
-    assert.equal(index.findArea(buildQuery('Sanapur')), null);
+    const ambiguousIndex = createAreaIndex([
+      buildDhakaUpazila('Sonapur'),
+      buildDhakaUpazila('Shonapur'),
+    ]);
+    assert.equal(ambiguousIndex.findArea(buildQuery('Sanapur')), null);
   });
 });
 
@@ -105,8 +108,11 @@ describe('an unmatched name', () => {
     'Dhaka Cantonment': 'Cantonment',
   };
   for (const [name, suggestedName] of Object.entries(SUGGESTIONS)) {
-    test(`"${name}" gets the suggestion ${suggestedName}, but is not filed under it`, () => {
+    test(`"${name}" gets the suggestion ${suggestedName}`, () => {
       assert.equal(listUnmatchedAreas([name])[0].suggestedName, suggestedName);
+    });
+
+    test(`"${name}" is not resolved to its suggestion without a choice`, () => {
       assert.equal(resolveName(name), null);
     });
   }
@@ -119,7 +125,7 @@ describe('an unmatched name', () => {
     assert.equal(listUnmatchedAreas(['Ashulia'], 'savar')[0].suggestedName, 'Savar');
   });
 
-  test('is asked about once for all its spellings', () => {
+  test('is listed once for all its spellings', () => {
     const areas = listUnmatchedAreas(['Dohar', 'DOHAR UPAZILA', 'dohar']);
     assert.deepEqual(
       areas.map(({ name, rowCount }) => [name, rowCount]),
@@ -127,7 +133,7 @@ describe('an unmatched name', () => {
     );
   });
 
-  test('is left out of "create all" when it resembles a stored or an earlier name', () => {
+  test('is excluded from "create all" when it resembles a stored or an earlier name', () => {
     const choices = chooseNewAreas(listUnmatchedAreas(['সাভার', 'Dohar', 'দোহার']));
     assert.deepEqual(choices, [buildChoice('Dohar', 'Dohar')]);
   });

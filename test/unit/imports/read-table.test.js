@@ -16,8 +16,8 @@ const SHEET = [HEADER.split(','), [900101, 'Shapla School', 'Dhaka', 'Savar']];
 const readSchools = (bytes, limits) => readRows(bytes, SCHOOL_COLUMNS, limits);
 const readCells = async (bytes) => (await readSchools(bytes)).map(({ cells }) => cells);
 
-describe('a CSV file gives the same cells', () => {
-  const LINES_BY_FORM = {
+describe('a CSV file yields the same cells', () => {
+  const LINES_BY_DESCRIPTION = {
     'with a byte order mark': [`\ufeff${HEADER}`, ROW],
     'with semicolons under a title that has commas': [
       'Schools, colleges, madrasas',
@@ -68,8 +68,8 @@ describe('a CSV file gives the same cells', () => {
     ],
     'with code columns beside the names': [`DISTRICT_ID,THANA_ID,${HEADER}`, `26,72,${ROW}`],
   };
-  for (const [form, lines] of Object.entries(LINES_BY_FORM)) {
-    test(form, async () => assert.deepEqual(await readCells(buildCsv(...lines)), [CELLS]));
+  for (const [description, lines] of Object.entries(LINES_BY_DESCRIPTION)) {
+    test(description, async () => assert.deepEqual(await readCells(buildCsv(...lines)), [CELLS]));
   }
 });
 
@@ -102,7 +102,7 @@ test('reads both names below one merged header', async () => {
   assert.deepEqual(await readCells(bytes), [{ ...CELLS, nameBn: 'শাপলা' }]);
 });
 
-test('does not take a first row without an EIIN for a second header row', async () => {
+test('does not treat a first row without an EIIN as a second header row', async () => {
   const [row] = await readSchools(buildCsv(HEADER, ',Padma School,,', ROW));
   assert.deepEqual(row.cells, { name: 'Padma School' });
 });
@@ -112,7 +112,7 @@ test('rejects a row that an unquoted comma has shifted', async () => {
   assert.equal(row.cause.code, 'extra_cells');
 });
 
-test('rejects a data row above the header instead of taking it for a title', async () => {
+test('rejects a data row above the header instead of treating it as a title', async () => {
   const [row] = await readSchools(buildCsv(ROW, HEADER, ROW));
   assert.equal(row.cause.code, 'no_header');
 });
@@ -132,7 +132,7 @@ for (const [language, { imports }] of Object.entries(TRANSLATIONS)) {
 }
 
 describe('a workbook', () => {
-  test('gives the same cells as a CSV file, ignoring a sheet of notes', async () => {
+  test('yields the same cells as a CSV file, ignoring a sheet of notes', async () => {
     assert.deepEqual(await readCells(await buildXlsx({ Notes: [['Read me']], List: SHEET })), [
       CELLS,
     ]);

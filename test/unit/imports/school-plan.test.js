@@ -81,7 +81,7 @@ describe('a new school', () => {
     assert.deepEqual([fields.lat, fields.lng], [23.5, 90.25]);
   });
 
-  test('has no position when the list says 0, 0', async () => {
+  test('has no position for the coordinates 0, 0', async () => {
     const { status, fields } = await planLine('900101,Padma,Dhaka,Savar,,,0,0');
     assert.deepEqual([status, fields.lat], ['new', undefined]);
   });
@@ -96,8 +96,8 @@ describe('a new school', () => {
     ['no classrooms', '900101,Padma,Dhaka,Savar,,0', 'invalid_value mmcCount'],
     ['swapped coordinates', '900101,Padma,Dhaka,Savar,,,90.2,23.8', 'invalid_value lat'],
   ];
-  for (const [fault, line, expected] of REJECTIONS) {
-    test(`is rejected for ${fault}`, async () => {
+  for (const [description, line, expected] of REJECTIONS) {
+    test(`is rejected for ${description}`, async () => {
       const { status, cause } = await planLine(line);
       assert.equal(`${status} ${cause.code} ${cause.column}`, `rejected ${expected}`);
     });
@@ -141,7 +141,7 @@ describe('a registered school', () => {
     assert.deepEqual(changes, [{ field: 'nameBn', from: null, to: 'শাপলা স্কুল' }]);
   });
 
-  test('raises no question about its area while it is skipped', async () => {
+  test('adds no unmatched area while it is skipped', async () => {
     assert.deepEqual((await planLines(['900100,Shapla School,Dhaka,Ashulia'])).areaGroups, []);
   });
 

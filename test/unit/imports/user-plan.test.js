@@ -41,7 +41,7 @@ for (const cell of ['1712345678', '০১৭১২-৩৪৫৬৭৮', '8801712
   });
 }
 
-test('makes a teacher of a row that has an EIIN and no role', async () => {
+test('assigns the teacher role to a row that has an EIIN and no role', async () => {
   const [{ fields }] = await planLines('Rahima,01712345678,900100');
   assert.deepEqual([fields.role, fields.schoolId], ['teacher', 'shapla']);
 });
@@ -78,7 +78,7 @@ test('rejects the second of two rows that share a username', async () => {
   );
 });
 
-test('rejects two people who share a phone number', async () => {
+test('rejects two rows that share a phone number', async () => {
   const entries = await planLines('Rahima,01712345678,900100', 'Karim,1712345678,900100');
   assert.deepEqual(
     entries.map(({ cause }) => cause.code),
@@ -103,8 +103,8 @@ const REJECTIONS = [
   ['the admin role', 'Karim,01712345678,,admin', 'invalid_value'],
   ['a change to an admin', 'Admin,01700000002,900100,teacher', 'admin_account'],
 ];
-for (const [fault, line, expectedCode] of REJECTIONS) {
-  test(`rejects ${fault}`, async () => {
+for (const [description, line, expectedCode] of REJECTIONS) {
+  test(`rejects ${description}`, async () => {
     const [{ status, cause }] = await planLines(line);
     assert.deepEqual([status, cause.code], ['rejected', expectedCode]);
   });

@@ -17,7 +17,7 @@ async function validateLines(lines, environment) {
 }
 
 test('prints the valid schools and the rejected rows as JSON', async () => {
-  const { output, exitCode } = await validateLines([
+  const { output } = await validateLines([
     HEADER,
     '900101,Padma College,Jessore,Sharsha Upazila,College',
     '900102,Kadam Institute,ঢাকা,সাভার,',
@@ -42,6 +42,14 @@ test('prints the valid schools and the rejected rows as JSON', async () => {
     ],
     errors: [{ rowNumber: 4, message: 'EIIN "12345" is not valid. It must have 6 digits.' }],
   });
+});
+
+test('exits with 1 when any row is rejected', async () => {
+  const { exitCode } = await validateLines([
+    HEADER,
+    '900101,Padma College,Dhaka,Savar,',
+    '12345,Short Number School,Dhaka,Savar,',
+  ]);
   assert.equal(exitCode, 1);
 });
 

@@ -33,7 +33,7 @@ describe('a draft', () => {
     );
   });
 
-  it('is never sent by itself', async (t) => {
+  it('is never sent without a submit', async (t) => {
     const phone = await openSimulatedPhone(t);
     const { id } = await phone.createDraft();
     await phone.getOutbox().updateDraft(id, SAMPLE_CLASS_FIELDS);
@@ -74,7 +74,7 @@ describe('a queued report', () => {
 });
 
 describe('the limits on the phone', () => {
-  it('refuse a report 299 s from a queued one', async (t) => {
+  it('reject a report 299 s from a queued one', async (t) => {
     const phone = await openSimulatedPhone(t);
     const [{ capture }] = await phone.queueOffline(1);
     await assert.rejects(phone.submitReport({ capturedAtMs: capture.capturedAtMs + 299_000 }), {
@@ -89,7 +89,7 @@ describe('the limits on the phone', () => {
     assert.equal(item.status, 'queued');
   });
 
-  it('refuse a duplicate of a report that was sent before a restart', async (t) => {
+  it('reject a duplicate of a report that was sent before a restart', async (t) => {
     const phone = await openSimulatedPhone(t);
     await phone.submitReport({ capturedAtMs: START_MS });
     await phone.restartApp();
@@ -98,7 +98,7 @@ describe('the limits on the phone', () => {
     });
   });
 
-  it('refuse the eleventh report of a day, counting sent and queued ones', async (t) => {
+  it('reject the eleventh report of a day, counting sent and queued ones', async (t) => {
     const phone = await openSimulatedPhone(t);
     const submitReportAt = (index) =>
       phone.submitReport({ capturedAtMs: START_MS + index * 10 * MINUTE_MS });

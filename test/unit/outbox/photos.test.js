@@ -42,17 +42,17 @@ describe('the HTTP MediaStore', () => {
     assert.deepEqual(requests, [['/photos/a/1?size=thumbnail', 'Bearer id-token']]);
   });
 
-  it('times out when the server accepts the connection and never answers', async (t) => {
+  it('times out when the server accepts the connection and never responds', async (t) => {
     const mediaStore = await connectMediaStore(t, () => {}, { photoTimeoutMs: 50 });
     await assert.rejects(mediaStore.put('a/1', 'photo.jpg'), { code: 'timeout' });
   });
 
-  it('does not take an HTML page for an acknowledged upload', async (t) => {
+  it('does not accept an HTML page as an acknowledged upload', async (t) => {
     const mediaStore = await connectMediaStore(t, replyWithOperatorPage);
     await assert.rejects(mediaStore.put('a/1', 'photo.jpg'), { code: 'network_unavailable' });
   });
 
-  it('does not take an HTML page for a photo', async (t) => {
+  it('does not accept an HTML page as a photo', async (t) => {
     const mediaStore = await connectMediaStore(t, replyWithOperatorPage);
     await assert.rejects(mediaStore.get('a/1'), { code: 'network_unavailable' });
   });
@@ -74,11 +74,11 @@ describe('the photo cache', () => {
   const THUMBNAIL = { uid: 'reader-a', photoKey: 'a/1', size: 'thumbnail' };
 
   function createCache(t) {
-    const table = new Map();
-    const download = t.mock.fn(async () => new Uint8Array(100));
+    const fileTable = new Map();
+    const downloadPhoto = t.mock.fn(async () => new Uint8Array(100));
     const photoCache = createPhotoCache({
-      cacheFiles: createMemoryFiles({ table }).cache,
-      mediaStore: { get: download },
+      cacheFiles: createMemoryFiles({ table: fileTable }).cache,
+      mediaStore: { get: downloadPhoto },
       maxBytes: { thumbnail: 1000, full: 1000 },
     });
     async function openFullPhotos(count) {
@@ -86,34 +86,34 @@ describe('the photo cache', () => {
         await photoCache.getPhotoUri({ uid: 'reader-a', photoKey: `a/${index}`, size: 'full' });
       }
     }
-    return { photoCache, table, download, openFullPhotos };
+    return { photoCache, fileTable, downloadPhoto, openFullPhotos };
   }
 
   it('serves a photo again without the network', async (t) => {
-    const { photoCache, download } = createCache(t);
+    const { photoCache, downloadPhoto } = createCache(t);
     const expectedUri = await photoCache.getPhotoUri(THUMBNAIL);
-    download.mock.mockImplementation(() => Promise.reject(new Error('Offline')));
+    downloadPhoto.mock.mockImplementation(() => Promise.reject(new Error('Offline')));
     assert.equal(await photoCache.getPhotoUri(THUMBNAIL), expectedUri);
   });
 
-  it('asks the server again for another user of the phone', async (t) => {
-    const { photoCache, download } = createCache(t);
+  it('downloads a photo again for another user of the phone', async (t) => {
+    const { photoCache, downloadPhoto } = createCache(t);
     await photoCache.getPhotoUri(THUMBNAIL);
     await photoCache.getPhotoUri({ ...THUMBNAIL, uid: 'reader-b' });
-    assert.equal(download.mock.callCount(), 2);
+    assert.equal(downloadPhoto.mock.callCount(), 2);
   });
 
   it('evicts the oldest photos to stay within its limit', async (t) => {
-    const { table, openFullPhotos } = createCache(t);
+    const { fileTable, openFullPhotos } = createCache(t);
     await openFullPhotos(30);
-    const cachedIndexes = [...table.keys()].map((key) => Number(key.match(/(\d+)\.jpg$/)[1]));
+    const cachedIndexes = [...fileTable.keys()].map((key) => Number(key.match(/(\d+)\.jpg$/)[1]));
     assert.deepEqual(cachedIndexes, [20, 21, 22, 23, 24, 25, 26, 27, 28, 29]);
   });
 
   it('never evicts a thumbnail for a full photo', async (t) => {
-    const { photoCache, table, openFullPhotos } = createCache(t);
+    const { photoCache, fileTable, openFullPhotos } = createCache(t);
     await photoCache.getPhotoUri(THUMBNAIL);
     await openFullPhotos(30);
-    assert.ok(table.has('cache/photos/reader-a/thumbnail/a_1.jpg'));
+    assert.ok(fileTable.has('cache/photos/reader-a/thumbnail/a_1.jpg'));
   });
 });

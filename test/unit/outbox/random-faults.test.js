@@ -17,45 +17,47 @@ const REQUEST_STEPS = ['putPhoto', 'writeDocuments', 'submitReport'];
 const STORAGE_STEPS = ['getAllKeys', 'multiGet', 'getItem', 'setItem', 'removeItem'];
 const FILE_STEPS = ['copyFromUri', 'readBytes', 'removePath'];
 
-const buildAction = (type, parameters = {}) =>
+const buildActionArbitrary = (type, parameters = {}) =>
   fc.record({ type: fc.constant(type), ...parameters });
 
 // A storage step that hangs until the next restart is a kill at that step.
 const storageFaultArbitrary = fc.constantFrom('failStorage', 'hang', 'hangAfterEffect');
 
 const actionArbitrary = fc.oneof(
-  // Capture times are 4 minutes apart, so that neighbours violate the duplicate limit.
+  // Capture times are 4 minutes apart, so that adjacent ones violate the duplicate limit.
   {
     weight: 5,
-    arbitrary: buildAction('submit', {
+    arbitrary: buildActionArbitrary('submitReport', {
       captureIndex: fc.nat(40),
       writeFaultName: fc.oneof({ weight: 9, arbitrary: fc.constant(null) }, storageFaultArbitrary),
     }),
   },
-  buildAction('resubmitDraft'),
-  buildAction('restart'),
-  buildAction('retry'),
-  buildAction('setOnline', { isOnline: fc.boolean() }),
-  buildAction('switchUser', { uid: fc.constantFrom(...UIDS, undefined) }),
-  buildAction('advanceTime', { durationMs: fc.constantFrom(30_000, 120_000, HOUR_MS) }),
-  buildAction('setClock', { epochMs: fc.constantFrom(0, START_MS - DAY_MS, START_MS + DAY_MS) }),
+  buildActionArbitrary('resubmitDraft'),
+  buildActionArbitrary('restartApp'),
+  buildActionArbitrary('retrySending'),
+  buildActionArbitrary('setOnline', { isOnline: fc.boolean() }),
+  buildActionArbitrary('switchUser', { uid: fc.constantFrom(...UIDS, undefined) }),
+  buildActionArbitrary('advanceTime', { durationMs: fc.constantFrom(30_000, 120_000, HOUR_MS) }),
+  buildActionArbitrary('setClock', {
+    epochMs: fc.constantFrom(0, START_MS - DAY_MS, START_MS + DAY_MS),
+  }),
   {
     weight: 2,
-    arbitrary: buildAction('injectFault', {
+    arbitrary: buildActionArbitrary('injectFault', {
       stepName: fc.constantFrom(...REQUEST_STEPS),
       faultName: fc.constantFrom('hang', 'hangAfterEffect', 'loseReply'),
     }),
   },
   {
     weight: 2,
-    arbitrary: buildAction('injectFault', {
+    arbitrary: buildActionArbitrary('injectFault', {
       stepName: fc.constantFrom(...STORAGE_STEPS, ...FILE_STEPS),
       faultName: storageFaultArbitrary,
     }),
   },
 );
 
-/** Reports are identified by their topic, which survives a change of uuid. */
+/** Reports are identified by their topic, which stays the same when the uuid changes. */
 function createScenario() {
   const phone = createSimulatedPhone();
   const confirmedReports = new Map();
@@ -83,7 +85,7 @@ function createScenario() {
   }
 
   const actions = {
-    submit(action) {
+    submitReport(action) {
       if (phone.getUid()) trackSubmit(submitNewReport(action));
     },
     resubmitDraft() {
@@ -91,10 +93,10 @@ function createScenario() {
       if (!draft) return;
       trackSubmit(phone.getOutbox().submitDraft(draft.id, { ...createFields(), ...draft.fields }));
     },
-    retry() {
+    retrySending() {
       phone.getApp().outbox.sendForCurrentUser();
     },
-    restart: () => phone.restartApp(),
+    restartApp: () => phone.restartApp(),
     setOnline: ({ isOnline }) => phone.setOnline(isOnline),
     switchUser: ({ uid }) => phone.switchUser(uid),
     advanceTime: ({ durationMs }) => phone.advanceTime(durationMs),
@@ -111,7 +113,7 @@ function listStoredItems(phone, uid) {
     .map(([, text]) => parseItem(text));
 }
 
-function assertReportsAreSafe({ phone, confirmedReports }) {
+function assertReportInvariants({ phone, confirmedReports }) {
   const { receivedReports, photos } = phone.server;
   for (const { uid, reportId, data } of receivedReports) {
     assert.ok(data.topic.startsWith(uid), `"${data.topic}" is stored under ${uid}`);
@@ -150,15 +152,15 @@ it('keeps every confirmed report, once and under its author, through random faul
       for (const action of actionList) {
         await scenario.actions[action.type](action);
         await scenario.phone.flushPromises();
-        assertReportsAreSafe(scenario);
+        assertReportInvariants(scenario);
       }
       await assertQueuesDrain(scenario);
-      assertReportsAreSafe(scenario);
+      assertReportInvariants(scenario);
       confirmedCount += scenario.confirmedReports.size;
     })
     .beforeEach(() => mock.timers.enable({ apis: ['setTimeout'] }))
     .afterEach(() => mock.timers.reset());
 
   await fc.assert(property, { seed: 20270110, numRuns: 1000 });
-  assert.ok(confirmedCount > 2000, `Only ${confirmedCount} reports were confirmed`);
+  assert.ok(confirmedCount > 2000, `confirmedCount is ${confirmedCount}; expected over 2,000.`);
 });

@@ -34,11 +34,11 @@ describe('when the first storage read', () => {
 
 describe('a report is stored once and leaves the outbox', () => {
   for (const stepName of ['putPhoto', 'writeDocuments', 'submitReport', 'setItem', 'removeItem']) {
-    for (const [moment, fault] of [
+    for (const [timing, fault] of [
       ['before', FAULTS.hang],
       ['after', FAULTS.hangAfterEffect],
     ]) {
-      it(`when the app is killed ${moment} ${stepName}`, async (t) => {
+      it(`when the app is killed ${timing} ${stepName}`, async (t) => {
         const phone = await openSimulatedPhone(t);
         const items = await phone.queueOffline(1);
         phone.injectFault(stepName, fault, 1);
@@ -123,7 +123,7 @@ describe('a rejected report', () => {
     return { phone, item: await phone.submitReport() };
   }
 
-  it('takes a new uuid when it is submitted again', async (t) => {
+  it('gets a new uuid when it is submitted again', async (t) => {
     const { phone, item } = await openPhoneWithRejection(t);
     const { reportId } = await phone.getOutbox().submitDraft(item.id, SAMPLE_CLASS_FIELDS);
     await phone.flushPromises();
@@ -137,7 +137,7 @@ describe('a rejected report', () => {
   });
 });
 
-describe('an error of the account', () => {
+describe('an account error', () => {
   for (const code of ['unauthenticated', 'stale_claims', 'rate_limited', 'forbidden']) {
     it(`${code} leaves the report queued`, async (t) => {
       const phone = await openSimulatedPhone(t);
@@ -157,7 +157,7 @@ describe('on a shared phone', () => {
     assert.deepEqual([phone.getItems(), phone.countSteps('putPhoto')], [[], 0]);
   });
 
-  it('the queue is sent when its owner returns', async (t) => {
+  it('the queue is sent when its owner signs in again', async (t) => {
     const phone = await openSimulatedPhone(t);
     const items = await phone.queueOffline(3);
     await phone.switchUser(undefined);

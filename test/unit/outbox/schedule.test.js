@@ -22,7 +22,7 @@ async function openPhoneWithFailures(t, attemptCount) {
 }
 
 describe('getRetryDelayMs', () => {
-  it('gives 30 s, 2 min, 10 min, then 1 h, and null from 8 failures', () => {
+  it('returns 30 s, 2 min, 10 min, then 1 h, and null from 8 failures', () => {
     const expected = [30_000, 2 * MINUTE_MS, 10 * MINUTE_MS, ...Array(4).fill(HOUR_MS), null, null];
     assert.deepEqual([1, 2, 3, 4, 5, 6, 7, 8, 9].map(getRetryDelayMs), expected);
   });
@@ -33,7 +33,7 @@ describe('getRetryDelayMs', () => {
 });
 
 describe('the retry schedule', () => {
-  it('tries again exactly when the delay has passed', async (t) => {
+  it('retries exactly when the delay has passed', async (t) => {
     const phone = await openPhoneWithFailures(t, 2);
     await phone.advanceTime(2 * MINUTE_MS - 1);
     assert.equal(phone.listReceivedIds().length, 0);
@@ -51,7 +51,7 @@ describe('the retry schedule', () => {
     });
   }
 
-  it('keeps trying an item that needs attention every hour', async (t) => {
+  it('retries an item that needs attention every hour', async (t) => {
     const phone = await openPhoneWithFailures(t, 8);
     await phone.advanceTime(HOUR_MS);
     assert.equal(phone.listReceivedIds().length, 1);
@@ -73,7 +73,7 @@ describe('the retry schedule', () => {
   });
 
   for (const stepName of ['putPhoto', 'writeDocuments', 'submitReport']) {
-    it(`schedules a retry when ${stepName} never answers`, async (t) => {
+    it(`schedules a retry when ${stepName} never responds`, async (t) => {
       const phone = await openSimulatedPhone(t);
       phone.injectFault(stepName, FAULTS.hang);
       await phone.submitReport();
@@ -111,7 +111,7 @@ describe('the retry schedule', () => {
   });
 });
 
-describe('a report whose next try is an hour away', () => {
+describe('a report whose next attempt is due in an hour', () => {
   const triggers = {
     'on Retry': (phone) => phone.getOutbox().sendNow(),
     'on reconnect': (phone) => phone.setOnline(false).then(() => phone.setOnline(true)),
@@ -123,10 +123,10 @@ describe('a report whose next try is an hour away', () => {
       session.setState({ ...session.getState(), needsSignIn: false });
     },
   };
-  for (const [description, trigger] of Object.entries(triggers)) {
+  for (const [description, triggerSend] of Object.entries(triggers)) {
     it(`is sent at once ${description}`, async (t) => {
       const phone = await openPhoneWithFailures(t, 4);
-      await trigger(phone);
+      await triggerSend(phone);
       await phone.flushPromises();
       assert.equal(phone.listReceivedIds().length, 1);
     });

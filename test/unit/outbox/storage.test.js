@@ -35,7 +35,7 @@ describe('an outbox of format version 1 that is waiting for a retry', () => {
     assert.equal(await phone.getOutbox().getLimitViolation(SENT_CAPTURE_MS), 'duplicate_report');
   });
 
-  it('is what the app writes', () => {
+  it('is unchanged by parsing and serializing', () => {
     assert.deepEqual(JSON.parse(serializeItem(parseItem(JSON.stringify(RECORD)))), RECORD);
   });
 });
@@ -62,5 +62,5 @@ it("uses under a tenth of Android's 6 MB AsyncStorage for 6,500 schools and a tw
 
   assert.deepEqual([schoolCache.getState().schools.length, phone.getItems().length], [6500, 140]);
   const byteCount = Buffer.byteLength([...phone.storageValues].flat().join(''));
-  assert.ok(byteCount < 600_000, `AsyncStorage holds ${byteCount} bytes`);
+  assert.ok(byteCount < 600_000, `byteCount is ${byteCount}; expected under 600,000.`);
 });

@@ -63,7 +63,7 @@ it('ranks first the school whose full name is typed, in either language', () => 
   );
 });
 
-it('gives the same results after its index is built in batches', async () => {
+it('returns the same results after its index is built in batches', async () => {
   const batchedSearch = createNameSearch(SCHOOLS);
   await batchedSearch.buildIndex();
   assert.deepEqual(batchedSearch.searchNames('high school'), searchNames('high school'));

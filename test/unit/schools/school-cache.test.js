@@ -67,7 +67,7 @@ describe('offline', () => {
 
   it('shows another user of the phone none of the schools', async () => {
     const { startApp } = await createSyncedDevice();
-    assert.equal(countSchools(await startApp({ uid: 'colleague' })), 0);
+    assert.equal(countSchools(await startApp({ uid: 'other-officer' })), 0);
   });
 });
 
@@ -160,7 +160,7 @@ describe('corrupt or failing storage', () => {
     });
   }
 
-  it('saves lost findings again at the next refresh', async () => {
+  it('saves a missing findings file again at the next refresh', async () => {
     const { cache, files, server } = await createSyncedDevice();
     await files.removePath('schools/officer/upazila-0.visits.json');
     await cache.loadLastVisit(VISITED_SCHOOL);
