@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createRequiredTextSchema, z } from '@pathchitra/functions/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import Button from '../../../app/components/Button.js';
 import DateField from '../../../app/components/DateField.js';
