@@ -21,7 +21,7 @@ export function createServices({ firebase, device }) {
     ...device,
     ...sessionServices,
     ...createOutboxServices({ firebase, device, session }),
-    ...createSchoolServices({ firebase, device, session }),
+    ...createSchoolServices({ firebase, device }),
     admin: createAdminService(firebase),
     areas: createAreasService(firebase),
     imports: createImportsService(firebase),

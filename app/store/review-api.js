@@ -1,6 +1,8 @@
 import { getReportCursor } from '../services/firebase/report-queries.js';
 import { api } from './api.js';
 
+const PREVIOUS_REPORT_COUNT = 6;
+
 // The queue is read again for each step, so that it skips what other reviewers have decided.
 async function fetchNextReport({ reports }, { filter, report }) {
   const cursor = getReportCursor(report, filter);
@@ -31,7 +33,7 @@ export const {
     }),
     listPreviousReports: build.query({
       query: (filter) => async (services) =>
-        (await services.reports.fetchPage(filter, { pageSize: 6 })).items,
+        (await services.reports.fetchPage(filter, { pageSize: PREVIOUS_REPORT_COUNT })).items,
     }),
     reviewReports: build.mutation({
       query: (decision) => (services) => services.reviews.reviewReports(decision),

@@ -25,9 +25,9 @@ function createPersistedReducer(storage, { id, claimsVersion }) {
 }
 
 /**
- * Returns the store of one signed-in user. `connectServices()` starts feeding it, and returns the function
- * that stops it. Saved results are erased at sign-out, so that the users of a shared phone cannot
- * fill the storage that their outboxes need.
+ * Returns the store of one signed-in user. `connectServices()` subscribes it to the services, and
+ * returns the unsubscribe function. Saved results are erased at sign-out, so that the users of a
+ * shared phone cannot fill the storage that their outboxes need.
  */
 export function createUserStore(services, user) {
   const { appState, network, session, storage } = services;

@@ -21,7 +21,7 @@ function createValueFormatters({ t, formatter, assignmentText }) {
 }
 
 /**
- * Puts an audit entry's changes into words, as `{ label, from, to }`. For a new record, `from` is
+ * Formats an audit entry's changes, each as `{ label, from, to }`. For a new record, `from` is
  * null. `textContext` holds `t`, the `formatter` and the `assignmentText` functions.
  */
 export function formatAuditChanges({ action, changes }, textContext) {

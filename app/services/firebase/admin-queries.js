@@ -103,8 +103,9 @@ export async function fetchUserPage(db, { text = '', role, schoolId, active }, p
   const [school] = eiin
     ? await fetchRecords(query(collection(db, 'schools'), where('eiin', '==', eiin)))
     : [];
-  if (school)
+  if (school) {
     return fetchPage(query(users, where('schoolId', '==', school.id)), NAME_ORDER, paging);
+  }
 
   return fetchMatchingPage(users, text, paging);
 }

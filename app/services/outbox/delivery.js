@@ -39,7 +39,10 @@ export function createDelivery({
     await requireOwnerToken();
     const receipt = await gateway.submitReport({ kind, reportId, deviceSentAtMs: clock.now() });
     if (receipt?.reportId !== reportId) {
-      throw new CodedError('network_unavailable', `The reply is no receipt for ${reportId}.`);
+      throw new CodedError(
+        'network_unavailable',
+        `The reply has reportId ${receipt?.reportId}; expected ${reportId}.`,
+      );
     }
     return receipt;
   }

@@ -1,8 +1,8 @@
 import { CodedError, findLimitViolation } from '@pathchitra/functions/domain';
 
 import { ignoreError } from '../../utils/ignore-error.js';
-import { createMutex } from './mutex.js';
-import { runStorageOperation } from './storage-operation.js';
+import { createMutex } from '../../utils/mutex.js';
+import { runStorageOperation } from '../storage-operation.js';
 
 /** Returns the operations on one user's drafts. They run one at a time, in call order. */
 export function createDrafts({ uid, store, sentHistory, files, createId }) {

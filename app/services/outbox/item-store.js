@@ -1,7 +1,7 @@
 import { createObservable } from '../../utils/observable.js';
 import { changeItem, parseItem, serializeItem } from './item-format.js';
 import { createRecordStorage } from './record-storage.js';
-import { runStorageOperation } from './storage-operation.js';
+import { runStorageOperation } from '../storage-operation.js';
 
 /** `sentItems` holds the items that were received since the app started; it is never stored. */
 export const INITIAL_OUTBOX_STATE = {

@@ -1,7 +1,7 @@
 import { CodedError } from '@pathchitra/functions/domain';
 
 import { REQUEST_TIMEOUT_MS, runRequest } from '../firebase/requests.js';
-import { runStorageOperation } from './storage-operation.js';
+import { runStorageOperation } from '../storage-operation.js';
 
 // A 400 kB photo takes about 100 s on a 32 kbit/s 2G link.
 const PHOTO_TIMEOUT_MS = 120_000;

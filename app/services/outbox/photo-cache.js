@@ -1,5 +1,5 @@
-import { createMutex } from './mutex.js';
-import { runStorageOperation } from './storage-operation.js';
+import { createMutex } from '../../utils/mutex.js';
+import { runStorageOperation } from '../storage-operation.js';
 
 const MEGABYTE = 1024 * 1024;
 

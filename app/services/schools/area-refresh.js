@@ -34,7 +34,7 @@ export async function refreshAreaVisits({ schoolsService, store, areaId }) {
   const { activityCursor } = store.getProgress(areaId);
   const changes = await fetchPages(schoolsService.fetchActivityChanges, areaId, activityCursor);
   await store.saveLastVisits(changes.items);
-  // The store resets the cursor when it finds a file lost, and that reset must stand.
+  // The store resets the cursor when it finds a file lost, and that reset must not be overwritten.
   if (store.getProgress(areaId).activityCursor === activityCursor) {
     store.updateProgress(areaId, { activityCursor: changes.cursor });
   }

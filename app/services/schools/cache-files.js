@@ -1,4 +1,4 @@
-import { runStorageOperation } from '../outbox/storage-operation.js';
+import { runStorageOperation } from '../storage-operation.js';
 
 /** Raise it when the content of a file changes. Files of another version are downloaded again. */
 const CACHE_FORMAT_VERSION = 1;

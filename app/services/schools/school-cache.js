@@ -1,6 +1,6 @@
 import { ignoreError } from '../../utils/ignore-error.js';
 import { createObservable } from '../../utils/observable.js';
-import { createMutex } from '../outbox/mutex.js';
+import { createMutex } from '../../utils/mutex.js';
 import { refreshAreaSchools, refreshAreaVisits } from './area-refresh.js';
 import { createCacheFiles } from './cache-files.js';
 import { createNameSearch } from './name-search.js';
@@ -15,8 +15,9 @@ export function createSchoolCache(dependencies) {
 
   /** One instance a user, so that no two write the same files. */
   function getUserCache(uid) {
-    if (!cachesByUid.has(uid))
+    if (!cachesByUid.has(uid)) {
       cachesByUid.set(uid, createUserSchoolCache({ ...dependencies, uid }));
+    }
     return cachesByUid.get(uid);
   }
 

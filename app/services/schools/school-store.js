@@ -1,19 +1,12 @@
 import { isInAreas } from '@pathchitra/functions/domain';
 
+import { groupByKey } from './group-by-key.js';
+
 const MANIFEST_NAME = 'manifest';
 const INITIAL_PROGRESS = { schoolCursor: null, activityCursor: null, refreshedAtMs: null };
 
 const getSchoolsName = (upazilaId) => `${upazilaId}.schools`;
 const getVisitsName = (upazilaId) => `${upazilaId}.visits`;
-
-function groupByField(items, fieldName) {
-  const groups = new Map();
-  for (const item of items) {
-    if (!groups.has(item[fieldName])) groups.set(item[fieldName], []);
-    groups.get(item[fieldName]).push(item);
-  }
-  return groups;
-}
 
 /** Tells whether two arrays hold the same objects in the same order. */
 export function hasSameItems(first, second) {
@@ -84,7 +77,7 @@ export function createSchoolStore(cacheFiles) {
 
   /** Writes the upazilas that changed. The manifest is last, so no cursor is ahead of its data. */
   async function saveSchools() {
-    const schoolsByUpazilaId = groupByField(schoolsById.values(), 'areaId');
+    const schoolsByUpazilaId = groupByKey(schoolsById.values(), (school) => school.areaId);
     for (const [upazilaId, schools] of schoolsByUpazilaId) {
       if (hasSameItems(schools, savedSchoolsByUpazilaId.get(upazilaId) ?? [])) continue;
       await cacheFiles.writeFile(getSchoolsName(upazilaId), schools);
@@ -119,7 +112,8 @@ export function createSchoolStore(cacheFiles) {
 
   async function saveLastVisits(activities) {
     const visitedActivities = activities.filter((activity) => activity.lastVisit);
-    for (const [upazilaId, group] of groupByField(visitedActivities, 'upazilaId')) {
+    const activitiesByUpazilaId = groupByKey(visitedActivities, (activity) => activity.upazilaId);
+    for (const [upazilaId, group] of activitiesByUpazilaId) {
       const visitsBySchoolId = await readLastVisits(upazilaId);
       for (const { id, lastVisit } of group) visitsBySchoolId[id] = lastVisit;
       await cacheFiles.writeFile(getVisitsName(upazilaId), visitsBySchoolId);

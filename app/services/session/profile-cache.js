@@ -1,4 +1,6 @@
-import { CodedError, ROLES, z } from '@pathchitra/functions/domain';
+import { ROLES, z } from '@pathchitra/functions/domain';
+
+import { runStorageOperation } from '../storage-operation.js';
 
 const PROFILE_FORMAT_VERSION = 1;
 const STORAGE_KEY = 'session:v1:profile';
@@ -33,12 +35,8 @@ export function createProfileCache(storage) {
     }
   }
 
-  async function clearProfile() {
-    try {
-      await storage.removeItem(STORAGE_KEY);
-    } catch (error) {
-      throw new CodedError('storage_failed', `Cannot remove ${STORAGE_KEY}: ${error.message}`);
-    }
+  function clearProfile() {
+    return runStorageOperation(() => storage.removeItem(STORAGE_KEY));
   }
 
   return { readProfile, writeProfile, clearProfile };

@@ -3,7 +3,7 @@ import { calculateAverageScore, SCORE_RANGE } from '@pathchitra/functions/domain
 import { getCommonAreaType } from './area-scope.js';
 import { toPercentage } from './ranking.js';
 
-/** Stands for a share or an average that has nothing to divide by. */
+/** The placeholder for a share or an average whose denominator is zero. */
 export const NO_VALUE = '–';
 
 const DEFINITION_KEYS = ['activeMmc', 'period', 'dailyAverage', 'flagged', 'registered'];
