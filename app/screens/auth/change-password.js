@@ -31,7 +31,8 @@ export default function ChangePassword({ navigation }) {
       await account.changePassword(passwords);
       showToast(t('accounts.password.saved'));
       guard.allowLeaving();
-      navigation.goBack();
+      // The user may have left during a slow request.
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   // A reset by SMS code closes this screen from above, which needs no confirmation.

@@ -54,7 +54,8 @@ export default function Capture({ navigation, route }) {
   async function saveDraft(photoUri) {
     const draft = await createDraft({ kind, photoUri, school, capture });
     guard.allowLeaving();
-    navigation.replace(formRoute, { itemId: draft.id });
+    // `replace` acts on the top route, which is Tabs if the user left during a slow write.
+    if (navigation.isFocused()) navigation.replace(formRoute, { itemId: draft.id });
   }
 
   return (

@@ -20,6 +20,7 @@ export default function ReviewActions({ report, queueFilter }) {
   // The report as it was when the sheet opened, so that a decision made meanwhile is a conflict.
   const [reportToFlag, setReportToFlag] = useState(null);
 
+  const ownDecisions = report.reviewHistory.filter(({ reviewerId }) => reviewerId === userId);
   const newDecision = report.reviewHistory.slice(seenDecisionCount).at(-1);
   const conflictMessage =
     newDecision && newDecision.reviewerId !== userId
@@ -59,8 +60,11 @@ export default function ReviewActions({ report, queueFilter }) {
           {...getButtonState('accepted')}
         />
       </ButtonRow>
+      {/* The key clears the typed reason once this reviewer's decision is stored. */}
       <FlagSheet
+        key={ownDecisions.length}
         isVisible={reportToFlag !== null}
+        isSubmitting={isRunning}
         onFlag={(reason) => submitDecision({ report: reportToFlag, status: 'flagged', reason })}
         onClose={() => setReportToFlag(null)}
       />
