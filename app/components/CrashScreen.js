@@ -1,5 +1,7 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useScrollProps } from '../hooks/useScrollProps.js';
 import { useTheme } from '../hooks/useTheme.js';
@@ -8,19 +10,26 @@ import EmptyState from './EmptyState.js';
 /** What ErrorBoundary shows. */
 export default function CrashScreen({ onRestart }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const scrollProps = useScrollProps();
 
   return (
-    <ScrollView style={{ backgroundColor: colors.page }} {...scrollProps}>
-      <EmptyState
-        drawing="error"
-        title={t('crash.title')}
-        message={t('crash.message')}
-        actionLabel={t('crash.action')}
-        actionIcon="home-outline"
-        onAction={onRestart}
-      />
-    </ScrollView>
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.page }]}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <ScrollView {...scrollProps}>
+        <EmptyState
+          drawing="error"
+          title={t('crash.title')}
+          message={t('crash.message')}
+          actionLabel={t('crash.action')}
+          actionIcon="home-outline"
+          onAction={onRestart}
+        />
+      </ScrollView>
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -53,7 +53,14 @@ export default function PickerField({ options, value, onChange, ...fieldProps })
   return (
     <Field {...fieldProps}>
       <View>
-        <SelectionBox icon={icon} text={text} placeholder={placeholder} hasError={Boolean(error)} />
+        {/* The picker's label replaces its selection for TalkBack, which reads that from the box. */}
+        <SelectionBox
+          aria-hidden={false}
+          icon={icon}
+          text={text}
+          placeholder={placeholder}
+          hasError={Boolean(error)}
+        />
         {renderPicker({ prompt: label, style: styles.overlay })}
       </View>
     </Field>

@@ -1,4 +1,4 @@
-import { use, useEffect, useRef } from 'react';
+import { use, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 
 import { OverlayCountContext } from '../contexts/OverlayCountContext.js';
@@ -7,32 +7,37 @@ import { OverlayCountContext } from '../contexts/OverlayCountContext.js';
 const BOTTOM_MARGIN = 48;
 
 /**
- * Scrolls `scrollRef` when the keyboard has opened over its focused input, which iOS does not do
- * for a multiline one. Returns the props that the ScrollView needs.
+ * Scrolls `scrollRef` when the keyboard or the footer covers its focused input, which iOS does not
+ * do for a multiline one. Returns the props that the ScrollView needs.
  */
 export function useScrollToFocusedInput(scrollRef) {
   const overlayCount = use(OverlayCountContext);
   const viewportRef = useRef({ offsetY: 0, height: Infinity });
 
-  useEffect(() => {
-    function scrollToBounds(x, y, width, height) {
-      const minOffsetY = y + height + BOTTOM_MARGIN - viewportRef.current.height;
-      if (minOffsetY > viewportRef.current.offsetY) scrollRef.current.scrollTo({ y: minOffsetY });
-    }
+  const scrollToInput = useCallback(() => {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || overlayCount.getState() > 0) return;
 
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      if (!input || overlayCount.getState() > 0) return;
-      // An input of another screen is no descendant, so `scrollToBounds` is not called for it.
-      input.measureLayout(scrollRef.current.getInnerViewRef(), scrollToBounds);
+    // An input of another screen is no descendant, so the callback is not called for it.
+    input.measureLayout(scrollRef.current.getInnerViewRef(), (x, y, width, height) => {
+      const viewport = viewportRef.current;
+      // The input's first line stays visible in a viewport that is shorter than the input.
+      const minOffsetY = Math.min(y, y + height + BOTTOM_MARGIN - viewport.height);
+      if (minOffsetY > viewport.offsetY) scrollRef.current.scrollTo({ y: minOffsetY });
     });
-    return () => subscription.remove();
   }, [overlayCount, scrollRef]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToInput);
+    return () => subscription.remove();
+  }, [scrollToInput]);
 
   return {
     scrollEventThrottle: 100,
     onLayout({ nativeEvent }) {
       viewportRef.current.height = nativeEvent.layout.height;
+      // The viewport shrinks before `keyboardDidShow` on iOS, but after it on Android.
+      if (Keyboard.isVisible()) scrollToInput();
     },
     onScroll({ nativeEvent }) {
       viewportRef.current.offsetY = nativeEvent.contentOffset.y;

@@ -24,25 +24,25 @@ function findUnansweredStep({ preview, options }) {
 export default function ImportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { subject } = route.params;
-  const list = useImportPreview(subject);
-  const { progress, runImport } = useImportRun(list);
+  const importState = useImportPreview(subject);
+  const { progress, runImport } = useImportRun(importState);
   const [reopenedStep, setReopenedStep] = useState(null);
 
   const isFinished = progress !== null && progress.writtenEntries.length === progress.totalCount;
-  const { defaults, areaChoices } = list.options;
+  const { defaults, areaChoices } = importState.options;
   const hasAnswers = areaChoices.length > 0 || Object.keys(defaults).length > 0;
-  const questionStep = list.preview && (reopenedStep ?? findUnansweredStep(list));
+  const questionStep = importState.preview && (reopenedStep ?? findUnansweredStep(importState));
   const guard = useDiscardGuard(Boolean(progress || hasAnswers || questionStep) && !isFinished);
 
   async function answerQuestion(changes) {
-    if (await list.changeOptions(changes)) setReopenedStep(null);
+    if (await importState.changeOptions(changes)) setReopenedStep(null);
   }
 
   function renderStep() {
     if (isFinished) {
       return (
         <ImportResultStep
-          list={list}
+          importState={importState}
           writtenEntries={progress.writtenEntries}
           onDone={navigation.goBack}
         />
@@ -50,11 +50,18 @@ export default function ImportScreen({ navigation, route }) {
     }
     if (progress)
       return <ImportProgressStep subject={subject} progress={progress} onResume={runImport} />;
-    if (!list.preview) return <ImportFileStep list={list} />;
+    if (!importState.preview) return <ImportFileStep importState={importState} />;
     if (questionStep === 'defaults')
-      return <ImportDefaultsStep list={list} onAnswer={answerQuestion} />;
-    if (questionStep === 'areas') return <ImportAreasStep list={list} onAnswer={answerQuestion} />;
-    return <ImportPreviewStep list={list} onReopenStep={setReopenedStep} onImport={runImport} />;
+      return <ImportDefaultsStep importState={importState} onAnswer={answerQuestion} />;
+    if (questionStep === 'areas')
+      return <ImportAreasStep importState={importState} onAnswer={answerQuestion} />;
+    return (
+      <ImportPreviewStep
+        importState={importState}
+        onReopenStep={setReopenedStep}
+        onImport={runImport}
+      />
+    );
   }
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
+import { useUserPages } from '../../hooks/admin/useAdminLists.js';
 import { useSavedQuery } from '../../hooks/queries/useSavedQuery.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useGetRegisteredSchoolQuery } from '../../store/admin-api.js';
@@ -19,6 +20,8 @@ export default function SchoolRecordScreen({ navigation, route }) {
     ['registeredSchool', schoolId],
     useGetRegisteredSchoolQuery(schoolId),
   );
+  const teachersQuery = useUserPages({ schoolId });
+  const refetchAll = () => Promise.all([query.refetch(), teachersQuery.refetch()]);
   const openForm = () => navigation.navigate('SchoolForm', { school: query.data });
 
   return (
@@ -30,14 +33,14 @@ export default function SchoolRecordScreen({ navigation, route }) {
           <Button icon="pencil-outline" label={t('admin.schools.edit')} onPress={openForm} />
         )
       }
-      onRefresh={query.refetch}
+      onRefresh={refetchAll}
       isRefreshing={query.isRefreshing}
     >
       <QueryView query={query}>
         {(school) => (
           <>
             <SchoolSummary school={school} onAddPosition={openForm} />
-            <SchoolTeachers school={school} />
+            <SchoolTeachers school={school} query={teachersQuery} />
             <SchoolActions school={school} />
           </>
         )}

@@ -29,7 +29,7 @@ export default function ImportAreaCard({ area, newNames, onChoose }) {
     { value: null, label: t('imports.areas.leaveOut'), icon: 'close' },
   ].filter(Boolean);
   const findOption = (value) => options.find((option) => option.value === value);
-  const chosenOption = area.isAnswered ? findOption(targetName) : null;
+  const selectedOption = area.isAnswered ? findOption(targetName) : null;
   const suggestedOption = suggestedName && !targetName ? findOption(suggestedName) : null;
 
   return (
@@ -37,8 +37,8 @@ export default function ImportAreaCard({ area, newNames, onChoose }) {
       <SelectField
         label={title}
         hint={`${t(`imports.column.${type}`)} · ${t('imports.file.rowCount', { count: rowCount })}`}
-        icon={chosenOption?.icon}
-        text={chosenOption?.label}
+        icon={selectedOption?.icon}
+        text={selectedOption?.label}
         placeholder={t('imports.areas.choose')}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -55,7 +55,7 @@ export default function ImportAreaCard({ area, newNames, onChoose }) {
         isVisible={isSheetOpen}
         title={title}
         options={options}
-        value={chosenOption?.value}
+        value={selectedOption?.value}
         onChange={onChoose}
         onClose={() => setIsSheetOpen(false)}
       />

@@ -27,14 +27,14 @@ function getAreaKey({ type, parentId, name }) {
 }
 
 /** Lets the admin map or create each area name that the import did not recognise. */
-export default function ImportAreasStep({ list, onAnswer }) {
+export default function ImportAreasStep({ importState, onAnswer }) {
   const { t } = useTranslation();
   const [choicesByKey, setChoicesByKey] = useState({});
-  const areas = list.preview.unmatchedAreas.map((area) => ({
+  const areas = importState.preview.unmatchedAreas.map((area) => ({
     ...area,
     ...choicesByKey[getAreaKey(area)],
   }));
-  const openAreas = areas.filter(({ targetName }) => !targetName);
+  const unresolvedAreas = areas.filter(({ targetName }) => !targetName);
   const newAreas = areas.filter(({ name, targetName }) => name === targetName);
 
   function addChoices(choices) {
@@ -47,7 +47,7 @@ export default function ImportAreasStep({ list, onAnswer }) {
   }
 
   function renderBulkAction({ labelKey, icon, chooseAreas }) {
-    const choices = chooseAreas(openAreas);
+    const choices = chooseAreas(unresolvedAreas);
     if (choices.length === 0) return null;
     const label = t(labelKey, { count: choices.length });
     return (
@@ -88,16 +88,18 @@ export default function ImportAreasStep({ list, onAnswer }) {
 
   return (
     <ImportFrame
-      subject={list.subject}
+      subject={importState.subject}
       step="areas"
       isScrollable={false}
-      footer={<ImportQuestionFooter list={list} onContinue={submitChoices} />}
+      footer={<ImportQuestionFooter importState={importState} onContinue={submitChoices} />}
     >
       <QueryList
         query={{ data: areas }}
         header={header}
         keyExtractor={getAreaKey}
         renderItem={renderArea}
+        // Android detaches a row that the keyboard clips, which would dismiss the row's open sheet.
+        removeClippedSubviews={false}
       />
     </ImportFrame>
   );

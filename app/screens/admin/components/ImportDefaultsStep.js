@@ -14,14 +14,14 @@ import ImportQuestionFooter from './ImportQuestionFooter.js';
 const FIELD_ICONS = { mmcCount: 'presentation', level: 'school-outline' };
 
 /** Asks once for each value that some of the new schools lack. */
-export default function ImportDefaultsStep({ list, onAnswer }) {
+export default function ImportDefaultsStep({ importState, onAnswer }) {
   const { t } = useTranslation();
-  const { defaultedCounts } = list.preview;
+  const { defaultedCounts } = importState.preview;
   const fields = Object.keys(FIELD_ICONS).filter((field) => defaultedCounts[field] > 0);
   const shape = Object.fromEntries(fields.map((field) => [field, schoolFieldsSchema.shape[field]]));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object(shape)),
-    defaultValues: list.options.defaults,
+    defaultValues: importState.options.defaults,
   });
   const submitDefaults = handleSubmit((defaults) => onAnswer({ defaults }));
 
@@ -33,9 +33,9 @@ export default function ImportDefaultsStep({ list, onAnswer }) {
 
   return (
     <ImportFrame
-      subject={list.subject}
+      subject={importState.subject}
       step="defaults"
-      footer={<ImportQuestionFooter list={list} onContinue={submitDefaults} />}
+      footer={<ImportQuestionFooter importState={importState} onContinue={submitDefaults} />}
     >
       {fields.map((field) => (
         <Card key={field}>

@@ -13,14 +13,16 @@ import ImportEntryRow from './ImportEntryRow.js';
 // The rows that most need the admin's attention come first.
 const FILTER_ORDER = ['rejected', 'changed', 'skipped', 'new', 'unchanged'];
 
-/** The counts of an import and its rows by status. `children` stand between the two. */
+/** The counts of an import and its rows by status. `children` are rendered between the two. */
 export default function ImportEntryList({ entries, updatesExisting, header, children }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const [chosenStatus, setChosenStatus] = useState(null);
+  const [selectedStatus, setSelectedStatus] = useState(null);
   const counts = countImportStatuses(entries);
   const presentStatuses = FILTER_ORDER.filter((status) => counts[status] > 0);
-  const shownStatus = presentStatuses.includes(chosenStatus) ? chosenStatus : presentStatuses[0];
+  const shownStatus = presentStatuses.includes(selectedStatus)
+    ? selectedStatus
+    : presentStatuses[0];
   const tileStatuses = ['new', updatesExisting ? 'changed' : 'skipped', 'unchanged', 'rejected'];
   const getLabel = (status) => t(`imports.status.${status}`);
 
@@ -41,7 +43,7 @@ export default function ImportEntryList({ entries, updatesExisting, header, chil
       <ChipGroup
         options={presentStatuses.map((status) => ({ value: status, label: getLabel(status) }))}
         value={shownStatus}
-        onChange={setChosenStatus}
+        onChange={setSelectedStatus}
       />
     </>
   );

@@ -10,9 +10,9 @@ import ImportColumnsCard from './ImportColumnsCard.js';
 import ImportFrame from './ImportFrame.js';
 
 /** Explains what a list needs, picks the file, and shows why one cannot be read. */
-export default function ImportFileStep({ list }) {
+export default function ImportFileStep({ importState }) {
   const { t } = useTranslation();
-  const { subject, file, isLoading, error, pickFile, changeOptions } = list;
+  const { subject, file, isLoading, error, pickFile, changeOptions } = importState;
   // Sending a faulty file again cannot help.
   const canRetry = file && error && !String(error.code).startsWith('import_');
 

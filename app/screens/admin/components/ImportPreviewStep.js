@@ -13,12 +13,13 @@ import ImportEntryList from './ImportEntryList.js';
 import ImportFrame from './ImportFrame.js';
 
 /** Shows what the import will do to each row, before anything is written. */
-export default function ImportPreviewStep({ list, onReopenStep, onImport }) {
+export default function ImportPreviewStep({ importState, onReopenStep, onImport }) {
   const { t } = useTranslation();
-  const { subject, file, options, preview, isLoading, error, changeOptions, clearFile } = list;
+  const { subject, file, options, preview, isLoading, error, changeOptions, clearFile } =
+    importState;
   const { entries, rowCount, mergedRowCount, unmatchedAreas } = preview;
   const writeCount = entries.filter(needsWrite).length;
-  const openAreaCount = unmatchedAreas.filter(({ targetName }) => !targetName).length;
+  const unresolvedAreaCount = unmatchedAreas.filter(({ targetName }) => !targetName).length;
   const editableSteps = [
     Object.keys(options.defaults).length > 0 && 'defaults',
     unmatchedAreas.length > 0 && 'areas',
@@ -86,9 +87,9 @@ export default function ImportPreviewStep({ list, onReopenStep, onImport }) {
           />
         )}
         <ErrorNotice error={error} />
-        {openAreaCount > 0 && (
+        {unresolvedAreaCount > 0 && (
           <Notice
-            title={t('imports.preview.unresolvedAreas', { count: openAreaCount })}
+            title={t('imports.preview.unresolvedAreas', { count: unresolvedAreaCount })}
             onPress={() => onReopenStep('areas')}
           />
         )}

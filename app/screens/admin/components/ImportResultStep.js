@@ -8,9 +8,9 @@ import ImportEntryList from './ImportEntryList.js';
 import ImportFrame from './ImportFrame.js';
 
 /** Shows what the server did with each row, which can differ from the preview. */
-export default function ImportResultStep({ list, writtenEntries, onDone }) {
+export default function ImportResultStep({ importState, writtenEntries, onDone }) {
   const { t } = useTranslation();
-  const { subject, options, preview } = list;
+  const { subject, options, preview } = importState;
   const entries = [...writtenEntries, ...preview.entries.filter((entry) => !needsWrite(entry))];
   const counts = countImportStatuses(entries);
   const message = t('imports.result.message', {

@@ -18,23 +18,26 @@ export default function PositionFields({ form }) {
     form.trigger(['lat', 'lng']);
   }
 
+  const getFieldProps = (name) => ({
+    control: form.control,
+    name,
+    label: t(`admin.field.${name}`),
+    inputMode: 'decimal',
+    onChange: splitPastedPair,
+  });
+
   return (
     <Section title={t('common.optional', { label: t('admin.field.position') })}>
       <AppText variant="small" color="textSecondary">
         {t('admin.schools.positionHint')}
       </AppText>
-      {['lat', 'lng'].map((name) => (
-        <FormField
-          key={name}
-          control={form.control}
-          name={name}
-          label={t(`admin.field.${name}`)}
-          icon={name === 'lat' ? 'latitude' : 'longitude'}
-          inputMode="decimal"
-          enterKeyHint="done"
-          onChange={splitPastedPair}
-        />
-      ))}
+      <FormField
+        {...getFieldProps('lat')}
+        icon="latitude"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('lng')}
+      />
+      <FormField {...getFieldProps('lng')} icon="longitude" enterKeyHint="done" />
     </Section>
   );
 }

@@ -6,14 +6,12 @@ import Notice from '../../../components/Notice.js';
 import QueryView from '../../../components/QueryView.js';
 import Section from '../../../components/Section.js';
 import Skeleton from '../../../components/Skeleton.js';
-import { useUserPages } from '../../../hooks/admin/useAdminLists.js';
 import UserRow from './UserRow.js';
 
-/** The teachers who are assigned to a school. */
-export default function SchoolTeachers({ school }) {
+/** The teachers who are assigned to `school`, from their paged `query`. */
+export default function SchoolTeachers({ school, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useUserPages({ schoolId: school.id });
 
   function renderTeachers(teachers) {
     if (teachers.length === 0)
