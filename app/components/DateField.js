@@ -11,8 +11,8 @@ import Button from './Button.js';
 import SelectField from './SelectField.js';
 import Sheet from './Sheet.js';
 
-/** A date, chosen in the platform's calendar. `value` and both limits are `YYYY-MM-DD` or null. */
-export default function DateField({ value, minDateKey, maxDateKey, onChange, ...fieldProps }) {
+/** A date, chosen in the platform's calendar. `value` is `YYYY-MM-DD` or null. */
+export default function DateField({ value, onChange, ...fieldProps }) {
   const { t, i18n } = useTranslation();
   const { DatePicker } = useServices();
   const theme = useTheme();
@@ -32,8 +32,6 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
   const picker = isOpen && (
     <DatePicker
       dateKey={shownDateKey}
-      minDateKey={minDateKey}
-      maxDateKey={maxDateKey}
       language={i18n.language}
       theme={theme}
       onSelect={isDialog ? selectDate : setShownDateKey}
@@ -49,7 +47,7 @@ export default function DateField({ value, minDateKey, maxDateKey, onChange, ...
         {...fieldProps}
         icon="calendar-outline"
         text={value && formatDate(getDateKeyStartMs(value))}
-        onPress={() => setShownDateKey(value ?? maxDateKey ?? todayKey)}
+        onPress={() => setShownDateKey(value ?? todayKey)}
       />
       {isDialog ? (
         picker

@@ -6,10 +6,10 @@ import { BACKDROP_PATH, DRAWINGS, SPARKLES_PATH } from '../constants/drawings.js
 import { useTheme } from '../hooks/useTheme.js';
 
 /** One of the app's illustrations; see constants/drawings.js for the names. */
-export default function Drawing({ name, width: requestedWidth }) {
+export default function Drawing({ name }) {
   const { colors } = useTheme();
   const isShortScreen = useWindowDimensions().height < 700;
-  const width = requestedWidth ?? (isShortScreen ? 120 : 200);
+  const width = isShortScreen ? 120 : 200;
 
   return (
     <View aria-hidden>

@@ -4,17 +4,17 @@ import Chip from './Chip.js';
 import OptionSheet from './OptionSheet.js';
 
 /** A chip that opens a sheet of options. The first option means "no filter". */
-export default function FilterChip({ icon, label, title, options, value, onChange }) {
+export default function FilterChip({ icon, title, options, value, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const shownLabel = label ?? options.find((option) => option.value === value)?.label;
+  const label = options.find((option) => option.value === value)?.label;
 
   return (
     <>
       <Chip
-        aria-label={`${title}: ${shownLabel}`}
+        aria-label={`${title}: ${label}`}
         aria-expanded={isOpen}
         icon={icon}
-        label={shownLabel}
+        label={label}
         trailingIcon="chevron-down"
         isSelected={value !== options[0].value}
         onPress={() => setIsOpen(true)}

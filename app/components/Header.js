@@ -13,7 +13,7 @@ import IconButton from './IconButton.js';
 const FIXED_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE };
 
 /** The yellow header of a pushed screen. */
-export default function Header({ title, subtitle, right, onBack }) {
+export default function Header({ title, subtitle, right }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export default function Header({ title, subtitle, right, onBack }) {
         label={t('common.back')}
         color="onBrand"
         fill="brandOverlay"
-        onPress={onBack ?? navigation.goBack}
+        onPress={navigation.goBack}
       />
       <View style={styles.text}>
         <AppText role="heading" variant="section" color="onBrand" {...FIXED_TEXT_PROPS}>

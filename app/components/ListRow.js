@@ -5,9 +5,9 @@ import Card from './Card.js';
 import RowContent from './RowContent.js';
 
 /** One item of a list, as a card. It takes the props of RowContent. */
-export default function ListRow({ onPress, 'aria-label': label, ...content }) {
+export default function ListRow({ onPress, ...content }) {
   return (
-    <Card aria-label={label} onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <RowContent showsChevron={Boolean(onPress) && !content.trailing} {...content} />
     </Card>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../constants/theme.js';
 import { useTheme } from '../hooks/useTheme.js';
 
-/** A bar filled to `fraction`. Without a `label` it only decorates a figure that stands beside it. */
+/** A bar filled to `fraction`. Without a `label` it is hidden from screen readers. */
 export default function ProgressBar({ fraction, label }) {
   const { colors } = useTheme();
   const percentage = Math.round(100 * Math.min(1, fraction));

@@ -12,7 +12,7 @@ import Skeleton from './Skeleton.js';
  * A virtualised list of a query's records, with paging, pull to refresh and every state. `header`
  * and `empty` are elements; `renderItem` and other props are FlatList's.
  */
-export default function QueryList({ query, header, empty, skeleton, ...listProps }) {
+export default function QueryList({ query, header, empty, ...listProps }) {
   const { t } = useTranslation();
   const { data, error, savedAtMs, hasMore, isLoadingMore, isRefreshing, loadMore, refetch } = query;
   const scrollProps = useScrollProps({ gap: ITEM_GAP, onRefresh: refetch, isRefreshing });
@@ -39,7 +39,7 @@ export default function QueryList({ query, header, empty, skeleton, ...listProps
           </View>
         ) : null
       }
-      ListEmptyComponent={data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
+      ListEmptyComponent={data ? empty : <QueryPlaceholder query={query} />}
       ListFooterComponent={renderFooter()}
       {...scrollProps}
       {...listProps}

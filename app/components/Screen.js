@@ -11,7 +11,7 @@ import ScreenFrame from './ScreenFrame.js';
  * A pushed screen: the yellow header, scrolling content and a fixed `footer` for the main action.
  * Other props: `isScrollable` (false around a list), `scrollRef`, `onRefresh`, `isRefreshing`.
  */
-export default function Screen({ title, subtitle, headerRight, onBack, footer, ...frameProps }) {
+export default function Screen({ title, subtitle, headerRight, footer, ...frameProps }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The keyboard covers the home indicator, and a small phone needs that height for the form.
@@ -20,7 +20,7 @@ export default function Screen({ title, subtitle, headerRight, onBack, footer, .
 
   return (
     <ScreenFrame
-      header={<Header title={title} subtitle={subtitle} right={headerRight} onBack={onBack} />}
+      header={<Header title={title} subtitle={subtitle} right={headerRight} />}
       footer={footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
       bottomInset={footer ? 0 : bottomInset}
       {...frameProps}

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../constants/theme.js';
 
-/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
+/** A touch target of at least MIN_TOUCH_SIZE in each dimension, dimmed while pressed. */
 export default function Touchable({ role = 'button', disabled = false, style, ...props }) {
   const getStyle = ({ pressed }) => [styles.target, style, pressed && styles.pressed];
   return <Pressable role={role} disabled={disabled} style={getStyle} {...props} />;

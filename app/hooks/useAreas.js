@@ -9,7 +9,9 @@ import { useFormatter } from './useFormatter.js';
 const QUERY_OPTIONS = { refetchOnFocus: false, refetchOnMountOrArgChange: 3600 };
 
 function createAreaLookup(unsortedAreas, getName) {
-  const areas = [...unsortedAreas].sort((a, b) => (getName(a) < getName(b) ? -1 : 1));
+  const areas = [...unsortedAreas].sort((first, second) =>
+    getName(first) < getName(second) ? -1 : 1,
+  );
   const areasById = new Map(areas.map((area) => [area.id, area]));
   const getArea = (areaId) => areasById.get(areaId) ?? null;
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../useServices.js';
 
-const toUndetermined = () => 'undetermined';
+const getFallbackState = () => 'undetermined';
 
 /**
  * Follows the permission of the service `deviceName` ('camera' or 'location') without asking for
@@ -13,13 +13,13 @@ export function usePermissionState(deviceName) {
   const [state, setState] = useState(null);
 
   useEffect(() => {
-    const checkPermission = () => device.getPermission().catch(toUndetermined).then(setState);
+    const checkPermission = () => device.getPermission().catch(getFallbackState).then(setState);
     checkPermission();
     return appState.subscribe((isActive) => isActive && checkPermission());
   }, [appState, device]);
 
   return {
     state,
-    requestPermission: () => device.requestPermission().catch(toUndetermined).then(setState),
+    requestPermission: () => device.requestPermission().catch(getFallbackState).then(setState),
   };
 }

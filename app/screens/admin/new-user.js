@@ -11,7 +11,7 @@ import AssignmentFields from './components/AssignmentFields.js';
 import EditorScreen from './components/EditorScreen.js';
 import ProfileFields from './components/ProfileFields.js';
 
-const BLANK_VALUES = {
+const DEFAULT_VALUES = {
   name: '',
   phone: '',
   username: '',
@@ -31,7 +31,7 @@ export default function NewUserScreen({ navigation, route }) {
 
   const editor = useRecordEditor({
     schema: newUserSchema,
-    defaultValues: { ...BLANK_VALUES, schoolId: school?.id ?? null },
+    defaultValues: { ...DEFAULT_VALUES, schoolId: school?.id ?? null },
     saveValues: (values) => createUser({ userId, ...values }),
     successMessage: t('admin.users.created'),
     onSaved: () => navigation.replace('UserRecord', { userId }),

@@ -13,7 +13,7 @@ export default function Outbox() {
   const { t } = useTranslation();
   const { counts, loadStatus, isSending } = useOutbox();
   const retrySending = useOutboxRetry();
-  const [deletionId, setDeletionId] = useState(null);
+  const [itemIdToDelete, setItemIdToDelete] = useState(null);
 
   const hasWaitingItems = counts.waiting > 0;
 
@@ -40,8 +40,8 @@ export default function Outbox() {
       footer={hasWaitingItems ? retryButton : null}
       isScrollable={false}
     >
-      <OutboxList onRefresh={retrySending} onDelete={setDeletionId} />
-      <DeleteDraftDialog itemId={deletionId} onClose={() => setDeletionId(null)} />
+      <OutboxList onRefresh={retrySending} onDelete={setItemIdToDelete} />
+      <DeleteDraftDialog itemId={itemIdToDelete} onClose={() => setItemIdToDelete(null)} />
     </TabScreen>
   );
 }

@@ -6,7 +6,7 @@ import MenuGroup from '../../components/MenuGroup.js';
 import OptionSheet from '../../components/OptionSheet.js';
 import SignOutButton from '../../components/SignOutButton.js';
 import TabScreen from '../../components/TabScreen.js';
-import { LANGUAGE_NAMES } from '../../constants/languages.js';
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '../../constants/languages.js';
 import { useCurrentUser } from '../../hooks/useCurrentUser.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
@@ -69,7 +69,7 @@ export default function Settings({ navigation }) {
       <OptionSheet
         isVisible={openSheetName === 'language'}
         title={t('accounts.settings.language')}
-        options={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))}
+        options={LANGUAGE_OPTIONS}
         value={language}
         onChange={setLanguage}
         onClose={closeSheet}

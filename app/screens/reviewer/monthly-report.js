@@ -10,7 +10,7 @@ import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
 import SegmentedControl from '../../components/SegmentedControl.js';
 import Skeleton from '../../components/Skeleton.js';
-import { LANGUAGE_NAMES } from '../../constants/languages.js';
+import { LANGUAGE_OPTIONS } from '../../constants/languages.js';
 import { useLiveStats } from '../../hooks/dashboard/useLiveStats.js';
 import { useShareMonthlyReport } from '../../hooks/dashboard/useShareMonthlyReport.js';
 import { useStatsFilters } from '../../hooks/dashboard/useStatsFilters.js';
@@ -18,8 +18,6 @@ import { useStatsText } from '../../hooks/dashboard/useStatsText.js';
 import { canListSchools } from '../../utils/monthly-report/report-data.js';
 import StatsFilters from './components/StatsFilters.js';
 import StatsSummary from './components/StatsSummary.js';
-
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
 /** Previews an area's month and shares it as a PDF or a CSV. */
 export default function MonthlyReport({ route }) {

@@ -20,7 +20,7 @@ const ROWS = [
   { name: 'diagnostics', icon: 'stethoscope', routeName: 'Diagnostics' },
 ];
 
-/** What waits for the admin: incomplete schools, and diagnostics that users sent. */
+/** The admin's pending tasks: incomplete schools, and diagnostics that users sent. */
 export default function FollowUpRows({ overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ function extractCode(text) {
 }
 
 /**
- * A one-time code in boxes. One input lies over them, so that paste and SMS autofill work. The
+ * A one-time code in boxes. One transparent input overlays them, so that paste and SMS autofill work. The
  * digits stay ASCII in both languages, as in the SMS: a Bangla 4 looks like an ASCII 8.
  */
 export default function CodeField({ label, error, value, onChange, ...inputProps }) {

@@ -15,7 +15,7 @@ const schema = z.object({ newPassword: passwordSchema });
 /** Offers to set a password after a verified code. `flow` is the result of useCodeSignIn. */
 export default function PasswordStep({ title, flow }) {
   const { t } = useTranslation();
-  const skip = useOnlineAction(flow.signIn);
+  const skipAction = useOnlineAction(flow.signIn);
   const { getFieldProps, submitForm, isSubmitting, error } = useAccountForm({
     schema,
     defaultValues: { newPassword: '' },
@@ -26,7 +26,7 @@ export default function PasswordStep({ title, flow }) {
   const footer = (
     <Button
       label={t('accounts.password.save')}
-      disabled={skip.isRunning}
+      disabled={skipAction.isRunning}
       isLoading={isSubmitting}
       onPress={submitForm}
     />
@@ -43,14 +43,14 @@ export default function PasswordStep({ title, flow }) {
         as={NewPasswordField}
         onSubmitEditing={submitForm}
       />
-      <ErrorNotice error={error ?? skip.error} />
+      <ErrorNotice error={error ?? skipAction.error} />
       <Button
         label={t('accounts.password.skip')}
         size="small"
         variant="text"
         disabled={isSubmitting}
-        isLoading={skip.isRunning}
-        onPress={skip.runAction}
+        isLoading={skipAction.isRunning}
+        onPress={skipAction.runAction}
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { useTheme } from '../../../hooks/useTheme.js';
 const FONT_SIZE_PER_SHORT_EDGE = 0.036;
 
 /**
- * A photo and its stamp at their stored size, for a snapshot. It lies behind the screen, and calls
+ * A photo and its stamp at their stored size, for a snapshot. It is rendered behind the screen, and calls
  * `onReady(view)` once the image is drawn.
  */
 export default function StampView({ photo, text, onReady, onError }) {

@@ -36,7 +36,7 @@ export default function ScoreField({ criterion, value, onChange, error }) {
   }
 
   function renderDescription(score) {
-    // A 2 or a 4 lies between two descriptions, and both stand out.
+    // A 2 or a 4 lies between two descriptions, and both are highlighted.
     const color = value !== null && Math.abs(score - value) <= 1 ? 'text' : 'textSecondary';
     return (
       <View key={score} accessible style={styles.description}>

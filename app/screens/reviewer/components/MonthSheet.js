@@ -80,7 +80,7 @@ export default function MonthSheet({ monthKey, todayKey, onChange, onClose }) {
 
 const styles = StyleSheet.create({
   yearRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  // As tall as a full year, so that the year's buttons stay under the thumb.
+  // As tall as a full year, so that the year's buttons keep their position.
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, minHeight: 216 },
   option: { minWidth: '31.4%' },
   month: { flexGrow: 1, justifyContent: 'center', padding: SPACING.sm, borderRadius: RADIUS.md },

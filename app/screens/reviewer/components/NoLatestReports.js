@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../../components/EmptyState.js';
 
-/** Stands for an empty list of the latest reports. */
+/** The empty state of the latest reports. */
 export default function NoLatestReports({ period }) {
   const { t } = useTranslation();
   const messageKey = period.isEarlier ? 'earlierEmptyMessage' : 'emptyMessage';
