@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { CodedError, listChanges, summarizeSchool } from '../../domain/index.js';
-import { buildAuditEntry, writeAuditEntry } from '../audit/audit-log.js';
+import { writeAuditEntry } from '../audit/audit-log.js';
 import { fetchRequiredRecord } from '../required-record.js';
 import { assertKeysAreFree, writeKeyChanges } from '../unique-keys.js';
 import { buildUserDocument } from './user-documents.js';
@@ -57,7 +57,8 @@ function writeTeacherCounts(db, transaction, { previous, next }) {
  * Checks the change of a user from the record `previous` to `next`, and adds its writes to the
  * transaction: the document, unique keys, the schools' teacher counts and the audit entry.
  */
-export async function writeUserChange({ db, clock }, transaction, change) {
+export async function writeUserChange(context, transaction, change) {
+  const { db } = context;
   const { actor, action, previous, next } = change;
   const { name, username, phone, role, areaIds, active } = next;
   const changes = [
@@ -71,6 +72,6 @@ export async function writeUserChange({ db, clock }, transaction, change) {
   transaction.set(db.collection('users').doc(next.id), buildUserDocument(next));
   writeKeyChanges(db, transaction, next.id, changes);
   writeTeacherCounts(db, transaction, change);
-  const entry = { actor, action, subjectType: 'user', subject: next, changes, nowMs: clock.now() };
-  writeAuditEntry(db, transaction, buildAuditEntry(entry));
+  const entry = { actor, action, subjectType: 'user', subject: next, changes };
+  writeAuditEntry(context, transaction, entry);
 }

@@ -1,5 +1,5 @@
 import { CodedError, LOCATION_BADGES } from '../../domain/index.js';
-import { buildAuditEntry, writeAuditEntry } from '../audit/audit-log.js';
+import { writeAuditEntry } from '../audit/audit-log.js';
 import { fetchRequiredRecord } from '../required-record.js';
 import { buildSchoolUpdate } from '../schools/school-documents.js';
 import { writeSchoolUpdate } from '../schools/school-store.js';
@@ -9,7 +9,8 @@ import { getReportReference, toReviewableReport } from './report-store.js';
  * Gives a school that has no position the position of a visit without a location badge, and
  * returns `{ schoolId, lat, lng }`. Reports that are already received keep their distance.
  */
-export function adoptVisitLocation({ db, clock }, reviewer, { reportId }) {
+export function adoptVisitLocation(context, reviewer, { reportId }) {
+  const { db, clock } = context;
   return db.runTransaction(async (transaction) => {
     const visitSnapshot = await transaction.get(
       getReportReference(db, { kind: 'visit', reportId }),
@@ -26,16 +27,15 @@ export function adoptVisitLocation({ db, clock }, reviewer, { reportId }) {
       throw new CodedError('school_position_exists', `School ${schoolId} already has lat and lng.`);
     }
 
-    const nowMs = clock.now();
-    const update = buildSchoolUpdate({ school, fields: { lat, lng }, nowMs });
+    const update = buildSchoolUpdate({ school, fields: { lat, lng }, nowMs: clock.now() });
     writeSchoolUpdate(db, transaction, update);
-    const change = {
+    writeAuditEntry(context, transaction, {
+      actor: reviewer,
       action: 'updated',
       subjectType: 'school',
       subject: school,
       changes: update.changes,
-    };
-    writeAuditEntry(db, transaction, buildAuditEntry({ ...change, actor: reviewer, nowMs }));
+    });
     return { schoolId, lat, lng };
   });
 }

@@ -1,5 +1,5 @@
 import { schoolSchema } from '../../domain/index.js';
-import { buildAuditEntry, writeAuditEntry } from '../audit/audit-log.js';
+import { writeAuditEntry } from '../audit/audit-log.js';
 import { parseInput } from '../input.js';
 import { fetchRequiredRecord } from '../required-record.js';
 import { assertKeysAreFree } from '../unique-keys.js';
@@ -7,11 +7,6 @@ import { getCountChange, writeCountChanges } from './area-counts.js';
 import { buildClosureUpdate, buildSchoolDocuments, buildSchoolUpdate } from './school-documents.js';
 import { writeNewSchool, writeSchoolUpdate } from './school-store.js';
 import { fetchAreaOfType } from './upazilas.js';
-
-function writeSchoolAuditEntry({ db, clock }, transaction, entry) {
-  const nowMs = clock.now();
-  writeAuditEntry(db, transaction, buildAuditEntry({ ...entry, subjectType: 'school', nowMs }));
-}
 
 /** Registers a school from fields that `schoolSchema` has parsed. Returns `{ schoolId }`. */
 export async function createSchool(context, actor, fields) {
@@ -25,7 +20,8 @@ export async function createSchool(context, actor, fields) {
     writeNewSchool(db, transaction, documents);
     writeCountChanges(db, transaction, [getCountChange(school, 1)]);
     const subject = { id, name: school.name };
-    writeSchoolAuditEntry(context, transaction, { actor, action: 'created', subject, changes });
+    const entry = { actor, action: 'created', subjectType: 'school', subject, changes };
+    writeAuditEntry(context, transaction, entry);
   });
   return { schoolId: id };
 }
@@ -42,7 +38,8 @@ async function commitSchoolUpdate(context, { actor, action, schoolId }, buildUpd
     const next = { ...previous, ...update.school };
     writeSchoolUpdate(db, transaction, update);
     writeCountChanges(db, transaction, [getCountChange(previous, -1), getCountChange(next, 1)]);
-    writeSchoolAuditEntry(context, transaction, { actor, action, subject: next, changes });
+    const entry = { actor, action, subjectType: 'school', subject: next, changes };
+    writeAuditEntry(context, transaction, entry);
   });
 }
 

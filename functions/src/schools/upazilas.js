@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { CodedError, listChanges, toRecord } from '../../domain/index.js';
-import { buildAuditEntry, writeAuditEntry } from '../audit/audit-log.js';
+import { writeAuditEntry } from '../audit/audit-log.js';
 import { buildNameKey } from '../imports/name-key.js';
 import { fetchRequiredRecord } from '../required-record.js';
 import { buildAreaDocument } from './area-documents.js';
@@ -35,11 +35,6 @@ async function assertNamesAreFree(db, transaction, upazila) {
   });
 }
 
-function writeAreaAuditEntry({ db, clock }, transaction, entry) {
-  const nowMs = clock.now();
-  writeAuditEntry(db, transaction, buildAuditEntry({ ...entry, subjectType: 'area', nowMs }));
-}
-
 /** Adds an upazila or city thana to a district, and returns its id, names and `areaPath`. */
 export async function createUpazila(context, actor, { districtId, name, nameBn = null }) {
   const { db } = context;
@@ -52,8 +47,8 @@ export async function createUpazila(context, actor, { districtId, name, nameBn =
   await db.runTransaction(async (transaction) => {
     await assertNamesAreFree(db, transaction, upazila);
     transaction.create(db.collection('areas').doc(id), document);
-    const entry = { actor, action: 'created', subject: upazila, changes };
-    writeAreaAuditEntry(context, transaction, entry);
+    const entry = { actor, action: 'created', subjectType: 'area', subject: upazila, changes };
+    writeAuditEntry(context, transaction, entry);
   });
   return upazila;
 }
@@ -75,6 +70,7 @@ export async function renameUpazila(context, actor, { areaId, name, nameBn }) {
     const aliases = [...new Set([...upazila.aliases, ...formerNames])];
     const updatedAt = FieldValue.serverTimestamp();
     transaction.update(reference, { name, nameBn, aliases, updatedAt });
-    writeAreaAuditEntry(context, transaction, { actor, action: 'updated', subject, changes });
+    const entry = { actor, action: 'updated', subjectType: 'area', subject, changes };
+    writeAuditEntry(context, transaction, entry);
   });
 }

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { listChanges } from '../../../domain/index.js';
-import { buildAuditEntry, writeAuditEntry } from '../../audit/audit-log.js';
+import { writeAuditEntry } from '../../audit/audit-log.js';
 import { fetchRequiredRecord } from '../../required-record.js';
 import { createUpazila, fetchAreaOfType } from '../../schools/upazilas.js';
 import { isBangla } from '../name-key.js';
@@ -27,7 +27,8 @@ function buildMissingName(area, name, district) {
   return { [isBangla(name) ? 'nameBn' : 'name']: formatUpazilaName(name, district) };
 }
 
-function storeAlias({ db, clock }, actor, areaId, { name, district }) {
+function storeAlias(context, actor, areaId, { name, district }) {
+  const { db } = context;
   const reference = db.collection('areas').doc(areaId);
   return db.runTransaction(async (transaction) => {
     const area = await fetchRequiredRecord(transaction, reference);
@@ -36,7 +37,7 @@ function storeAlias({ db, clock }, actor, areaId, { name, district }) {
     const changes = listChanges(area, fields);
     const entry = { actor, action: 'updated', subjectType: 'area', subject: area, changes };
     transaction.update(reference, { ...fields, updatedAt: FieldValue.serverTimestamp() });
-    writeAuditEntry(db, transaction, buildAuditEntry({ ...entry, nowMs: clock.now() }));
+    writeAuditEntry(context, transaction, entry);
   });
 }
 

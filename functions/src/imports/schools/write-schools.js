@@ -1,5 +1,5 @@
 import { countImportStatuses, needsWrite } from '../../../domain/index.js';
-import { buildAuditEntry, writeAuditEntry } from '../../audit/audit-log.js';
+import { writeAuditEntry } from '../../audit/audit-log.js';
 import { getCountChange, writeCountChanges } from '../../schools/area-counts.js';
 import { buildSchoolDocuments, buildSchoolUpdate } from '../../schools/school-documents.js';
 import {
@@ -13,16 +13,12 @@ import {
  * so an interruption leaves nothing half done. Returns the entries with their final status: an
  * EIIN that changed its owner since the plan was made is skipped.
  */
-export function writeSchools({ db, clock }, entries, { actor, fileName, getStoredArea }) {
+export function writeSchools(context, entries, { actor, fileName, getStoredArea }) {
+  const { db, clock } = context;
   return db.runTransaction(async (transaction) => {
     const nowMs = clock.now();
     const eiins = entries.map(({ fields }) => fields.eiin);
     const schoolsByEiin = await fetchSchoolsByEiin(db, eiins, transaction);
-
-    function writeAudit(entry) {
-      const auditEntry = buildAuditEntry({ ...entry, actor, subjectType: 'school', nowMs });
-      writeAuditEntry(db, transaction, auditEntry);
-    }
 
     // Returns the changes to the area counts.
     function writeEntry({ fields, upazila: plannedUpazila }) {
@@ -36,7 +32,13 @@ export function writeSchools({ db, clock }, entries, { actor, fileName, getStore
       const update = buildSchoolUpdate({ school, fields, upazila, nowMs });
       const updatedSchool = { ...school, ...update.school };
       writeSchoolUpdate(db, transaction, update);
-      writeAudit({ action: 'updated', subject: updatedSchool, changes: update.changes });
+      writeAuditEntry(context, transaction, {
+        actor,
+        action: 'updated',
+        subjectType: 'school',
+        subject: updatedSchool,
+        changes: update.changes,
+      });
       return [getCountChange(school, -1), getCountChange(updatedSchool, 1)];
     }
 
@@ -50,8 +52,10 @@ export function writeSchools({ db, clock }, entries, { actor, fileName, getStore
 
     writeCountChanges(db, transaction, writtenEntries.flatMap(writeEntry));
     const counts = countImportStatuses(results);
-    writeAudit({
+    writeAuditEntry(context, transaction, {
+      actor,
       action: 'imported',
+      subjectType: 'school',
       subject: { id: null, name: fileName },
       details: {
         createdCount: counts.new,
