@@ -5,6 +5,7 @@ import {
   passwordSchema,
   userProfileSchema,
 } from '../../functions/domain/index.js';
+import { hasPassword } from '../../functions/src/accounts/auth-accounts.js';
 import { createUserAccount } from '../../functions/src/accounts/user-accounts.js';
 import { ensureGeography } from '../../functions/src/schools/area-documents.js';
 import { fetchKeyOwners } from '../../functions/src/unique-keys.js';
@@ -49,8 +50,9 @@ async function readPassword() {
   try {
     const text = await readLine('Password (not shown):');
     const { data: password } = passwordSchema.safeParse(text);
-    if (!password)
+    if (!password) {
       throw new Error(`The password needs at least ${MIN_PASSWORD_LENGTH} characters.`);
+    }
     if (isTTY && (await readLine('Repeat the password:')) !== text) {
       throw new Error('The two passwords differ.');
     }
@@ -67,8 +69,7 @@ async function findIncompleteAdminId({ auth, db }, profile) {
   if (!owner) return undefined;
 
   const [account] = (await auth.getUsers([{ uid: owner.id }])).users;
-  const hasPassword = account?.providerData.some(({ providerId }) => providerId === 'password');
-  const isInUse = hasPassword || Boolean(account?.metadata.lastSignInTime);
+  const isInUse = account && (hasPassword(account) || account.metadata.lastSignInTime);
   if (owner.role === 'admin' && owner.active && !isInUse) return owner.id;
   throw new Error(`A user with --${field} ${profile[field]} already exists.`);
 }

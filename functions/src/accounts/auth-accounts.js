@@ -15,6 +15,11 @@ async function createAccountIfMissing(auth, uid) {
   }
 }
 
+/** Tells whether an Auth account has a password. */
+export function hasPassword({ providerData }) {
+  return providerData.some(({ providerId }) => providerId === 'password');
+}
+
 /** Copies a user record's rights to its custom claims, and creates a missing Auth account. */
 export async function writeClaims({ auth }, user) {
   const claims = { ...pickAssignment(user), claimsVersion: user.claimsVersion };

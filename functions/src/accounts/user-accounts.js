@@ -16,8 +16,8 @@ import { ABSENT_USER, writeUserChange } from './user-store.js';
 async function resolveAreaIds(db, areaIds) {
   if (areaIds.length === 0) return [];
   const snapshots = await db.getAll(...areaIds.map((id) => db.collection('areas').doc(id)));
-  const missing = snapshots.find((snapshot) => !snapshot.exists);
-  if (missing) throw new CodedError('not_found', `Area ${missing.id} does not exist.`);
+  const missingArea = snapshots.find((snapshot) => !snapshot.exists);
+  if (missingArea) throw new CodedError('not_found', `Area ${missingArea.id} does not exist.`);
   return removeContainedAreas(snapshots.map(toRecord)).map((area) => area.id);
 }
 

@@ -13,8 +13,9 @@ export function isReceived(report) {
 /** Returns the record of a received report in the reviewer's areas, with its `kind`. */
 export function toReviewableReport(snapshot, kind, reviewer) {
   const report = toRecord(snapshot);
-  if (!isReceived(report))
+  if (!isReceived(report)) {
     throw new CodedError('not_found', `No ${kind} report ${snapshot.id} is received.`);
+  }
   if (!isInAreas(report, reviewer.areaIds)) {
     throw new CodedError('forbidden', `Report ${report.id} is outside the caller's areaIds.`);
   }

@@ -1,5 +1,5 @@
 // Reports arrive in any order, so each time here only moves forward. It is the effective time, so
-// that one phone with its clock in a later year cannot hide a school's silence.
+// that a `capturedAt` in the future cannot make a school without reports look active.
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { getEffectiveTimeMs } from '../../domain/index.js';

@@ -126,16 +126,16 @@ async function receiveReport(
     evaluation,
     school: { ...school, mmcCount },
   });
-  const received = { ...report, ...serverFields, receivedAtMs: request.receivedAtMs };
+  const receivedReport = { ...report, ...serverFields, receivedAtMs: request.receivedAtMs };
   transaction.update(getReportReference(db, request), serverFields);
   transaction.update(getUploadReference(db, request.author.id, report.id), { isReceived: true });
-  writeStatsChange(db, transaction, contributions, includeReports(contributions, [received]));
+  writeStatsChange(db, transaction, contributions, includeReports(contributions, [receivedReport]));
 
   if (report.kind === 'class') {
-    writeLastReport(db, transaction, { report: received, activity });
-    writeRedatedCapture(db, transaction, received);
+    writeLastReport(db, transaction, { report: receivedReport, activity });
+    writeRedatedCapture(db, transaction, receivedReport);
   } else {
-    writeLastVisit(db, transaction, { report: received, evaluation, school });
+    writeLastVisit(db, transaction, { report: receivedReport, evaluation, school });
   }
   if (evaluation) {
     const { evaluationAverage: average, areaPath, receivedAt } = serverFields;
@@ -143,5 +143,5 @@ async function receiveReport(
   }
   // The nightly clean-up finds evaluations only through unreceived visits.
   if (hasUnusedEvaluation) transaction.delete(getEvaluationReference(db, report.id));
-  return received;
+  return receivedReport;
 }

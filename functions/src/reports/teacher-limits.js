@@ -43,7 +43,7 @@ export function checkLimits({ teacherId, capturedAtMs }, snapshots) {
     const capturedAt = new Date(capturedAtMs).toISOString();
     throw new CodedError(
       violation,
-      `capturedAt ${capturedAt} breaks a teacher's limit: ${violation}.`,
+      `capturedAt ${capturedAt} violates the teacher's ${violation} rule.`,
     );
   }
 }

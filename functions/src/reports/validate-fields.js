@@ -18,13 +18,16 @@ import { parseInput } from '../input.js';
 // Any time that a phone's clock can show is accepted, and gets a badge if it is wrong.
 export const deviceTimeSchema = z.number().min(Date.UTC(1900, 0)).max(Date.UTC(3000, 0));
 
-const storedText = (maxLength) => z.string().max(maxLength).nullable();
 const scoreSchema = z.int().min(SCORE_RANGE.min).max(SCORE_RANGE.max);
+
+function createStoredTextSchema(maxLength) {
+  return z.string().max(maxLength).nullable();
+}
 
 const COMMON_SHAPE = {
   formatVersion: z.int().min(1).max(FORMAT_VERSION),
   schoolId: idSchema,
-  note: storedText(TEXT_LIMITS.note),
+  note: createStoredTextSchema(TEXT_LIMITS.note),
   capturedAt: z
     .instanceof(Timestamp)
     .refine((time) => deviceTimeSchema.safeParse(time.toMillis()).success),
@@ -34,14 +37,14 @@ const COMMON_SHAPE = {
   mockLocation: z.boolean(),
 };
 
-function isPositionWholeOrAbsent({ lat, lng, accuracyM }) {
+function isPositionCompleteOrAbsent({ lat, lng, accuracyM }) {
   return new Set([lat, lng, accuracyM].map((value) => value === null)).size === 1;
 }
 
 function createReportSchema(formSchema, storedShape) {
   return formSchema
     .extend({ ...COMMON_SHAPE, ...storedShape })
-    .refine(isPositionWholeOrAbsent, { path: ['accuracyM'] });
+    .refine(isPositionCompleteOrAbsent, { path: ['accuracyM'] });
 }
 
 const REPORT_SCHEMAS = {
@@ -55,9 +58,9 @@ const REPORT_SCHEMAS = {
 const evaluationSchema = z.object({
   formatVersion: COMMON_SHAPE.formatVersion,
   scores: z.record(z.enum(EVALUATION_CRITERIA), scoreSchema),
-  strengths: storedText(TEXT_LIMITS.evaluationText),
-  suggestions: storedText(TEXT_LIMITS.evaluationText),
-  comment: storedText(TEXT_LIMITS.evaluationText),
+  strengths: createStoredTextSchema(TEXT_LIMITS.evaluationText),
+  suggestions: createStoredTextSchema(TEXT_LIMITS.evaluationText),
+  comment: createStoredTextSchema(TEXT_LIMITS.evaluationText),
 });
 
 /** Throws `invalid_report`, naming the fields, unless a report document's data is valid. */
@@ -73,20 +76,20 @@ export function validateEvaluation(data, visit) {
       `classInProgress is true, but visit ${visit.id} has no evaluation.`,
     );
   }
-  const unrated = EVALUATION_CRITERIA.filter(
+  const unratedCriteria = EVALUATION_CRITERIA.filter(
     (criterion) => (data.scores?.[criterion] ?? null) === null,
   );
-  if (unrated.length > 0) {
-    throw new CodedError('evaluation_incomplete', `scores lacks: ${unrated.join(', ')}.`);
+  if (unratedCriteria.length > 0) {
+    throw new CodedError('evaluation_incomplete', `scores lacks: ${unratedCriteria.join(', ')}.`);
   }
-  const invalid = EVALUATION_CRITERIA.filter(
+  const invalidCriteria = EVALUATION_CRITERIA.filter(
     (criterion) => !scoreSchema.safeParse(data.scores[criterion]).success,
   );
-  if (invalid.length > 0) {
+  if (invalidCriteria.length > 0) {
     const { min, max } = SCORE_RANGE;
     throw new CodedError(
       'score_out_of_range',
-      `Not an integer from ${min} to ${max}: ${invalid.join(', ')}.`,
+      `Not an integer from ${min} to ${max}: ${invalidCriteria.join(', ')}.`,
     );
   }
   validateDocument(evaluationSchema, data);

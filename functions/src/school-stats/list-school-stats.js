@@ -39,7 +39,7 @@ async function fetchInAreas(query, areas) {
   return results.flatMap(({ docs }) => docs);
 }
 
-// Their findings now belong to another area, so those fields are not read.
+// A moved school's findings now belong to another area, so those fields are not read.
 async function fetchMovedSchools(db, schoolIds) {
   if (schoolIds.length === 0) return [];
   const references = schoolIds.map((schoolId) => getActivityReference(db, schoolId));

@@ -1,6 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 
 import { CodedError, LOGIN_CODE_LIMITS, toRecord } from '../../domain/index.js';
+import { hasPassword } from '../accounts/auth-accounts.js';
 import { getLoginCodeReference, hashLoginCode } from './login-code-store.js';
 import { findUserByPhone } from './user-lookup.js';
 
@@ -46,9 +47,8 @@ export async function verifyLoginCode(context, { phone, code }) {
   const user = await findUserByPhone(context.db, phone);
   if (user?.id !== uid || !user.active) throw createExpiredError();
 
-  const { providerData } = await context.auth.getUser(uid);
   return {
     customToken: await context.auth.createCustomToken(uid),
-    hasPassword: providerData.some(({ providerId }) => providerId === 'password'),
+    hasPassword: hasPassword(await context.auth.getUser(uid)),
   };
 }

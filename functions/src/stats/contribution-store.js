@@ -26,8 +26,9 @@ export function indexContributions(snapshots) {
 export function writeContributions(db, writer, previousById, nextById) {
   const collection = db.collection(CONTRIBUTIONS_COLLECTION);
   for (const [id, contribution] of nextById) {
-    if (!isDeepStrictEqual(contribution, previousById.get(id)))
+    if (!isDeepStrictEqual(contribution, previousById.get(id))) {
       writer.set(collection.doc(id), contribution);
+    }
   }
   for (const id of previousById.keys()) {
     if (!nextById.has(id)) writer.delete(collection.doc(id));
@@ -69,6 +70,6 @@ function buildLevelIncrements(previous, next) {
 }
 
 function sumLevel(contributions, level) {
-  const ofLevel = contributions.filter((contribution) => contribution.level === level);
-  return sumStatValues(ofLevel.map(({ values }) => values));
+  const levelContributions = contributions.filter((contribution) => contribution.level === level);
+  return sumStatValues(levelContributions.map(({ values }) => values));
 }

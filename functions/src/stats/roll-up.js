@@ -50,13 +50,13 @@ async function sumChildren(db, scope, changeTime) {
 
 // One instance runs many triggers at once. Their transactions on one parent would abort each
 // other, so a trigger waits for the sum in progress and then checks again.
-async function coverChange(db, scope, changeTime) {
+async function ensureChangeIsSummed(db, scope, changeTime) {
   const reference = getAreaStatsReference(db, scope);
   const { path } = reference;
   if (isCovered(await reference.get(), changeTime)) return;
   if (runningSumsByPath.has(path)) {
     await runningSumsByPath.get(path);
-    await coverChange(db, scope, changeTime);
+    await ensureChangeIsSummed(db, scope, changeTime);
     return;
   }
   const sum = sumChildren(db, scope, changeTime).finally(() => runningSumsByPath.delete(path));
@@ -77,7 +77,7 @@ export async function rollUpChange({ db, clock }, periodType, snapshot) {
   const elapsedMs = Math.max(0, clock.now() - changeTime.toMillis());
   if (elapsedMs < ROLL_UP_DELAY_MS) await sleep(ROLL_UP_DELAY_MS - elapsedMs);
 
-  await coverChange(db, parentScope, changeTime);
+  await ensureChangeIsSummed(db, parentScope, changeTime);
 }
 
 /** Recomputes the districts and then the divisions above upazila `scopes`, without triggers. */

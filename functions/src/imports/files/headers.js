@@ -16,13 +16,13 @@ function listHeaderKeys(header) {
 // "eiinNo" is also read as two words, "জেলা (District)" as its first part, and "Districts" or
 // "District's" as "District".
 function listCellKeys(text) {
-  const readings = [
+  const variants = [
     text,
     text.replace(/([a-z])([A-Z])/g, '$1 $2'),
     text.split(/[(/\n]/)[0],
     text.replace(/(?<=[a-rt-z])['’]?s\b/gi, ''),
   ];
-  return readings.flatMap(listHeaderKeys);
+  return variants.flatMap(listHeaderKeys);
 }
 
 // A column can have sixty headers, too many for a message.

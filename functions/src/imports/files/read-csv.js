@@ -39,7 +39,7 @@ export function readCsv(bytes, limits, countHeaders) {
     delimiter: chooseDelimiter(text, countHeaders),
     step({ data: texts, errors }) {
       rowNumber += 1;
-      // An unbalanced quote swallows the following rows, so no part of the file can be trusted.
+      // An unbalanced quote joins the following rows into one cell, so the whole file is rejected.
       if (errors.length > 0) {
         throw new CodedError('import_unbalanced_quote', `Row ${rowNumber}: ${errors[0].message}.`, {
           rowNumber,
