@@ -3,7 +3,7 @@ import { connect } from 'node:net';
 
 import { HOST } from './environment.js';
 
-/** Tells whether a server accepts connections on a loopback port. */
+/** Returns whether a server accepts connections on a loopback port. */
 export async function isPortInUse(port) {
   const socket = connect(port, HOST);
   try {

@@ -43,36 +43,36 @@ function drawScreen(x, slideSvg) {
 }
 
 function drawTeacher(random, { x, direction, outfit }) {
-  const skin = random.drawItem(SKIN_COLORS);
-  const clothes = random.drawItem(CLOTHES_COLORS);
+  const skinColor = random.drawItem(SKIN_COLORS);
+  const clothesColor = random.drawItem(CLOTHES_COLORS);
   const body =
     outfit === 'sari'
-      ? `<circle cx="22" cy="-8" r="13" fill="#241f1f"/><path d="M-30 44q30-24 60 0l16 172h-92z" fill="${clothes}"/>
+      ? `<circle cx="22" cy="-8" r="13" fill="#241f1f"/><path d="M-30 44q30-24 60 0l16 172h-92z" fill="${clothesColor}"/>
        <path d="M24 36l10 30-72 92 2-36z" fill="#ffd54f" fill-opacity=".85"/>`
-      : `<path d="M-28 130h56l-2 86H5l-5-58-5 58h-21z" fill="#3a3f4b"/><path d="M-32 44q32-24 64 0v94h-64z" fill="${clothes}"/>`;
+      : `<path d="M-28 130h56l-2 86H5l-5-58-5 58h-21z" fill="#3a3f4b"/><path d="M-32 44q32-24 64 0v94h-64z" fill="${clothesColor}"/>`;
   return `<g transform="translate(${x} 204) scale(${direction} 1)" stroke-linecap="round">
     <path d="M-84 30l-44-42" stroke="#5d4a36" stroke-width="4"/>
-    <path d="M-26 52l-32 12-26-34M30 54l12 66" fill="none" stroke="${skin}" stroke-width="14" stroke-linejoin="round"/>
-    <rect x="-8" y="16" width="16" height="22" fill="${skin}"/>${body}
-    <circle r="26" fill="${skin}"/><path d="M-27-2a27 27 0 0 1 54 0q-22-4-32-15-6 11-22 15z" fill="#241f1f"/></g>`;
+    <path d="M-26 52l-32 12-26-34M30 54l12 66" fill="none" stroke="${skinColor}" stroke-width="14" stroke-linejoin="round"/>
+    <rect x="-8" y="16" width="16" height="22" fill="${skinColor}"/>${body}
+    <circle r="26" fill="${skinColor}"/><path d="M-27-2a27 27 0 0 1 54 0q-22-4-32-15-6 11-22 15z" fill="#241f1f"/></g>`;
 }
 
-function drawStudent(random, { x, y, scale, uniform }) {
-  const skin = random.drawItem(SKIN_COLORS);
-  const hair = random.drawItem(['#1f1b1b', '#2b2220', '#17171c']);
-  const raisedArm = `<path d="M36 52l20-44 2-52" fill="none" stroke="${skin}" stroke-width="15" stroke-linecap="round" stroke-linejoin="round"/>`;
-  const braids = `<path d="M-17 18l-5 46M17 18l5 46" stroke="${hair}" stroke-width="11" stroke-linecap="round"/>
+function drawStudent(random, { x, y, scale, uniformColor }) {
+  const skinColor = random.drawItem(SKIN_COLORS);
+  const hairColor = random.drawItem(['#1f1b1b', '#2b2220', '#17171c']);
+  const raisedArm = `<path d="M36 52l20-44 2-52" fill="none" stroke="${skinColor}" stroke-width="15" stroke-linecap="round" stroke-linejoin="round"/>`;
+  const braids = `<path d="M-17 18l-5 46M17 18l5 46" stroke="${hairColor}" stroke-width="11" stroke-linecap="round"/>
     <circle cx="-22" cy="62" r="7" fill="#e5484d"/><circle cx="22" cy="62" r="7" fill="#e5484d"/>`;
   return `<g transform="translate(${x} ${y}) scale(${scale})">${random.drawBoolean(0.16) ? raisedArm : ''}
-    <rect x="-10" y="18" width="20" height="22" fill="${skin}"/>
-    <path d="M-48 130V68q0-34 48-34t48 34v62z" fill="${uniform}" stroke="#000" stroke-opacity=".14" stroke-width="2"/>
-    <ellipse cy="5" rx="33" ry="8" fill="${skin}"/><circle r="29" fill="${hair}"/>${random.drawBoolean(0.45) ? braids : ''}</g>`;
+    <rect x="-10" y="18" width="20" height="22" fill="${skinColor}"/>
+    <path d="M-48 130V68q0-34 48-34t48 34v62z" fill="${uniformColor}" stroke="#000" stroke-opacity=".14" stroke-width="2"/>
+    <ellipse cy="5" rx="33" ry="8" fill="${skinColor}"/><circle r="29" fill="${hairColor}"/>${random.drawBoolean(0.45) ? braids : ''}</g>`;
 }
 
-function drawStudentRow(random, { y, scale, studentCount, uniform }) {
+function drawStudentRow(random, { y, scale, studentCount, uniformColor }) {
   const students = Array.from({ length: studentCount }, (_, index) => {
     const x = ((index + 0.5) * 800) / studentCount + random.drawInteger(-14, 14);
-    return drawStudent(random, { x, y: y + random.drawInteger(-6, 6), scale, uniform });
+    return drawStudent(random, { x, y: y + random.drawInteger(-6, 6), scale, uniformColor });
   });
   return `<rect x="12" y="${y + 46 * scale}" width="776" height="${30 * scale}" rx="6" fill="#c4935c"/>
     ${students.join('')}<rect y="${y + 112 * scale}" width="800" height="${22 * scale}" fill="#7a5636"/>`;
@@ -80,10 +80,10 @@ function drawStudentRow(random, { y, scale, studentCount, uniform }) {
 
 function drawScene({ seed, roomSeed, slide, outfit, hasClass }) {
   const random = createRandom(seed);
-  const room = createRandom(`room:${roomSeed}`);
-  const accents = random.drawItem(ACCENT_COLORS);
+  const roomRandom = createRandom(`room:${roomSeed}`);
+  const accentColors = random.drawItem(ACCENT_COLORS);
   const drawSlide = SLIDE_DRAWINGS[slide] ?? random.drawItem(Object.values(SLIDE_DRAWINGS));
-  const uniform = room.drawItem(UNIFORM_COLORS);
+  const uniformColor = roomRandom.drawItem(UNIFORM_COLORS);
   const direction = random.drawItem([1, -1]);
   const people = [
     hasClass
@@ -93,14 +93,14 @@ function drawScene({ seed, roomSeed, slide, outfit, hasClass }) {
           outfit,
         })
       : '',
-    drawStudentRow(random, { y: 372, scale: 0.72, studentCount: hasClass ? 7 : 0, uniform }),
-    drawStudentRow(random, { y: 462, scale: 1.08, studentCount: hasClass ? 4 : 0, uniform }),
+    drawStudentRow(random, { y: 372, scale: 0.72, studentCount: hasClass ? 7 : 0, uniformColor }),
+    drawStudentRow(random, { y: 462, scale: 1.08, studentCount: hasClass ? 4 : 0, uniformColor }),
   ];
   return `<rect width="800" height="600" fill="${random.drawItem(WALL_COLORS)}"/>
     <rect y="310" width="800" height="80" fill-opacity=".08"/><rect y="388" width="800" height="212" fill="#9c8a76"/>
-    ${drawWindow(342 - direction * 300, room.drawItem(CLOTHES_COLORS))}
-    ${drawClockAndNotices(342 + direction * 322, accents)}
-    ${drawScreen(220 + random.drawInteger(-14, 14), hasClass ? drawSlide(accents) : '')}${people.join('')}`;
+    ${drawWindow(342 - direction * 300, roomRandom.drawItem(CLOTHES_COLORS))}
+    ${drawClockAndNotices(342 + direction * 322, accentColors)}
+    ${drawScreen(220 + random.drawInteger(-14, 14), hasClass ? drawSlide(accentColors) : '')}${people.join('')}`;
 }
 
 function drawStamp(stampText) {

@@ -28,7 +28,7 @@ async function sendPlannedReport({ school, picture, ...report }) {
   return sendReport({ ...report, reportId: randomUUID(), schoolId: school.id, photo });
 }
 
-// One school's reports go one after another, because they lock the same documents.
+// One school's reports are sent sequentially, because they lock the same documents.
 async function seedSchoolReports(reports, { users, nowMs }) {
   for (const report of reports) {
     const receipt = await sendPlannedReport(report);

@@ -21,7 +21,8 @@ export async function registerSchools(context) {
   await ensureGeography(context);
   const areas = context.db.collection('areas');
   const random = createRandom('schools');
-  const drawNear = (degrees) => Number((degrees + (random.drawFraction() - 0.5) * 0.09).toFixed(5));
+  const drawCoordinateNear = (degrees) =>
+    Number((degrees + (random.drawFraction() - 0.5) * 0.09).toFixed(5));
 
   const schools = [];
   for (const upazila of UPAZILAS) {
@@ -32,8 +33,8 @@ export async function registerSchools(context) {
     for (const definition of upazila.schools) {
       const school = {
         eiin: String(108500 + schools.length * 7),
-        lat: drawNear(upazila.lat),
-        lng: drawNear(upazila.lng),
+        lat: drawCoordinateNear(upazila.lat),
+        lng: drawCoordinateNear(upazila.lng),
         areaId: upazila.id,
         ...definition,
       };

@@ -6,6 +6,7 @@ import {
   formatDateKey,
   getDateKeyStartMs,
   HOUR_MS,
+  isInAreas,
   listGrades,
   listSubjects,
   MINUTE_MS,
@@ -17,7 +18,7 @@ import { TEST_SCHOOL_EIIN, UPAZILAS } from './school-data.js';
 
 export const SEEDED_DAY_COUNT = 35;
 
-/** The chance of a teacher's report on a school day, and how many days ago the last one was. */
+/** The probability of a teacher's report on a school day, and how many days ago the last one was. */
 const REPORTING_PATTERNS = {
   daily: { probability: 0.8, lastDaysAgo: 0 },
   frequent: { probability: 0.6, lastDaysAgo: 0 },
@@ -53,8 +54,8 @@ function getLessonWindow(daysAgo, nowMs) {
 }
 
 function planCapture(random, { school, startMs, endMs, nowMs }) {
-  const centre = school.lat === null ? UPAZILAS.find(({ id }) => id === school.areaId) : school;
-  const drawNear = (degrees) =>
+  const center = school.lat === null ? UPAZILAS.find(({ id }) => id === school.areaId) : school;
+  const drawCoordinateNear = (degrees) =>
     Number((degrees + (random.drawFraction() - 0.5) * 0.0006).toFixed(6));
   const capturedAtMs = random.drawInteger(startMs, endMs);
   return {
@@ -62,8 +63,8 @@ function planCapture(random, { school, startMs, endMs, nowMs }) {
     receivedAtMs: Math.min(nowMs, capturedAtMs + random.drawInteger(1, 4) * MINUTE_MS),
     capture: {
       capturedAtMs,
-      lat: drawNear(centre.lat),
-      lng: drawNear(centre.lng),
+      lat: drawCoordinateNear(center.lat),
+      lng: drawCoordinateNear(center.lng),
       accuracyM: random.drawInteger(5, 32),
       mockLocation: false,
     },
@@ -90,8 +91,8 @@ function planTeacherDay({ school, teacher, daysAgo, nowMs }) {
   const random = createRandom(`${teacher.username}:${daysAgo}`);
   const { probability, lastDaysAgo } = REPORTING_PATTERNS[school.reporting];
   const isWeekend = countDaysIntoWeekend(daysAgo, nowMs) > 0;
-  const isDrawn = random.drawBoolean(isWeekend ? probability / 8 : probability);
-  if (daysAgo < lastDaysAgo || (daysAgo > lastDaysAgo && !isDrawn)) return [];
+  const hasReport = random.drawBoolean(isWeekend ? probability / 8 : probability);
+  if (daysAgo < lastDaysAgo || (daysAgo > lastDaysAgo && !hasReport)) return [];
 
   const { startMs, endMs } = getLessonWindow(daysAgo, nowMs);
   if (startMs === endMs && school.eiin === TEST_SCHOOL_EIIN) return [];
@@ -125,19 +126,25 @@ function planEvaluation(random) {
 
 function planVisit({ school, officer, daysAgo, nowMs }) {
   const random = createRandom(`visit:${school.eiin}:${daysAgo}`);
-  const isBroken = school.reporting.startsWith('stopped');
-  const equipmentStatus = isBroken
+  const hasEquipmentFailure = school.reporting.startsWith('stopped');
+  const equipmentStatus = hasEquipmentFailure
     ? 'not_working'
     : random.drawItem(['working', 'working', 'partly_working']);
   const fields = {
-    activeMmcCount: isBroken ? 0 : random.drawInteger(1, school.mmcCount),
+    activeMmcCount: hasEquipmentFailure ? 0 : random.drawInteger(1, school.mmcCount),
     equipmentStatus,
-    classInProgress: !isBroken,
+    classInProgress: !hasEquipmentFailure,
     note: VISIT_NOTES[equipmentStatus],
     evaluation: planEvaluation(random),
   };
   const capture = planCapture(random, { school, nowMs, ...getLessonWindow(daysAgo, nowMs) });
-  return { kind: 'visit', author: officer, fields, picture: { hasClass: !isBroken }, ...capture };
+  return {
+    kind: 'visit',
+    author: officer,
+    fields,
+    picture: { hasClass: !hasEquipmentFailure },
+    ...capture,
+  };
 }
 
 function planSchool({ school, schoolIndex, users, nowMs }) {
@@ -145,7 +152,7 @@ function planSchool({ school, schoolIndex, users, nowMs }) {
   const daysAgoList = Array.from({ length: SEEDED_DAY_COUNT }, (_, daysAgo) => daysAgo);
   const teachers = users.filter(({ schoolId }) => schoolId === school.id);
   const officer = users.find(
-    ({ role, areaIds }) => role === 'officer' && areaIds.some((id) => school.areaPath.includes(id)),
+    ({ role, areaIds }) => role === 'officer' && isInAreas(school, areaIds),
   );
   // A visit every three weeks, staggered so that some schools have one today. An earlier one that
   // falls on a weekend moves to the Thursday before.

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@pathchitra/functions/domain';
+import { DAY_MS, HOUR_MS, isInAreas } from '@pathchitra/functions/domain';
 
 import { reviewReports } from '../../functions/src/reports/review-reports.js';
 import { FLAG_REASONS } from './report-data.js';
@@ -23,8 +23,7 @@ function planDecisions({ badges, receivedAtMs }, { index, isTestTeacher, nowMs }
 /** Accepts or flags a received report, or leaves it unreviewed. */
 export async function seedReviews({ report, receipt, index, users, nowMs }) {
   const reviewer = users.find(
-    ({ role, areaIds }) =>
-      role === 'reviewer' && areaIds.some((id) => report.school.areaPath.includes(id)),
+    ({ role, areaIds }) => role === 'reviewer' && isInAreas(report.school, areaIds),
   );
   const decisions = planDecisions(receipt, {
     index,

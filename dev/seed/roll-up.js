@@ -3,7 +3,7 @@ import { STATS_COLLECTIONS } from '@pathchitra/functions/domain';
 import { rollUpScopes } from '../../functions/src/stats/roll-up.js';
 import { serverContext } from '../server-context.js';
 
-/** Does the work of the roll-up triggers for a division, after writes that ran without them. */
+/** Rolls up a division's statistics, after writes that ran with the triggers disabled. */
 export async function rollUpDivision(divisionId) {
   const { db } = serverContext;
   for (const [periodType, collection] of Object.entries(STATS_COLLECTIONS)) {

@@ -5,7 +5,7 @@ import { storePhoto } from '../../functions/src/photos/store-photo.js';
 import { submitReport } from '../../functions/src/reports/submit-report.js';
 import { serverContext } from '../server-context.js';
 
-/** Returns the server context with its clock stopped at `nowMs`. */
+/** Returns the server context with its clock fixed at `nowMs`. */
 export function createContextAt(nowMs) {
   return { ...serverContext, clock: { now: () => nowMs } };
 }

@@ -22,14 +22,14 @@ export default function BrowserDatePicker({
   onSelect,
 }) {
   const { formatDate, formatMonth, formatNumber } = useFormatter();
-  const [shownDateKey, setShownDateKey] = useState(dateKey);
-  const monthKeys = listPeriodDateKeys('month', shownDateKey);
+  const [visibleDateKey, setVisibleDateKey] = useState(dateKey);
+  const monthKeys = listPeriodDateKeys('month', visibleDateKey);
   const firstWeekKeys = listPeriodDateKeys('week', monthKeys[0]);
   const weekdayFormat = new Intl.DateTimeFormat(language, { weekday: 'narrow', timeZone: 'UTC' });
 
   function renderMonthButton(icon, targetKey) {
     const label = formatMonth(getDateKeyStartMs(targetKey));
-    return <IconButton icon={icon} label={label} onPress={() => setShownDateKey(targetKey)} />;
+    return <IconButton icon={icon} label={label} onPress={() => setVisibleDateKey(targetKey)} />;
   }
 
   function renderDay(dayKey, index) {
@@ -58,7 +58,7 @@ export default function BrowserDatePicker({
     <View>
       <View style={styles.header}>
         {renderMonthButton('chevron-left', addDaysToDateKey(monthKeys[0], -1))}
-        <AppText variant="heading">{formatMonth(getDateKeyStartMs(shownDateKey))}</AppText>
+        <AppText variant="heading">{formatMonth(getDateKeyStartMs(visibleDateKey))}</AppText>
         {renderMonthButton('chevron-right', addDaysToDateKey(monthKeys.at(-1), 1))}
       </View>
       <View style={styles.grid}>
