@@ -34,7 +34,7 @@ async function listStoredPaths(references) {
 }
 
 /** Runs the clean-up on as many consecutive days as it needs to search every id. */
-async function runRotation(startMs = Date.now() + UPLOAD_RETENTION_MS + DAY_MS) {
+async function runCleanUpCycle(startMs = Date.now() + UPLOAD_RETENTION_MS + DAY_MS) {
   for (const dayIndex of ID_RANGES.keys()) {
     await removeAbandonedDocuments(createContextAt(startMs + dayIndex * DAY_MS));
   }
@@ -57,19 +57,19 @@ describe('the clean-up of documents without an upload', () => {
   it('deletes an unreceived report, whatever its id', async () => {
     const reportIds = ['-first', '0', '7fffffff', '8', 'NotAUuid', 'zzz'];
     const references = await Promise.all(reportIds.map((reportId) => writeReport({ reportId })));
-    await runRotation();
+    await runCleanUpCycle();
     assert.deepEqual(await listStoredPaths(references.flat()), []);
   });
 
   it('deletes an unreceived visit with its evaluation', async () => {
     const references = await writeReport({ kind: 'visit' });
-    await runRotation();
+    await runCleanUpCycle();
     assert.deepEqual(await listStoredPaths(references), []);
   });
 
   it('keeps an unreceived report for the retention period', async () => {
     const [reference] = await writeReport();
-    await runRotation(Date.now() + UPLOAD_RETENTION_MS - ID_RANGES.length * DAY_MS);
+    await runCleanUpCycle(Date.now() + UPLOAD_RETENTION_MS - ID_RANGES.length * DAY_MS);
     assert.deepEqual(await listStoredPaths([reference]), [reference.path]);
   });
 
@@ -80,7 +80,7 @@ describe('the clean-up of documents without an upload', () => {
       await reference.update({ status: 'sent', receivedAt: new Date() });
       return runTransaction(update);
     });
-    await runRotation();
+    await runCleanUpCycle();
     assert.equal((await reference.get()).get('status'), 'sent');
   });
 });
@@ -96,7 +96,7 @@ describe('the search for unreceived reports', () => {
     assert.deepEqual([report.id, scans.map(({ size }) => size)], [getId(200), [16]]);
   });
 
-  it('ends on ids that no hexadecimal prefix separates', async () => {
+  it('terminates on ids that no hexadecimal prefix separates', async () => {
     const getId = (index) => `report-${index}`;
     const collection = await createReportCollection({ getId, unreceivedIndex: 0 });
     const [report] = await findUnreceivedReports(collection, ID_RANGES.at(-1));

@@ -1,8 +1,8 @@
-// One story from an empty project: each test continues from the one before.
+// One scenario from an empty project: each test continues from the one before.
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 
-import { MINUTE_MS, toRecord } from '@pathchitra/functions/domain';
+import { MINUTE_MS } from '@pathchitra/functions/domain';
 
 import { submitPassword } from '../e2e/pages/accounts.js';
 import {
@@ -10,15 +10,15 @@ import {
   addTeacher,
   addUpazila,
   deactivateUser,
-  fillFields,
-  pressButton,
   reactivateUser,
   transferTeacher,
 } from '../e2e/pages/admin.js';
 import { reportClass } from '../e2e/pages/capture.js';
+import { fillFields, pressButton } from '../e2e/pages/controls.js';
 import { addOutboxItem } from '../e2e/pages/outbox.js';
 import { runCreateAdmin } from '../support/administration.js';
 import { openApp } from '../support/browser.js';
+import { fetchMatchingRecords } from '../support/factories.js';
 import { SAMPLE_CLASS_FIELDS } from '../support/outbox-fakes/sample-report.js';
 import { getTestPhoto } from '../support/reports.js';
 import { clearProject, serverContext, waitUntil } from '../support/server.js';
@@ -30,21 +30,16 @@ const NEW_SCHOOL = { eiin: '108473', name: 'Padma High School', upazilaName: 'Sa
 
 let adminPage, teacherApp;
 
-async function fetchRecords(collection, field, value) {
-  const snapshot = await serverContext.db.collection(collection).where(field, '==', value).get();
-  return snapshot.docs.map(toRecord);
-}
-
 function waitForReceivedReport(topic) {
   return waitUntil(async () => {
-    const [report] = await fetchRecords('classReports', 'topic', topic);
+    const [report] = await fetchMatchingRecords('classReports', 'topic', topic);
     return report?.status === 'sent' && report;
   });
 }
 
 // Reports under 5 minutes apart are duplicates, so these get a capture time instead of the camera.
 async function queueReportOffline({ eiin }, topic, capturedAtMs) {
-  const [school] = await fetchRecords('schools', 'eiin', eiin);
+  const [school] = await fetchMatchingRecords('schools', 'eiin', eiin);
   await teacherApp.setOffline(true);
   await pressButton(teacherApp.page, 'Close');
   await addOutboxItem(teacherApp.page, {
@@ -57,7 +52,7 @@ async function queueReportOffline({ eiin }, topic, capturedAtMs) {
 }
 
 async function backdateTeacher(createdAtMs) {
-  const [{ id }] = await fetchRecords('users', 'role', 'teacher');
+  const [{ id }] = await fetchMatchingRecords('users', 'role', 'teacher');
   await serverContext.db
     .collection('users')
     .doc(id)
@@ -69,16 +64,16 @@ describe('an empty project', () => {
 
   it('gets its 8 divisions and 64 districts from create-admin', async () => {
     await runCreateAdmin(['--name', 'Nasrin Akter', '--username', ADMIN.username], ADMIN.password);
-    assert.equal((await fetchRecords('areas', 'type', 'division')).length, 8);
-    assert.equal((await fetchRecords('areas', 'type', 'district')).length, 64);
+    assert.equal((await fetchMatchingRecords('areas', 'type', 'division')).length, 8);
+    assert.equal((await fetchMatchingRecords('areas', 'type', 'district')).length, 64);
   });
 
-  it('tells the first admin that there are no schools yet', async () => {
+  it('shows the first admin the empty state of the school list', async () => {
     ({ page: adminPage } = await openApp({ user: ADMIN }));
     await adminPage.getByRole('heading', { name: 'No schools yet' }).waitFor();
   });
 
-  it('asks before Back discards a typed school', async () => {
+  it('asks for confirmation before Back discards the school form', async () => {
     await pressButton(adminPage, 'Add school');
     await fillFields(adminPage, { EIIN: '1084' });
     await pressButton(adminPage, 'Back');
@@ -129,7 +124,10 @@ describe('an empty project', () => {
     await deactivateUser(adminPage);
     await teacherApp.setOffline(false);
     await teacherApp.page.getByText('1 report is kept on this phone').waitFor();
-    assert.deepEqual(await fetchRecords('classReports', 'topic', 'Before the deactivation'), []);
+    assert.deepEqual(
+      await fetchMatchingRecords('classReports', 'topic', 'Before the deactivation'),
+      [],
+    );
   });
 
   it('receives the kept report after a reactivation', async () => {

@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 
-import { buildLoginEmail } from '@pathchitra/functions/domain';
-import { signInWithEmailAndPassword } from 'firebase/auth';
-
 import { setUserActive, updateUserAccount } from '../../functions/src/accounts/user-accounts.js';
 import { collectOutcomes, runCreateAdmin } from '../support/administration.js';
-import { createClient } from '../support/client.js';
+import { fetchClaimsByPassword } from '../support/client.js';
 import { createAreaTree, createUser } from '../support/factories.js';
 import { serverContext } from '../support/server.js';
 
-const ARGS = ['--name', 'Nasrin Akter', '--username', 'Nasrin'];
+const ADMIN_ARGUMENTS = ['--name', 'Nasrin Akter', '--username', 'Nasrin'];
 
 async function deleteAllUsers() {
   const { db } = serverContext;
@@ -18,40 +15,42 @@ async function deleteAllUsers() {
 }
 
 async function fetchRoleAfterSignIn(password) {
-  const email = buildLoginEmail({ username: 'nasrin' });
-  const { user } = await signInWithEmailAndPassword(createClient().auth, email, password);
-  return (await user.getIdTokenResult()).claims.role;
+  return (await fetchClaimsByPassword({ username: 'nasrin', password })).role;
 }
 
 describe('create-admin', () => {
   beforeEach(deleteAllUsers);
 
   it('names the option that is missing', async () => {
-    await assert.rejects(runCreateAdmin(ARGS.slice(2), 'first-password'), {
+    await assert.rejects(runCreateAdmin(ADMIN_ARGUMENTS.slice(2), 'first-password'), {
       stderr: /^--name is required/,
     });
   });
 
   it('rejects a short password', async () => {
-    await assert.rejects(runCreateAdmin(ARGS, 'short'), { stderr: /at least 8 characters/ });
+    await assert.rejects(runCreateAdmin(ADMIN_ARGUMENTS, 'short'), {
+      stderr: /at least 8 characters/,
+    });
   });
 
   it("does not replace an existing admin's password", async () => {
     const { password } = await createUser({ role: 'admin', username: 'nasrin' });
-    await assert.rejects(runCreateAdmin(ARGS, 'second-password'), { stderr: /already exists/ });
+    await assert.rejects(runCreateAdmin(ADMIN_ARGUMENTS, 'second-password'), {
+      stderr: /already exists/,
+    });
     assert.equal(await fetchRoleAfterSignIn(password), 'admin');
   });
 
   it('completes an admin whose Auth account was never written', async () => {
     const { id } = await createUser({ role: 'admin', username: 'nasrin' });
     await serverContext.auth.deleteUser(id);
-    await runCreateAdmin(ARGS, 'first-password');
+    await runCreateAdmin(ADMIN_ARGUMENTS, 'first-password');
     assert.equal(await fetchRoleAfterSignIn('first-password'), 'admin');
   });
 });
 
 describe('the last active admin', () => {
-  const deactivate = (user) =>
+  const deactivateUser = (user) =>
     setUserActive(serverContext, user, { userId: user.id, active: false });
 
   let admin;
@@ -62,7 +61,7 @@ describe('the last active admin', () => {
   });
 
   it('cannot be deactivated', async () => {
-    await assert.rejects(deactivate(admin), { code: 'last_admin' });
+    await assert.rejects(deactivateUser(admin), { code: 'last_admin' });
   });
 
   it('cannot be given another role', async () => {
@@ -73,7 +72,7 @@ describe('the last active admin', () => {
 
   it('remains when two admins are deactivated at the same time', async () => {
     const secondAdmin = await createUser({ role: 'admin' });
-    const outcomes = await collectOutcomes([deactivate(admin), deactivate(secondAdmin)]);
+    const outcomes = await collectOutcomes([deactivateUser(admin), deactivateUser(secondAdmin)]);
     assert.deepEqual(outcomes, ['last_admin', 'success']);
   });
 });

@@ -65,15 +65,15 @@ await clearProject();
 const scenario = await runWithoutTriggers(createScenario);
 
 const isMalformed = (mutation) => mutation.isMalformed;
-const isBorderline = (mutation) => !mutation.isMalformed;
+const mayBeValid = (mutation) => !mutation.isMalformed;
 // A document is always a map, and its text is valid UTF-8.
 const isStorable = ({ field, kind }) => field !== '' && kind !== 'loneSurrogate';
 
-async function assertOutcomes(mutations, send, expectedOutcomes, concurrency = 1) {
+async function assertOutcomes(mutations, sendInput, expectedOutcomes, concurrency = 1) {
   assert.notEqual(mutations.length, 0);
   const results = await pMap(
     mutations,
-    async ({ label, input }) => ({ label, outcome: await send(input) }),
+    async ({ label, input }) => ({ label, outcome: await sendInput(input) }),
     { concurrency },
   );
   assert.deepEqual(
@@ -91,7 +91,7 @@ async function prepareCallableMutations(name, isSelected) {
   ];
   return {
     mutations: mutations.filter(isSelected),
-    send: (input) => runCallable(name, scenario[role], input),
+    sendInput: (input) => runCallable(name, scenario[role], input),
   };
 }
 
@@ -124,7 +124,7 @@ async function prepareDocumentMutations(collectionName, isSelected) {
       return { label, input: { kind, reportId, deviceSentAtMs: Date.now() } };
     });
   await writeDocuments(documents);
-  return { mutations, send: (input) => runCallable('submitReport', author, input) };
+  return { mutations, sendInput: (input) => runCallable('submitReport', author, input) };
 }
 
 const COLLECTION_NAMES = ['classReports', 'visitReports', 'evaluations'];
@@ -132,12 +132,12 @@ const COLLECTION_NAMES = ['classReports', 'visitReports', 'evaluations'];
 describe('malformed input gets a coded error and stores nothing', () => {
   for (const name of Object.keys(VALID_REQUESTS)) {
     it(`in ${name}`, async () => {
-      const { mutations, send } = await prepareCallableMutations(name, isMalformed);
-      await assertNothingIsStored(() => assertOutcomes(mutations, send, ERROR_CODES, 8));
+      const { mutations, sendInput } = await prepareCallableMutations(name, isMalformed);
+      await assertNothingIsStored(() => assertOutcomes(mutations, sendInput, ERROR_CODES, 8));
     });
   }
 
-  it('in the address of a photo', async () => {
+  it('in the URL of a photo', async () => {
     const client = await signInAs(scenario.teacher);
     const suffixes = [
       '',
@@ -154,9 +154,9 @@ describe('malformed input gets a coded error and stores nothing', () => {
       method: fc.constantFrom('GET', 'PUT', 'DELETE', 'POST'),
       path: fc.constantFrom(...suffixes).map((suffix) => `${scenario.teacher.id}/${suffix}`),
     });
-    const send = (request) => requestPhoto(client, request);
+    const sendInput = (request) => requestPhoto(client, request);
     await assertNothingIsStored(() =>
-      assertOutcomes(listRandomInputs(requests, 30), send, ['invalid_input']),
+      assertOutcomes(listRandomInputs(requests, 30), sendInput, ['invalid_input']),
     );
   });
 
@@ -166,18 +166,18 @@ describe('malformed input gets a coded error and stores nothing', () => {
     const photo = await getTestPhoto();
     const truncatedPhotos = fc.nat(photo.length - 100).map((length) => photo.subarray(0, length));
     const path = `${scenario.teacher.id}/damaged`;
-    const send = (body) => requestPhoto(client, { method: 'PUT', path, body });
+    const sendInput = (body) => requestPhoto(client, { method: 'PUT', path, body });
     const bodies = listRandomInputs(fc.oneof(truncatedPhotos, fc.uint8Array()), 16);
 
-    await assertOutcomes(bodies, send, PHOTO_REJECTION_CODES);
+    await assertOutcomes(bodies, sendInput, PHOTO_REJECTION_CODES);
     assert.deepEqual(await photoStorage.listKeys(path), []);
     assert.equal(await requestPhoto(client, { method: 'GET', path }), 'not_found');
   });
 
   for (const name of COLLECTION_NAMES) {
     it(`in a submitted document of ${name}`, async () => {
-      const { mutations, send } = await prepareDocumentMutations(name, isMalformed);
-      await assertNothingIsStored(() => assertOutcomes(mutations, send, REJECTION_CODES, 8));
+      const { mutations, sendInput } = await prepareDocumentMutations(name, isMalformed);
+      await assertNothingIsStored(() => assertOutcomes(mutations, sendInput, REJECTION_CODES, 8));
     });
   }
 });
@@ -186,19 +186,19 @@ describe('malformed input gets a coded error and stores nothing', () => {
 describe('unusual text and absent optional fields cause no server error', () => {
   for (const name of Object.keys(VALID_REQUESTS)) {
     it(`in ${name}`, async () => {
-      const { mutations, send } = await prepareCallableMutations(name, isBorderline);
+      const { mutations, sendInput } = await prepareCallableMutations(name, mayBeValid);
       // Each gets its own input, or the first one accepted would make the others duplicates.
       for (const index of mutations.keys()) {
-        mutations[index] = (await prepareCallableMutations(name, isBorderline)).mutations[index];
+        mutations[index] = (await prepareCallableMutations(name, mayBeValid)).mutations[index];
       }
-      await assertOutcomes(mutations, send, ['success', ...ERROR_CODES]);
+      await assertOutcomes(mutations, sendInput, ['success', ...ERROR_CODES]);
     });
   }
 
   for (const name of COLLECTION_NAMES) {
     it(`in a submitted document of ${name}`, async () => {
-      const { mutations, send } = await prepareDocumentMutations(name, isBorderline);
-      await assertOutcomes(mutations, send, ['success', ...REJECTION_CODES]);
+      const { mutations, sendInput } = await prepareDocumentMutations(name, mayBeValid);
+      await assertOutcomes(mutations, sendInput, ['success', ...REJECTION_CODES]);
     });
   }
 });

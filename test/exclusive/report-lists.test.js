@@ -57,7 +57,7 @@ describe('reports service', () => {
     teacherReports = createReportsService(await signInAs(teacher));
   });
 
-  async function fetchAreaIds(filter) {
+  async function fetchDistrictReportIds(filter) {
     return listIds(
       (await reviewerReports.fetchPage({ ownAreaIds: [district.id], ...filter })).items,
     );
@@ -85,13 +85,13 @@ describe('reports service', () => {
     assert.equal(page.nextCursor, null);
   });
 
-  it('neither lists nor counts a teacher’s unreceived document', async () => {
-    const filter = { teacherId: teacher.id };
-    assert.deepEqual(listIds((await teacherReports.fetchPage(filter)).items), [
-      equalTimeReports[0].id,
-      oldestReport.id,
-    ]);
-    assert.equal(await teacherReports.countReports(filter), 2);
+  it('does not list a teacher’s unreceived document', async () => {
+    const { items } = await teacherReports.fetchPage({ teacherId: teacher.id });
+    assert.deepEqual(listIds(items), [equalTimeReports[0].id, oldestReport.id]);
+  });
+
+  it('does not count a teacher’s unreceived document', async () => {
+    assert.equal(await teacherReports.countReports({ teacherId: teacher.id }), 2);
   });
 
   it('counts an officer’s own visits', async () => {
@@ -100,22 +100,22 @@ describe('reports service', () => {
   });
 
   it('filters by kind', async () => {
-    assert.deepEqual(await fetchAreaIds({ kind: 'class' }), [
+    assert.deepEqual(await fetchDistrictReportIds({ kind: 'class' }), [
       equalTimeReports[0].id,
       oldestReport.id,
     ]);
   });
 
   it('filters by school', async () => {
-    assert.deepEqual(await fetchAreaIds({ schoolId: school.id }), allIds.slice(1));
+    assert.deepEqual(await fetchDistrictReportIds({ schoolId: school.id }), allIds.slice(1));
   });
 
   it('filters by an area within the user’s own', async () => {
-    assert.deepEqual(await fetchAreaIds({ area: otherUpazila }), [newestVisit.id]);
+    assert.deepEqual(await fetchDistrictReportIds({ area: otherUpazila }), [newestVisit.id]);
   });
 
   it('filters by school level', async () => {
-    assert.deepEqual(await fetchAreaIds({ level: 'primary' }), [newestVisit.id]);
+    assert.deepEqual(await fetchDistrictReportIds({ level: 'primary' }), [newestVisit.id]);
   });
 
   it('filters by content type', async () => {
@@ -124,16 +124,16 @@ describe('reports service', () => {
   });
 
   it('filters by status', async () => {
-    assert.deepEqual(await fetchAreaIds({ status: 'flagged' }), [oldestReport.id]);
+    assert.deepEqual(await fetchDistrictReportIds({ status: 'flagged' }), [oldestReport.id]);
   });
 
   it('filters by badge', async () => {
-    assert.deepEqual(await fetchAreaIds({ badge: 'weak_gps' }), [oldestReport.id]);
+    assert.deepEqual(await fetchDistrictReportIds({ badge: 'weak_gps' }), [oldestReport.id]);
   });
 
   it('includes fromMs and excludes toMs', async () => {
     assert.deepEqual(
-      await fetchAreaIds({ fromMs: oldestReport.capturedAtMs, toMs: SHARED_TIME_MS }),
+      await fetchDistrictReportIds({ fromMs: oldestReport.capturedAtMs, toMs: SHARED_TIME_MS }),
       [oldestReport.id],
     );
   });
@@ -154,14 +154,14 @@ describe('reports service', () => {
     assert.equal(await reviewerReports.countReports(filter), 5);
   });
 
-  it('orders by receipt on request', async () => {
-    const [firstId] = await fetchAreaIds({ orderField: 'receivedAt' });
+  it('orders by receivedAt when orderField names it', async () => {
+    const [firstId] = await fetchDistrictReportIds({ orderField: 'receivedAt' });
     assert.equal(firstId, equalTimeReports.at(-1).id);
   });
 
-  it('delivers the latest reports only once both kinds have answered', async (context) => {
+  it('delivers the latest reports only once both kinds have a snapshot', async (t) => {
     const deliveries = [];
-    context.after(
+    t.after(
       reviewerReports.subscribeToLatest(
         { ownAreaIds: [district.id] },
         6,

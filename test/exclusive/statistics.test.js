@@ -1,18 +1,16 @@
 // The emulator's own triggers are off here, so that the test decides their order and repetition.
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { before, describe, it } from 'node:test';
-import { promisify } from 'node:util';
 
 import { DAY_MS, MINUTE_MS, SCHOOL_LEVELS, STATS_COLLECTIONS } from '@pathchitra/functions/domain';
 import pMap from 'p-map';
 
 import { runWithoutTriggers } from '../../dev/emulator-control.js';
-import { ROOT_DIRECTORY } from '../../dev/environment.js';
 import { createRandom } from '../../dev/seed/random.js';
 import { createContextAt } from '../../dev/seed/send-report.js';
 import { updateSchool } from '../../functions/src/schools/schools.js';
 import { rollUpChange } from '../../functions/src/stats/roll-up.js';
+import { runAdminCommand } from '../support/admin-command.js';
 import { createArea, createAreaTree, createSchool, createUser } from '../support/factories.js';
 import { assertStatsAreExact } from '../support/recount-stats.js';
 import {
@@ -37,8 +35,8 @@ let officer;
 let reviewer;
 
 function sendRandomReport(random, { school, teacher, index }) {
-  const hasWrongClock = random.drawBoolean(0.05);
-  const dayOffset = hasWrongClock ? random.drawItem([-400, 30]) : (index * 4) % DAY_COUNT;
+  const hasClockSkew = random.drawBoolean(0.05);
+  const dayOffset = hasClockSkew ? random.drawItem([-400, 30]) : (index * 4) % DAY_COUNT;
   const capturedAtMs = FIRST_CAPTURE_MS + dayOffset * DAY_MS + index * 35 * MINUTE_MS;
   const options = { school, capturedAtMs, receivedAtMs: RECEIVED_AT_MS };
   if (random.drawBoolean(0.8)) {
@@ -75,7 +73,7 @@ async function deliverEvents(events) {
   await pMap(events, deliverEvent, { concurrency: 80 });
 }
 
-async function runSchool(schoolIndex, staleEvents) {
+async function simulateSchoolReports(schoolIndex, staleEvents) {
   const random = createRandom(`statistics:${schoolIndex}`);
   const level = SCHOOL_LEVELS[schoolIndex % SCHOOL_LEVELS.length];
   const school = await createSchool(upazilas[schoolIndex % upazilas.length], {
@@ -117,7 +115,9 @@ before(async () => {
 
   await runWithoutTriggers(async () => {
     const staleEvents = [];
-    await pMap([0, 1, 2, 3, 4, 5], (schoolIndex) => runSchool(schoolIndex, staleEvents));
+    await pMap([0, 1, 2, 3, 4, 5], (schoolIndex) =>
+      simulateSchoolReports(schoolIndex, staleEvents),
+    );
     for (const depth of [3, 2]) {
       const events = await listTriggerEvents(depth);
       await deliverEvents([...events, ...staleEvents, ...events]);
@@ -130,7 +130,7 @@ describe('240 reports out of order, with reviews, school changes and repeated tr
     await assertStatsAreExact(division.id);
   });
 
-  it('are not written again by a repeated trigger', async () => {
+  it('cause no further write when a trigger is repeated', async () => {
     const listUpdateTimes = async () =>
       (await listTriggerEvents(1)).map(({ snapshot }) => snapshot.updateTime);
     const expectedTimes = await listUpdateTimes();
@@ -142,12 +142,8 @@ describe('240 reports out of order, with reviews, school changes and repeated tr
 });
 
 describe('rebuild-stats', () => {
-  const runCommand = (areaId, monthKey) =>
-    promisify(execFile)(
-      process.execPath,
-      ['dev/admin.js', 'rebuild-stats', '--area', areaId, '--month', monthKey],
-      { cwd: ROOT_DIRECTORY },
-    );
+  const runRebuild = (areaId, monthKey) =>
+    runAdminCommand(['rebuild-stats', '--area', areaId, '--month', monthKey]);
 
   async function corruptFebruary() {
     const [upazila] = upazilas;
@@ -156,23 +152,25 @@ describe('rebuild-stats', () => {
       .where('upazilaId', '==', upazila.id)
       .where('periodKey', '==', '2027-02')
       .get();
-    const unfounded = { ...docs[0].data(), periodType: 'day', periodKey: '2027-02-20' };
-    await contributions.doc(`${unfounded.schoolId}_2027-02-20`).set(unfounded);
+    const orphanedContribution = { ...docs[0].data(), periodType: 'day', periodKey: '2027-02-20' };
+    await contributions
+      .doc(`${orphanedContribution.schoolId}_2027-02-20`)
+      .set(orphanedContribution);
     await docs[0].ref.delete();
     await db.doc(`weeklyStats/${upazila.id}_W2027-01-31`).delete();
     await db.doc(`monthlyStats/${upazila.id}_2027-02`).update({ 'levels.primary.visits': 99 });
     await db.doc(`monthlyStats/${division.id}_2027-02`).update({ levels: {} });
   }
 
-  it('explains a month that is not YYYY-MM', async () => {
-    await assert.rejects(runCommand(division.id, '2027-13'), {
+  it('rejects a month that is not YYYY-MM', async () => {
+    await assert.rejects(runRebuild(division.id, '2027-13'), {
       code: 1,
       stderr: /--month must be YYYY-MM/,
     });
   });
 
-  it('names an unknown area', async () => {
-    await assert.rejects(runCommand('nowhere', '2027-02'), {
+  it('rejects an unknown area and names it', async () => {
+    await assert.rejects(runRebuild('nowhere', '2027-02'), {
       code: 1,
       stderr: /No area has the id nowhere/,
     });
@@ -182,7 +180,7 @@ describe('rebuild-stats', () => {
     await runWithoutTriggers(async () => {
       await corruptFebruary();
       await assert.rejects(assertStatsAreExact(division.id));
-      await runCommand(upazilas[0].parentId, '2027-02');
+      await runRebuild(upazilas[0].parentId, '2027-02');
     });
 
     await assertStatsAreExact(division.id);

@@ -77,7 +77,7 @@ describe('a phone of format version 1', () => {
     assert.deepEqual(ownSchool, PHONE_FIXTURE.storage['teacher:v1:teacher-1:school']);
   });
 
-  it('remembers the flags that the teacher has seen', async () => {
+  it('keeps the ids of the flags that the teacher has seen', async () => {
     assert.deepEqual(await readSeenFlagIds(phone.storage, teacher.id), [getFlagId(flaggedReport)]);
   });
 
@@ -106,7 +106,7 @@ describe('a phone of format version 1', () => {
     ['teacher-1', 'class'],
     ['officer-1', 'visit'],
   ]) {
-    it(`sends its queued ${kind} report whole`, async () => {
+    it(`sends its queued ${kind} report with every field`, async () => {
       const { reportId, payloadJson } =
         PHONE_FIXTURE.storage[`outbox:v1:${uid}:item:queued-${kind}`];
       const { capture, fields } = JSON.parse(payloadJson);
@@ -151,14 +151,18 @@ describe('a database of format version 1', () => {
     assert.equal((await submitReport(serverContext, teacher, submission)).status, 'sent');
   });
 
-  it('counts a flagged report again once it is accepted', async () => {
-    const report = await reviewReport({ reviewer, report: flaggedReport, status: 'accepted' });
-    assert.deepEqual(
-      report.reviewHistory.map(({ status }) => status),
-      ['flagged', 'accepted'],
-    );
-    const values = await fetchStatValues({ id: 'savar' }, '2027-01-05');
-    assertIncludes(values, { activeMmc: 2, classReports: 2, flaggedClassReports: 0 });
+  describe('once its flagged report is accepted', () => {
+    before(() => reviewReport({ reviewer, report: flaggedReport, status: 'accepted' }));
+
+    it('has both decisions in the history', async () => {
+      const statuses = (await fetchReport(flaggedReport)).reviewHistory.map(({ status }) => status);
+      assert.deepEqual(statuses, ['flagged', 'accepted']);
+    });
+
+    it('counts the report again', async () => {
+      const values = await fetchStatValues({ id: 'savar' }, '2027-01-05');
+      assertIncludes(values, { activeMmc: 2, classReports: 2, flaggedClassReports: 0 });
+    });
   });
 
   it("adds a new report to the stored statistics, up to the division's", async () => {
@@ -180,13 +184,13 @@ describe('a database of format version 1', () => {
     });
   }
 
-  it("keeps a school's EIIN taken", async () => {
+  it("rejects a new school with a stored school's EIIN", async () => {
     await assert.rejects(createSchool({ id: 'savar' }, { eiin: school.eiin }), {
       code: 'eiin_taken',
     });
   });
 
-  it("carries a school's change to its area", async () => {
+  it("updates an area's counts after a school's change", async () => {
     await updateSchool(serverContext, null, { schoolId: school.id, mmcCount: 5 });
     assert.equal((await fetchStoredRecord('areas', 'dhaka')).registeredMmcCount.secondary, 5);
   });
@@ -205,17 +209,21 @@ describe('a database of format version 1', () => {
     assert.ok(reply.customToken);
   });
 
-  it('keeps counting wrong passwords', async () => {
+  it('applies the stored count of failed password attempts', async () => {
     const attempt = verifyPhonePassword(signInContext, { phone: teacher.phone, password: 'wrong' });
     await assert.rejects(attempt, { code: 'too_many_attempts' });
   });
 
-  it('lists its audit entries and diagnostics for an admin', async () => {
+  it('lists its audit entries for an admin', async () => {
     const { admin } = await openPhoneAs((await createUser({ role: 'admin' })).id);
     const auditPage = await admin.fetchAuditPage({ subjectId: 'officer-1' });
+    assert.ok(auditPage.items.some(({ id }) => id === 'entry-1'));
+  });
+
+  it('lists its diagnostics for an admin', async () => {
+    const { admin } = await openPhoneAs((await createUser({ role: 'admin' })).id);
     const diagnosticsPage = await admin.fetchDiagnosticsPage({});
     const { createdAt, ...diagnostics } = SERVER_FIXTURE.documents['diagnostics/diagnostics-1'];
-    assert.ok(auditPage.items.some(({ id }) => id === 'entry-1'));
     assertIncludes(diagnosticsPage.items[0], diagnostics);
   });
 

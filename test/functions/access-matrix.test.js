@@ -24,7 +24,7 @@ const { division, upazila, school, teacher, officer, reviewer, admin } = scenari
 const otherDistrict = await createArea({ type: 'district', parent: division });
 const users = {
   teacher,
-  colleague: await createUser({ role: 'teacher', schoolId: school.id }),
+  otherTeacher: await createUser({ role: 'teacher', schoolId: school.id }),
   officer,
   areaOfficer: await createUser({ role: 'officer', areaIds: [upazila.id] }),
   outsideOfficer: await createUser({ role: 'officer', areaIds: [otherDistrict.id] }),
@@ -42,12 +42,12 @@ const unreceivedReport = await prepareSubmission({ kind: 'class', author: teache
 const body = await getTestPhoto();
 
 function defineCall(name, input, allowedNames) {
-  return { allowedNames, send: ({ user }) => runCallable(name, user, input) };
+  return { allowedNames, sendRequest: ({ user }) => runCallable(name, user, input) };
 }
 
 function definePhotoRequest(method, path, allowedNames) {
   const request = { method, path, ...(method === 'PUT' && { body }) };
-  return { allowedNames, send: ({ client }) => requestPhoto(client, request) };
+  return { allowedNames, sendRequest: ({ client }) => requestPhoto(client, request) };
 }
 
 const VISIT_READERS = ['officer', 'areaOfficer', 'reviewer'];
@@ -74,7 +74,7 @@ for (const [name, { role, buildInput }] of Object.entries(VALID_REQUESTS)) {
 // One at a time, because the emulator starts a process for each concurrent request.
 async function assertOutcomes(description, getExpectedOutcome) {
   for (const caller of callers) {
-    const outcome = await requests[description].send(caller);
+    const outcome = await requests[description].sendRequest(caller);
     const label = `${description} as ${caller.name}`;
     assert.equal(`${label}: ${outcome}`, `${label}: ${getExpectedOutcome(caller.name)}`);
   }
@@ -86,9 +86,9 @@ describe('the access matrix', () => {
     assert.deepEqual(listedNames.sort(), Object.keys(deployedFunctions).sort());
   });
 
-  for (const [description, { allowedNames, send }] of Object.entries(requests)) {
+  for (const [description, { allowedNames, sendRequest }] of Object.entries(requests)) {
     it(`allows ${description} only to: ${allowedNames.join(', ')}`, async () => {
-      assert.equal(await send(signedOutCaller), 'unauthenticated');
+      assert.equal(await sendRequest(signedOutCaller), 'unauthenticated');
       await assertOutcomes(description, (name) =>
         allowedNames.includes(name) ? 'success' : 'forbidden',
       );

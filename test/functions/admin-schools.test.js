@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 
+import { createContextAt } from '../../dev/seed/send-report.js';
 import { getCountChange, writeCountChanges } from '../../functions/src/schools/area-counts.js';
 import { buildSchoolDocuments } from '../../functions/src/schools/school-documents.js';
 import { writeNewSchool } from '../../functions/src/schools/school-store.js';
@@ -12,12 +13,12 @@ import {
   createAreaTree,
   createEiin,
   createSchool,
+  fetchMatchingRecords,
   fetchStoredRecord,
 } from '../support/factories.js';
-import { serverContext } from '../support/server.js';
 
 const NOW_MS = Date.parse('2099-01-10T04:00:00Z');
-const context = { ...serverContext, clock: { now: () => NOW_MS } };
+const context = createContextAt(NOW_MS);
 const actor = { id: 'admin-1', name: 'Nasrin Akter' };
 
 let division, district, upazila;
@@ -48,7 +49,7 @@ async function fetchCounts(area, level = 'secondary') {
 }
 
 describe('an EIIN', () => {
-  it('goes to only one of several concurrent registrations', async () => {
+  it('is assigned to only one of several concurrent registrations', async () => {
     const eiin = createEiin();
     const outcomes = await collectOutcomes([1, 2, 3].map(() => createSchool(upazila, { eiin })));
     assert.deepEqual(outcomes, ['eiin_taken', 'eiin_taken', 'success']);
@@ -57,8 +58,7 @@ describe('an EIIN', () => {
   it('is stored once when a bulk write and a form use it at the same time', async () => {
     const eiin = createEiin();
     await collectOutcomes([createSchool(upazila, { eiin }), writeSchoolInBulk({ eiin })]);
-    const schools = await context.db.collection('schools').where('eiin', '==', eiin).get();
-    assert.equal(schools.size, 1);
+    assert.equal((await fetchMatchingRecords('schools', 'eiin', eiin)).length, 1);
   });
 
   it("cannot be changed to another school's", async () => {
@@ -66,7 +66,7 @@ describe('an EIIN', () => {
     await assert.rejects(editSchool(await createSchool(upazila), { eiin }), { code: 'eiin_taken' });
   });
 
-  it('is free again after its school is given another', async () => {
+  it('is available again after its school is given another', async () => {
     const school = await createSchool(upazila);
     await editSchool(school, { eiin: createEiin() });
     assert.equal((await createSchool(upazila, { eiin: school.eiin })).eiin, school.eiin);
@@ -150,7 +150,7 @@ describe('area counts', () => {
     }
   });
 
-  it('follow a school to its new area and level', async () => {
+  it('move with a school to its new area and level', async () => {
     const school = await createSchool(upazila);
     const newTree = await createAreaTree();
     await editSchool(school, { areaId: newTree.upazila.id, level: 'combined' });

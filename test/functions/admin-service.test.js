@@ -7,15 +7,15 @@ import { createAdminService } from '../../app/services/firebase/admin.js';
 import { signInAs } from '../support/client.js';
 import { createAreaTree, createSchool, createUser } from '../support/factories.js';
 
-let district, shapla, admin, teacher, service;
+let district, shaplaSchool, admin, teacher, service;
 before(async () => {
   const tree = await createAreaTree();
   district = tree.district;
-  shapla = await createSchool(tree.upazila, { name: 'Shapla High', nameBn: 'শাপলা বিদ্যালয়' });
+  shaplaSchool = await createSchool(tree.upazila, { name: 'Shapla High', nameBn: 'শাপলা বিদ্যালয়' });
   await createSchool(tree.upazila, { name: 'PADMA HIGH', nameBn: null, lat: null, lng: null });
   await createSchool(tree.upazila, { name: 'meghna model', nameBn: null, level: 'primary' });
   admin = await createUser({ role: 'admin' });
-  teacher = await createUser({ role: 'teacher', schoolId: shapla.id, name: 'Rahima Khatun' });
+  teacher = await createUser({ role: 'teacher', schoolId: shaplaSchool.id, name: 'Rahima Khatun' });
   service = createAdminService(await signInAs(admin));
 });
 
@@ -39,31 +39,42 @@ describe('the school list', () => {
   }
 
   it('finds a school by its EIIN in Bangla digits', async () => {
-    assert.deepEqual(await findSchoolNames({ text: toBanglaDigits(shapla.eiin) }), ['Shapla High']);
+    assert.deepEqual(await findSchoolNames({ text: toBanglaDigits(shaplaSchool.eiin) }), [
+      'Shapla High',
+    ]);
   });
 
+  async function fetchTwoPages(filter, pageSize) {
+    const firstPage = await service.fetchSchoolPage(filter, { pageSize });
+    const cursor = firstPage.nextCursor;
+    const secondPage = await service.fetchSchoolPage(filter, { pageSize, cursor });
+    const names = [...firstPage.items, ...secondPage.items].map((school) => school.name);
+    return { names, nextCursor: secondPage.nextCursor };
+  }
+
   it('pages in name order, whatever the letter case', async () => {
-    const filter = { areaId: district.id };
-    const first = await service.fetchSchoolPage(filter, { pageSize: 2 });
-    const second = await service.fetchSchoolPage(filter, { pageSize: 2, cursor: first.nextCursor });
-    const names = [...first.items, ...second.items].map((school) => school.name);
+    const { names } = await fetchTwoPages({ areaId: district.id }, 2);
     assert.deepEqual(names, ['meghna model', 'PADMA HIGH', 'Shapla High']);
-    assert.equal(second.nextCursor, null);
+  });
+
+  it('gives no cursor after the last page', async () => {
+    assert.equal((await fetchTwoPages({ areaId: district.id }, 2)).nextCursor, null);
   });
 
   it('pages through search results without repeating one', async () => {
-    const filter = { areaId: district.id, text: 'high' };
-    const first = await service.fetchSchoolPage(filter, { pageSize: 1 });
-    const second = await service.fetchSchoolPage(filter, { pageSize: 1, cursor: first.nextCursor });
-    const names = [...first.items, ...second.items].map((school) => school.name);
+    const { names } = await fetchTwoPages({ areaId: district.id, text: 'high' }, 1);
     assert.deepEqual(names.sort(), ['PADMA HIGH', 'Shapla High']);
   });
 });
 
 describe('the user list', () => {
-  let colleague;
+  let otherTeacher;
   before(async () => {
-    colleague = await createUser({ role: 'teacher', schoolId: shapla.id, name: 'Abdul Karim' });
+    otherTeacher = await createUser({
+      role: 'teacher',
+      schoolId: shaplaSchool.id,
+      name: 'Abdul Karim',
+    });
   });
 
   async function findUserIds(filter) {
@@ -77,12 +88,14 @@ describe('the user list', () => {
   ];
   for (const [title, getText] of searches) {
     it(`finds a teacher by ${title}`, async () => {
-      assert.deepEqual(await findUserIds({ text: getText(), schoolId: shapla.id }), [teacher.id]);
+      assert.deepEqual(await findUserIds({ text: getText(), schoolId: shaplaSchool.id }), [
+        teacher.id,
+      ]);
     });
   }
 
   it("finds a school's teachers by its EIIN", async () => {
-    assert.deepEqual(await findUserIds({ text: shapla.eiin }), [colleague.id, teacher.id]);
+    assert.deepEqual(await findUserIds({ text: shaplaSchool.eiin }), [otherTeacher.id, teacher.id]);
   });
 
   it('applies the role filter to a search', async () => {
@@ -91,15 +104,23 @@ describe('the user list', () => {
 });
 
 describe('the audit log', () => {
-  it("lists a change made through the app first, under the admin's id", async () => {
-    await service.updateSchool({ schoolId: shapla.id, mmcCount: '৪' });
-    const { items } = await service.fetchAuditPage({ subjectId: shapla.id });
+  let entries;
+  before(async () => {
+    await service.updateSchool({ schoolId: shaplaSchool.id, mmcCount: '৪' });
+    ({ items: entries } = await service.fetchAuditPage({ subjectId: shaplaSchool.id }));
+  });
+
+  it('lists the newest entry first', () => {
     assert.deepEqual(
-      items.map(({ action, actorId }) => [action, actorId]),
-      [
-        ['updated', admin.id],
-        ['created', null],
-      ],
+      entries.map(({ action }) => action),
+      ['updated', 'created'],
+    );
+  });
+
+  it("has the admin's id only on the change made through the app", () => {
+    assert.deepEqual(
+      entries.map(({ actorId }) => actorId),
+      [admin.id, null],
     );
   });
 });

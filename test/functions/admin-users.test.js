@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 
 import { buildLoginEmail } from '@pathchitra/functions/domain';
-import { signInWithEmailAndPassword } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
 import { fetchRecord } from '../../app/services/firebase/queries.js';
+import { createContextAt } from '../../dev/seed/send-report.js';
 import { repairAuthAccounts } from '../../functions/src/accounts/auth-accounts.js';
 import {
   resetUserPassword,
@@ -15,7 +15,7 @@ import {
 } from '../../functions/src/accounts/user-accounts.js';
 import { setSchoolClosed } from '../../functions/src/schools/schools.js';
 import { collectOutcomes, fetchAuditEntries } from '../support/administration.js';
-import { createClient, signInAs } from '../support/client.js';
+import { fetchClaimsByPassword, signInAs } from '../support/client.js';
 import {
   createAreaTree,
   createPhone,
@@ -43,17 +43,17 @@ const setAccountActive = ({ id }, active) =>
   setUserActive(serverContext, actor, { userId: id, active });
 const resetPassword = ({ id }, password) =>
   resetUserPassword(serverContext, actor, { userId: id, password });
+const fetchSchool = (client, { id }) => fetchRecord(doc(client.db, 'schools', id));
 
 async function signInWithPassword(user) {
-  const email = buildLoginEmail(user);
-  return (await signInWithEmailAndPassword(createClient().auth, email, user.password)).user.uid;
+  return (await fetchClaimsByPassword(user)).sub;
 }
 
 async function fetchClaims(user) {
   return (await auth.getUser(user.id)).customClaims;
 }
 
-function loseNextAuthReply(t, methodName) {
+function failAfterNextAuthCall(t, methodName) {
   const callAuth = auth[methodName].bind(auth);
   async function callAndFail(...parameters) {
     await callAuth(...parameters);
@@ -74,7 +74,7 @@ describe('creating a user', () => {
     });
   }
 
-  it('recognises a used phone number in another notation', async () => {
+  it('rejects a used phone number in another notation', async () => {
     const { phone } = await createTeacher();
     await assert.rejects(createTeacher({ phone: ` ০${phone.slice(4)}` }), { code: 'phone_taken' });
   });
@@ -104,14 +104,14 @@ describe('creating a user', () => {
 
   it('is completed by repeating a request that failed in Auth', async (t) => {
     const fields = { userId: randomUUID(), username: createUsername(), phone: createPhone() };
-    loseNextAuthReply(t, 'createUser');
+    failAfterNextAuthCall(t, 'createUser');
     await assert.rejects(createTeacher(fields), /unavailable/);
     assert.equal(await signInWithPassword(await createTeacher(fields)), fields.userId);
   });
 
   it('is completed by repairAuthAccounts after it failed in Auth', async (t) => {
     const userId = randomUUID();
-    loseNextAuthReply(t, 'createUser');
+    failAfterNextAuthCall(t, 'createUser');
     await assert.rejects(createTeacher({ userId }), /unavailable/);
     await repairAuthAccounts(serverContext, [await fetchStoredRecord('users', userId)]);
     assert.equal((await fetchClaims({ id: userId })).schoolId, school.id);
@@ -125,37 +125,42 @@ describe('changing a username', () => {
     assert.equal(await signInWithPassword({ ...teacher, username }), teacher.id);
   });
 
-  it('frees the former one', async () => {
+  it('makes the former one available', async () => {
     const teacher = await createTeacher();
     await editUser(teacher, { username: createUsername() });
-    const successor = await createTeacher({ username: teacher.username });
-    assert.equal(await signInWithPassword(successor), successor.id);
+    const newTeacher = await createTeacher({ username: teacher.username });
+    assert.equal(await signInWithPassword(newTeacher), newTeacher.id);
   });
 });
 
 describe('a transfer', () => {
   it('keeps the former assignment with its start and end', async () => {
     const { id } = await createTeacher({ createdAtMs: 1000 });
-    const context = { ...serverContext, clock: { now: () => 5000 } };
+    const context = createContextAt(5000);
     await updateUserAccount(context, actor, { userId: id, schoolId: newSchool.id });
     assert.deepEqual((await fetchStoredRecord('users', id)).assignmentHistory, [
       { role: 'teacher', schoolId: school.id, areaIds: [], startedAtMs: 1000, endedAtMs: 5000 },
     ]);
   });
 
-  it('invalidates the old token and accepts a refreshed one', async () => {
+  it('invalidates the old token', async () => {
     const teacher = await createTeacher();
     const client = await signInAs(teacher);
-    const readSchool = ({ id }) => fetchRecord(doc(client.db, 'schools', id));
     await editUser(teacher, { schoolId: newSchool.id });
-    await assert.rejects(readSchool(school), { code: 'forbidden' });
+    await assert.rejects(fetchSchool(client, school), { code: 'forbidden' });
+  });
+
+  it('lets a refreshed token read the new school', async () => {
+    const teacher = await createTeacher();
+    const client = await signInAs(teacher);
+    await editUser(teacher, { schoolId: newSchool.id });
     await client.auth.currentUser.getIdToken(true);
-    assert.equal((await readSchool(newSchool)).name, 'Padma School');
+    assert.equal((await fetchSchool(client, newSchool)).name, 'Padma School');
   });
 
   it('changes neither document nor claims when the reply from Auth is lost', async (t) => {
     const teacher = await createTeacher();
-    loseNextAuthReply(t, 'setCustomUserClaims');
+    failAfterNextAuthCall(t, 'setCustomUserClaims');
     await assert.rejects(editUser(teacher, { schoolId: newSchool.id }), /unavailable/);
     assert.equal((await fetchStoredRecord('users', teacher.id)).schoolId, school.id);
     assert.equal((await fetchClaims(teacher)).schoolId, school.id);
@@ -193,10 +198,10 @@ describe('a deactivated user', () => {
     await setAccountActive(teacher, false);
     await client.auth.currentUser.getIdToken(true);
     assert.equal((await fetchRecord(doc(client.db, 'users', teacher.id))).active, false);
-    await assert.rejects(fetchRecord(doc(client.db, 'schools', school.id)), { code: 'forbidden' });
+    await assert.rejects(fetchSchool(client, school), { code: 'forbidden' });
   });
 
-  it("leaves their school's teacher count", async () => {
+  it("is subtracted from their school's teacher count", async () => {
     const { id: schoolId } = await createSchool(upazila);
     await setAccountActive(await createTeacher({ schoolId }), false);
     assert.equal((await fetchStoredRecord('schools', schoolId)).teacherCount, 0);
@@ -205,7 +210,7 @@ describe('a deactivated user', () => {
   it('reads their school again after reactivation', async () => {
     const teacher = await setAccountActive(await createTeacher({ active: false }), true);
     const client = await signInAs(teacher);
-    assert.equal((await fetchRecord(doc(client.db, 'schools', school.id))).eiin, school.eiin);
+    assert.equal((await fetchSchool(client, school)).eiin, school.eiin);
   });
 });
 
@@ -221,7 +226,7 @@ describe('a password reset', () => {
     const teacher = await createTeacher();
     const client = await signInAs(teacher);
     await resetPassword(teacher, 'replacement-1');
-    await assert.rejects(fetchRecord(doc(client.db, 'schools', school.id)), { code: 'forbidden' });
+    await assert.rejects(fetchSchool(client, school), { code: 'forbidden' });
   });
 
   it('is logged without either password', async () => {

@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 
-import { buildLoginEmail } from '@pathchitra/functions/domain';
-import { signInWithEmailAndPassword } from 'firebase/auth';
-
 import { writeImport } from '../../functions/src/imports/import-list.js';
-import { createClient } from '../support/client.js';
+import { fetchClaimsByPassword } from '../support/client.js';
 import {
   createAreaTree,
   createPhone,
@@ -15,7 +12,7 @@ import {
 } from '../support/factories.js';
 import { runListCommand } from '../support/import-commands.js';
 import { buildCsv } from '../support/import-lists.js';
-import { HEADERS, importLines, planLines, REQUEST } from '../support/import-runs.js';
+import { CSV_HEADERS, importLines, planLines, IMPORT_REQUEST } from '../support/import-runs.js';
 import { serverContext } from '../support/server.js';
 
 let upazila;
@@ -32,12 +29,13 @@ async function importTeacher(phone) {
   return serverContext.auth.getUser(user.id);
 }
 
-test('creates a teacher with claims and without any password', async () => {
-  const { customClaims, passwordHash } = await importTeacher(createPhone());
-  assert.deepEqual(
-    [customClaims.role, customClaims.schoolId, passwordHash],
-    ['teacher', school.id, undefined],
-  );
+test('creates a teacher with the claims of their school', async () => {
+  const { customClaims } = await importTeacher(createPhone());
+  assert.deepEqual([customClaims.role, customClaims.schoolId], ['teacher', school.id]);
+});
+
+test('sets no password, even when the list has one', async () => {
+  assert.equal((await importTeacher(createPhone())).passwordHash, undefined);
 });
 
 test('completes an account whose creation was interrupted', async () => {
@@ -55,12 +53,7 @@ test('transfers an existing user without resetting their password', async () => 
     updatesExisting: true,
   });
 
-  const credential = await signInWithEmailAndPassword(
-    createClient().auth,
-    buildLoginEmail(user),
-    user.password,
-  );
-  assert.equal((await credential.user.getIdTokenResult()).claims.schoolId, school.id);
+  assert.equal((await fetchClaimsByPassword(user)).schoolId, school.id);
 });
 
 test('rejects a phone number that was registered after the plan was made', async () => {
@@ -68,7 +61,7 @@ test('rejects a phone number that was registered after the plan was made', async
   const plan = await planLines('users', [`Rahima,${phone},${school.eiin}`]);
   await createUser({ role: 'teacher', schoolId: school.id, phone });
 
-  const [{ cause }] = await writeImport(serverContext, plan, REQUEST);
+  const [{ cause }] = await writeImport(serverContext, plan, IMPORT_REQUEST);
   assert.equal(cause.code, 'phone_taken');
 });
 
@@ -76,7 +69,7 @@ test('the command only previews without --write', async () => {
   const phone = createPhone();
   const { stdout } = await runListCommand(
     'import-users',
-    buildCsv(HEADERS.users, `Rahima,${phone},${school.eiin}`),
+    buildCsv(CSV_HEADERS.users, `Rahima,${phone},${school.eiin}`),
   );
   assert.match(stdout, /1 new/);
   assert.deepEqual(await fetchMatchingRecords('users', 'phone', phone), []);

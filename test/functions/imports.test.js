@@ -19,7 +19,13 @@ import {
 } from '../support/factories.js';
 import { runListCommand } from '../support/import-commands.js';
 import { buildCsv } from '../support/import-lists.js';
-import { HEADERS, importLines, OPTIONS, planLines, REQUEST } from '../support/import-runs.js';
+import {
+  CSV_HEADERS,
+  importLines,
+  IMPORT_OPTIONS,
+  planLines,
+  IMPORT_REQUEST,
+} from '../support/import-runs.js';
 import { serverContext } from '../support/server.js';
 
 let district;
@@ -42,15 +48,18 @@ describe('the import functions', () => {
   test("store an admin's list only when its previewed rows are sent back", async () => {
     const imports = createImportsService(await signInAs(await createUser({ role: 'admin' })));
     const eiin = createEiin();
-    const base64 = buildCsv(HEADERS.schools, buildSchoolLine({ eiin })).toString('base64');
-    const request = { subject: 'schools', fileName: 'list.csv', options: OPTIONS };
+    const base64 = buildCsv(CSV_HEADERS.schools, buildSchoolLine({ eiin })).toString('base64');
+    const request = { subject: 'schools', fileName: 'list.csv', options: IMPORT_OPTIONS };
 
     const { entries } = await imports.previewImport({ ...request, base64 });
     assert.deepEqual(await fetchMatchingRecords('schools', 'eiin', eiin), []);
 
     await imports.importEntries({ ...request, entries });
-    const [stored] = await fetchMatchingRecords('schools', 'eiin', eiin);
-    assert.deepEqual([stored.name, stored.areaPath], ['Padma School', upazila.areaPath]);
+    const [storedSchool] = await fetchMatchingRecords('schools', 'eiin', eiin);
+    assert.deepEqual(
+      [storedSchool.name, storedSchool.areaPath],
+      ['Padma School', upazila.areaPath],
+    );
   });
 });
 
@@ -67,7 +76,7 @@ describe('a school import', () => {
 
     const plan = await planLines('schools', lines);
     await assert.rejects(
-      writeImport(serverContext, plan, { ...REQUEST, onProgress }),
+      writeImport(serverContext, plan, { ...IMPORT_REQUEST, onProgress }),
       /Interrupted/,
     );
     const entries = await importLines('schools', lines);
@@ -88,30 +97,30 @@ describe('a school import', () => {
     const plan = await planLines('schools', [buildSchoolLine({ eiin })], { updatesExisting: true });
     const otherSchool = await createSchool(upazila, { eiin });
 
-    const [{ status }] = await writeImport(serverContext, plan, REQUEST);
+    const [{ status }] = await writeImport(serverContext, plan, IMPORT_REQUEST);
     assert.equal(status, 'skipped');
     assert.deepEqual(await fetchMatchingRecords('schools', 'eiin', eiin), [otherSchool]);
   });
 
   describe('that updates a school', () => {
-    let original;
+    let originalSchool;
     before(async () => {
-      original = await createSchool(upazila);
-      await importLines('schools', [buildSchoolLine({ eiin: original.eiin })], {
+      originalSchool = await createSchool(upazila);
+      await importLines('schools', [buildSchoolLine({ eiin: originalSchool.eiin })], {
         updatesExisting: true,
       });
     });
 
     test('overwrites nothing with a default or an empty cell', async () => {
-      const stored = await fetchStoredRecord('schools', original.id);
-      assert.equal(stored.name, 'Padma School');
+      const storedSchool = await fetchStoredRecord('schools', originalSchool.id);
+      assert.equal(storedSchool.name, 'Padma School');
       for (const field of ['nameBn', 'level', 'mmcCount', 'lat', 'lng'])
-        assert.equal(stored[field], original[field]);
+        assert.equal(storedSchool[field], originalSchool[field]);
     });
 
     test('records the change in the audit log', async () => {
-      const { changes } = (await fetchAuditEntries(original.id)).at(-1);
-      assert.deepEqual(changes, [{ field: 'name', from: original.name, to: 'Padma School' }]);
+      const { changes } = (await fetchAuditEntries(originalSchool.id)).at(-1);
+      assert.deepEqual(changes, [{ field: 'name', from: originalSchool.name, to: 'Padma School' }]);
     });
   });
 
@@ -126,7 +135,7 @@ describe('a school import', () => {
       });
     });
 
-    test('remembers the choice for the next list', async () => {
+    test('applies the choice to the next list', async () => {
       const { entries } = await planLines('schools', [buildSchoolLine({ upazilaName: 'সাভার' })]);
       assert.equal(entries[0].upazila.id, savar.id);
     });
@@ -154,14 +163,13 @@ test('an upazila created from a Bangla list gets its English name from a later m
 });
 
 describe('the commands', () => {
-  const runSchoolCommand = (lines, args) =>
-    runListCommand('import-schools', buildCsv(HEADERS.schools, ...lines), ['--write', ...args]);
+  const runSchoolCommand = (lines, args = []) =>
+    runListCommand('import-schools', buildCsv(CSV_HEADERS.schools, ...lines), ['--write', ...args]);
 
-  test('name the missing options and write nothing while a question is open', async () => {
-    const { stderr, exitCode } = await runSchoolCommand(
-      [buildSchoolLine({ upazilaName: 'Nawabganj' })],
-      [],
-    );
+  test('fail and name the missing options while a question is unanswered', async () => {
+    const { stderr, exitCode } = await runSchoolCommand([
+      buildSchoolLine({ upazilaName: 'Nawabganj' }),
+    ]);
     assert.match(
       stderr,
       /Nawabganj \(1 row\).*--create-areas.*--mmc-count.*--level.*Nothing was written/s,
@@ -169,7 +177,15 @@ describe('the commands', () => {
     assert.equal(exitCode, 1);
   });
 
-  test('create and map areas as the options say', async () => {
+  test("write no valid row while another row's upazila is unmatched", async () => {
+    const eiin = createEiin();
+    const lines = [buildSchoolLine({ eiin }), buildSchoolLine({ upazilaName: 'Nawabganj' })];
+    const { stderr } = await runSchoolCommand(lines, ['--mmc-count=1', '--level=primary']);
+    assert.match(stderr, /Nothing was written/);
+    assert.deepEqual(await fetchMatchingRecords('schools', 'eiin', eiin), []);
+  });
+
+  test('map a name to an upazila that --create-areas creates in the same run', async () => {
     const lines = ['DOHAR UPAZILA', 'Joypara'].map((upazilaName) =>
       buildSchoolLine({ upazilaName }),
     );

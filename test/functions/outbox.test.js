@@ -15,6 +15,7 @@ import {
   createAreaTree,
   createSchool,
   createUser,
+  fetchMatchingRecords,
   fetchStoredRecord,
 } from '../support/factories.js';
 import { replyWithOperatorPage, startLoopbackServer } from '../support/loopback-server.js';
@@ -37,11 +38,8 @@ async function openTeacherPhone() {
 }
 
 async function countStoredReports({ teacher }) {
-  const { docs } = await serverContext.db
-    .collection('classReports')
-    .where('teacherId', '==', teacher.id)
-    .get();
-  return docs.filter((report) => report.get('status') === 'sent').length;
+  const reports = await fetchMatchingRecords('classReports', 'teacherId', teacher.id);
+  return reports.filter(({ status }) => status === 'sent').length;
 }
 
 async function fetchDailyCount({ upazila }, epochMs) {
@@ -71,22 +69,23 @@ describe('the outbox on the real server', { concurrency: true }, () => {
   it('has one uuid, sent ten times at once, acknowledged each time and counted once', async () => {
     const phone = await openTeacherPhone();
     const capturedAtMs = Date.now();
-    const copies = await Promise.all(
+    const clients = await Promise.all(
       Array.from({ length: 10 }, () =>
         createNodeOutbox({ ...phone, user: phone.teacher, createId: () => phone.teacher.id }),
       ),
     );
     await Promise.all(
-      copies.map((copy) => copy.queueReports([{ school: phone.school, capturedAtMs }])),
+      clients.map((client) => client.queueReports([{ school: phone.school, capturedAtMs }])),
     );
-    await Promise.all(copies.map((copy) => copy.outbox.sendNow()));
+    await Promise.all(clients.map((client) => client.outbox.sendNow()));
     assert.deepEqual(
-      [copies.flatMap(listStates), await fetchDailyCount(phone, capturedAtMs)],
+      [clients.flatMap(listStates), await fetchDailyCount(phone, capturedAtMs)],
       [[], 1],
     );
   });
 
-  it('returns a duplicate from a second phone to draft, and sends the reports behind it', async () => {
+  /** Sends three reports, of which the first duplicates one that a second phone has sent. */
+  async function sendQueueWithDuplicate() {
     const phone = await openTeacherPhone();
     const capturedAtMs = Date.now() - DAY_MS;
     const secondPhone = await openOutbox(phone.teacher);
@@ -96,10 +95,15 @@ describe('the outbox on the real server', { concurrency: true }, () => {
       [2, 10, 20].map((minuteCount) => capturedAtMs + minuteCount * MINUTE_MS),
     );
     await phone.outbox.sendNow();
-    assert.deepEqual(
-      [listStates(phone), await countStoredReports(phone)],
-      [[['draft', 'duplicate_report']], 3],
-    );
+    return phone;
+  }
+
+  it("returns a duplicate of a second phone's report to draft", async () => {
+    assert.deepEqual(listStates(await sendQueueWithDuplicate()), [['draft', 'duplicate_report']]);
+  });
+
+  it('sends the reports that are queued after a duplicate', async () => {
+    assert.equal(await countStoredReports(await sendQueueWithDuplicate()), 3);
   });
 
   it('keeps four queued reports of a deactivated teacher and stores none', async () => {
@@ -111,7 +115,7 @@ describe('the outbox on the real server', { concurrency: true }, () => {
     assert.deepEqual([listStates(phone), await countStoredReports(phone)], [expectedStates, 0]);
   });
 
-  it('renews a token that a transfer made stale, and sends in the same run', async () => {
+  it('refreshes a token that a transfer made stale, and sends in the same run', async () => {
     const phone = await openTeacherPhone();
     await phone.queueReports([Date.now() - DAY_MS]);
     const { id: schoolId } = await createSchool(phone.upazila);
@@ -153,11 +157,11 @@ describe('the outbox on the real server', { concurrency: true }, () => {
     assert.equal((await fetchStoredRecord('evaluations', reportId)).average, 4);
   });
 
-  const brokenReplies = {
+  const invalidReplies = {
     'an HTML page with status 200': replyWithOperatorPage,
     'a closed connection, which the SDK calls functions/internal': (request) => request.destroy(),
   };
-  for (const [description, handleRequest] of Object.entries(brokenReplies)) {
+  for (const [description, handleRequest] of Object.entries(invalidReplies)) {
     it(`keeps a report queued when submitReport gets ${description}`, async (t) => {
       const { firebase, teacher, school } = await openTeacherPhone();
       const { callFunction } = createClient({

@@ -6,18 +6,17 @@ import { formatDateKey, getPhotoKey, HOUR_MS, PHOTO_LIMITS } from '@pathchitra/f
 import { WriteBatch } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
+import { createContextAt } from '../../dev/seed/send-report.js';
 import { removePhoto, storePhoto } from '../../functions/src/photos/store-photo.js';
 import '../support/client.js';
-import { createAreaTree, createSchool, createUser } from '../support/factories.js';
 import { createJpeg } from '../support/jpeg.js';
 import { defineMediaStoreContract } from '../support/media-store-contract.js';
 import { openOutbox } from '../support/outbox.js';
 import { createSampleDraft, SAMPLE_CLASS_FIELDS } from '../support/outbox-fakes/sample-report.js';
+import { createSchoolWithTeacher } from '../support/reporting-school.js';
 import { serverContext } from '../support/server.js';
 
-const { upazila } = await createAreaTree();
-const school = await createSchool(upazila);
-const teacher = await createUser({ role: 'teacher', schoolId: school.id });
+const { school, teacher } = await createSchoolWithTeacher();
 const { mediaStore, device, outbox } = await openOutbox(teacher);
 let draftCount = 0;
 
@@ -79,7 +78,7 @@ describe('an upload', () => {
   });
 
   it('is accepted up to the daily quota and no further', async () => {
-    const context = { ...serverContext, clock: { now: () => 0 } };
+    const context = createContextAt(0);
     const quotaReference = context.db.doc(`photoQuotas/${teacher.id}_${formatDateKey(0)}`);
     await quotaReference.set({ uploadCount: PHOTO_LIMITS.maxDailyUploads - 1 });
     const bytes = await createJpeg();
@@ -119,7 +118,7 @@ describe('an upload', () => {
     });
   }
 
-  it('loses its metadata', async () => {
+  it('is stored without its EXIF metadata', async () => {
     const photoKey = await uploadPhoto(await createJpeg({ orientation: 1 }));
     assert.equal((await (await downloadImage(photoKey)).metadata()).exif, undefined);
   });
@@ -140,15 +139,15 @@ describe("a received report's photo", () => {
   const getStoredWidth = async ({ photoKey }) =>
     (await (await downloadImage(photoKey)).metadata()).width;
 
-  /** Returns a context whose storage `method` waits until the report has been received. */
-  function createRacingContext(method, { sendReport }) {
+  /** Returns a context whose storage `methodName` waits until the report has been received. */
+  function createRacingContext(methodName, { sendReport }) {
     const { photoStorage } = serverContext;
-    let receipt;
+    let receiptPromise;
     async function callAfterReceipt(...parameters) {
-      await (receipt ??= sendReport());
-      return photoStorage[method](...parameters);
+      await (receiptPromise ??= sendReport());
+      return photoStorage[methodName](...parameters);
     }
-    return { ...serverContext, photoStorage: { ...photoStorage, [method]: callAfterReceipt } };
+    return { ...serverContext, photoStorage: { ...photoStorage, [methodName]: callAfterReceipt } };
   }
 
   it('is not replaced by a later upload', async () => {
@@ -177,7 +176,7 @@ describe("a received report's photo", () => {
     assert.equal(await getStoredWidth(racingReport), 640);
   });
 
-  it('is refused to a request with a malformed ID token', async () => {
+  it('is denied with 401 to a request with a malformed ID token', async () => {
     const headers = { Authorization: 'Bearer token' };
     assert.equal((await fetch(mediaStore.urlFor(report.photoKey), { headers })).status, 401);
   });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 
 import { sendReport } from '../../dev/seed/send-report.js';
+import { collectOutcomes } from '../support/administration.js';
 import { signInAs } from '../support/client.js';
 import { createUser } from '../support/factories.js';
 import { assertStatsAreExact } from '../support/recount-stats.js';
@@ -24,17 +25,17 @@ describe('one uuid sent ten times at once', () => {
       author,
       photo: await getTestPhoto(),
     };
-    const sends = Array.from({ length: 10 }, (_, index) =>
+    const requests = Array.from({ length: 10 }, (_, index) =>
       sendReport({ ...report, receivedAtMs: Date.now() + index }),
     );
-    receipts = await Promise.all(sends);
+    receipts = await Promise.all(requests);
   });
 
   it('gets the same receipt each time', () => {
     assert.deepEqual(receipts, Array(10).fill({ ...receipts[0], status: 'sent' }));
   });
 
-  it('gets that receipt again after a lost reply', async () => {
+  it('gets that receipt from a later call over HTTP too', async () => {
     const firebase = await signInAs(setup.teacher);
     const request = { kind: 'class', reportId: receipts[0].reportId, deviceSentAtMs: 0 };
     assert.deepEqual(
@@ -62,11 +63,11 @@ describe('a backlog of 15 reports from five days', () => {
   });
 
   it('is counted on the days of capture, the weekend included', async () => {
-    const days = await Promise.all(
+    const dayValues = await Promise.all(
       DATE_KEYS.map((dateKey) => fetchStatValues(setup.upazila, dateKey)),
     );
     assert.deepEqual(
-      days.map(({ classReports }) => classReports),
+      dayValues.map(({ classReports }) => classReports),
       [3, 3, 3, 3, 3],
     );
   });
@@ -98,36 +99,37 @@ describe('a teacher’s limits', () => {
   }
 
   it('stores a report 5 minutes after a received one, whatever was rejected between them', async () => {
-    await assert.rejects(sendCapture(setup, '2027-01-10 10:03'));
+    await assert.rejects(sendCapture(setup, '2027-01-10 10:03'), { code: 'duplicate_report' });
     assert.equal((await sendCapture(setup, '2027-01-10 10:05:00')).status, 'sent');
   });
 
-  it('stores a colleague’s report of the same minute', async () => {
+  it('stores another teacher’s report of the same minute', async () => {
     const teacher = await createUser({ role: 'teacher', schoolId: setup.school.id });
     assert.equal((await sendCapture({ ...setup, teacher }, '2027-01-10 10:00')).status, 'sent');
   });
 
   it('stores ten of eleven reports of one day that are sent at once', async () => {
-    const sends = Array.from({ length: 11 }, (_, index) =>
+    const requests = Array.from({ length: 11 }, (_, index) =>
       sendCapture(setup, `2027-01-13 ${10 + index}:00`),
     );
-    const errorCodes = (await Promise.allSettled(sends)).flatMap(
-      ({ reason }) => reason?.code ?? [],
-    );
-    assert.deepEqual(errorCodes, ['daily_limit_reached']);
+    assert.deepEqual(await collectOutcomes(requests), [
+      'daily_limit_reached',
+      ...Array(10).fill('success'),
+    ]);
   });
 
   it('stores one of two duplicates that are sent at once', async () => {
-    const sends = [sendCapture(setup, '2027-01-12 10:00'), sendCapture(setup, '2027-01-12 10:01')];
-    const errorCodes = (await Promise.allSettled(sends)).flatMap(
-      ({ reason }) => reason?.code ?? [],
-    );
-    assert.deepEqual(errorCodes, ['duplicate_report']);
+    const requests = [
+      sendCapture(setup, '2027-01-12 10:00'),
+      sendCapture(setup, '2027-01-12 10:01'),
+    ];
+    assert.deepEqual(await collectOutcomes(requests), ['duplicate_report', 'success']);
   });
 });
 
 describe('four teachers of a school with three classrooms, sending at once', () => {
-  it('are all counted, with the active count capped', async () => {
+  let monthValues;
+  before(async () => {
     const { school, upazila } = await createSchoolWithTeacher();
     const grades = ['6', '7', '8', '9'];
     const teachers = await Promise.all(
@@ -140,7 +142,14 @@ describe('four teachers of a school with three classrooms, sending at once', () 
       ),
     );
 
-    const { classReports, activeMmc } = await fetchStatValues(upazila, '2027-01', 'month');
-    assert.deepEqual([classReports, activeMmc], [4, 3]);
+    monthValues = await fetchStatValues(upazila, '2027-01', 'month');
+  });
+
+  it('have all four reports counted', () => {
+    assert.equal(monthValues.classReports, 4);
+  });
+
+  it('give an active count that is capped at three', () => {
+    assert.equal(monthValues.activeMmc, 3);
   });
 });

@@ -3,6 +3,7 @@ import { before, describe, it } from 'node:test';
 
 import { adoptVisitLocation } from '../../functions/src/reports/adopt-visit-location.js';
 import { reviewReports } from '../../functions/src/reports/review-reports.js';
+import { fetchAuditEntries } from '../support/administration.js';
 import { createSchool, createUser, fetchStoredRecord } from '../support/factories.js';
 import {
   createSchoolWithTeacher,
@@ -24,13 +25,13 @@ before(async () => {
   otherReviewer = await createUser({ role: 'reviewer', areaIds, name: 'Nasrin Sultana' });
 });
 
-/** Decides reports as a reviewer who saw them unreviewed. */
-function decide(reports, decision, caller = reviewer) {
+/** Accepts or flags `reports` with an `expectedReviewCount` of 0. */
+function submitDecision(reports, decision, caller = reviewer) {
   const targets = reports.map(({ kind, reportId }) => ({ kind, reportId, expectedReviewCount: 0 }));
   return reviewReports(serverContext, caller, { reports: targets, ...decision });
 }
 
-describe('refusing a review', () => {
+describe('rejecting a review', () => {
   let report;
   before(async () => {
     report = await sendCapture(setup, '2027-01-03 10:00');
@@ -42,20 +43,22 @@ describe('refusing a review', () => {
     ['a reason of 301 characters', 'r'.repeat(301)],
   ]) {
     it(`rejects a flag with ${description}`, async () => {
-      await assert.rejects(decide([report], { status: 'flagged', reason }), {
+      await assert.rejects(submitDecision([report], { status: 'flagged', reason }), {
         code: 'invalid_flag_reason',
       });
     });
   }
 
   it('forbids a reviewer of another area', async () => {
-    const outsider = { ...reviewer, areaIds: ['elsewhere'] };
-    await assert.rejects(decide([report], { status: 'accepted' }, outsider), { code: 'forbidden' });
+    const outsideReviewer = { ...reviewer, areaIds: ['elsewhere'] };
+    await assert.rejects(submitDecision([report], { status: 'accepted' }, outsideReviewer), {
+      code: 'forbidden',
+    });
   });
 
-  it('decides none of a batch that names an unknown report', async () => {
+  it('reviews no report of a batch that names an unknown report', async () => {
     const batch = [report, { kind: 'class', reportId: 'unknown' }];
-    await assert.rejects(decide(batch, { status: 'accepted' }), { code: 'not_found' });
+    await assert.rejects(submitDecision(batch, { status: 'accepted' }), { code: 'not_found' });
     assert.equal((await fetchReport(report)).status, 'sent');
   });
 });
@@ -86,17 +89,18 @@ describe('reviewing', () => {
     assert.deepEqual([activeMmc, classReports, flaggedClassReports], [2, 3, 1]);
   });
 
-  it('keeps every decision when a flagged report is accepted', async () => {
-    const report = await sendCapture(setup, '2027-01-06 10:00');
+  async function flagAndAccept(localTime) {
+    const report = await sendCapture(setup, localTime);
     await reviewReport({ reviewer, report, status: 'flagged', reason: 'Blurred' });
+    return reviewReport({ reviewer: otherReviewer, report, status: 'accepted' });
+  }
 
-    const { flagReason, reviewHistory } = await reviewReport({
-      reviewer: otherReviewer,
-      report,
-      status: 'accepted',
-    });
+  it('clears the reason when a flagged report is accepted', async () => {
+    assert.equal((await flagAndAccept('2027-01-06 10:00')).flagReason, null);
+  });
 
-    assert.equal(flagReason, null);
+  it('keeps every decision when a flagged report is accepted', async () => {
+    const { reviewHistory } = await flagAndAccept('2027-01-06 11:00');
     assert.deepEqual(
       reviewHistory.map(({ status, reason, reviewerName }) => [status, reason, reviewerName]),
       [
@@ -106,11 +110,11 @@ describe('reviewing', () => {
     );
   });
 
-  it('accepts a batch except the report that another reviewer decided first', async () => {
+  it('accepts a batch except the report that another reviewer flagged first', async () => {
     const reports = [await sendCapture(setup, '2027-01-07 10:00'), await sendVisitReport(setup)];
-    await decide([reports[0]], { status: 'flagged', reason: 'Blurred' }, otherReviewer);
+    await submitDecision([reports[0]], { status: 'flagged', reason: 'Blurred' }, otherReviewer);
 
-    const { results } = await decide(reports, { status: 'accepted' });
+    const { results } = await submitDecision(reports, { status: 'accepted' });
 
     assert.deepEqual(results, [
       {
@@ -133,13 +137,17 @@ describe('reviewing', () => {
     );
   });
 
-  it('records a repeated request once and reports success', async () => {
+  it('reports success for a repeated request', async () => {
     const report = await sendCapture(setup, '2027-01-08 10:00');
-    await decide([report], { status: 'accepted' });
-
-    const { results } = await decide([report], { status: 'accepted' });
-
+    await submitDecision([report], { status: 'accepted' });
+    const { results } = await submitDecision([report], { status: 'accepted' });
     assert.equal(results[0].outcome, 'reviewed');
+  });
+
+  it('records a repeated request once', async () => {
+    const report = await sendCapture(setup, '2027-01-08 11:00');
+    await submitDecision([report], { status: 'accepted' });
+    await submitDecision([report], { status: 'accepted' });
     assert.equal((await fetchReport(report)).reviewHistory.length, 1);
   });
 });
@@ -147,13 +155,13 @@ describe('reviewing', () => {
 describe('taking a school’s position from a visit', () => {
   const POSITION = { lat: 23.9, lng: 90.3 };
 
-  async function visitUnlocatedSchool(capture) {
+  async function visitSchoolWithoutPosition(capture) {
     const school = await createSchool(setup.upazila, { lat: null, lng: null });
     return sendVisitReport({ ...setup, school, capture: { ...POSITION, ...capture } });
   }
 
-  it('refuses a visit with a location badge', async () => {
-    const visit = await visitUnlocatedSchool({ accuracyM: 250 });
+  it('rejects a visit with a location badge', async () => {
+    const visit = await visitSchoolWithoutPosition({ accuracyM: 250 });
     await assert.rejects(adoptVisitLocation(serverContext, reviewer, visit), {
       code: 'visit_position_unreliable',
     });
@@ -166,21 +174,18 @@ describe('taking a school’s position from a visit', () => {
     });
   });
 
-  it('stores the position, with one audit entry however often it is asked', async () => {
-    const visit = await visitUnlocatedSchool();
-
+  it('stores the position', async () => {
+    const visit = await visitSchoolWithoutPosition();
     await adoptVisitLocation(serverContext, reviewer, visit);
-    await adoptVisitLocation(serverContext, reviewer, visit);
-
     const { lat, lng } = await fetchStoredRecord('schools', visit.schoolId);
     assert.deepEqual({ lat, lng }, POSITION);
-    const entries = await serverContext.db
-      .collection('auditLog')
-      .where('actorId', '==', reviewer.id)
-      .get();
-    assert.deepEqual(
-      entries.docs.map((entry) => entry.get('subjectId')),
-      [visit.schoolId],
-    );
+  });
+
+  it('writes one audit entry for a repeated request', async () => {
+    const visit = await visitSchoolWithoutPosition();
+    await adoptVisitLocation(serverContext, reviewer, visit);
+    await adoptVisitLocation(serverContext, reviewer, visit);
+    const entries = await fetchAuditEntries(visit.schoolId);
+    assert.equal(entries.filter(({ actorId }) => actorId === reviewer.id).length, 1);
   });
 });

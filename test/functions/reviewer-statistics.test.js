@@ -19,6 +19,7 @@ import { createArea, createUser } from '../support/factories.js';
 import { extractReportText, parseReportCsv } from '../support/report-documents.js';
 import { createReportingDistrict } from '../support/reporting-district.js';
 import { serverContext } from '../support/server.js';
+import { waitForFirstValue } from '../support/wait.js';
 
 const TODAY_KEY = '2026-12-03';
 const NOVEMBER = resolvePeriod({ periodType: 'month', monthKey: '2026-11' }, TODAY_KEY);
@@ -36,11 +37,10 @@ async function signInWithAreas(areas) {
   return { ...services, firebase, getScope };
 }
 
-function receiveStats({ stats, getScope }) {
-  let unsubscribe;
-  return new Promise((resolve, reject) => {
-    unsubscribe = stats.subscribeToStats(getScope().filter, NOVEMBER, resolve, reject);
-  }).finally(() => unsubscribe());
+function fetchLiveStats({ stats, getScope }) {
+  return waitForFirstValue((...handlers) =>
+    stats.subscribeToStats(getScope().filter, NOVEMBER, ...handlers),
+  );
 }
 
 let fixture;
@@ -74,7 +74,7 @@ for (const [level, expectedFigures] of [
     });
 
     it('has its figures on the dashboard', async () => {
-      const values = sumStats((await receiveStats(reviewer)).totalStats, level);
+      const values = sumStats((await fetchLiveStats(reviewer)).totalStats, level);
       const { mmcCount } = sumAreaCounts(reviewer.getScope().areas, level);
       assert.deepEqual(listFigures({ mmcCount, values }), expectedFigures);
     });
@@ -111,7 +111,7 @@ for (const [level, expectedFigures] of [
 
 describe('the live statistics', () => {
   it("hold only the month's days", async () => {
-    const { dailyStats } = await receiveStats(reviewer);
+    const { dailyStats } = await fetchLiveStats(reviewer);
     assert.deepEqual(
       dailyStats.map(({ periodKey }) => periodKey),
       ['2026-11-01', '2026-11-26', '2026-11-27'],
@@ -119,7 +119,7 @@ describe('the live statistics', () => {
   });
 
   it('add up the areas of a reviewer who has several', async () => {
-    const { totalStats } = await receiveStats(
+    const { totalStats } = await fetchLiveStats(
       await signInWithAreas([fixture.firstUpazila, fixture.secondUpazila]),
     );
     assert.equal(sumStats(totalStats).classReports, 9);
@@ -128,7 +128,7 @@ describe('the live statistics', () => {
   it('fail without a connection, in place of reporting zeros', async () => {
     const offlineReviewer = await signInWithAreas([fixture.district]);
     await disableNetwork(offlineReviewer.firebase.db);
-    await assert.rejects(receiveStats(offlineReviewer), { code: 'network_unavailable' });
+    await assert.rejects(fetchLiveStats(offlineReviewer), { code: 'network_unavailable' });
   });
 });
 
@@ -199,7 +199,7 @@ describe('listSchoolStats', () => {
     assert.equal(schools.length, 7);
   });
 
-  it('rejects an unknown area like a foreign one', async () => {
+  it('rejects an unknown area with forbidden', async () => {
     await assert.rejects(listSchools(reviewer, ['unknown-area']), { code: 'forbidden' });
   });
 
@@ -211,7 +211,7 @@ describe('listSchoolStats', () => {
     });
   });
 
-  it('withholds the activity of a school that has moved to another area', async () => {
+  it('omits the activity of a school that has moved to another area', async () => {
     const schools = await listSchools(reviewer, [fixture.firstUpazila.id]);
     assert.equal(schools.find(({ name }) => name === 'Moved').lastReportAtMs, null);
   });

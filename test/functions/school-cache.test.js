@@ -73,9 +73,9 @@ describe('school cache', () => {
     const services = createServices();
     const cache = await openCache(services);
     await updateSchool(serverContext, null, { schoolId: school.id, mmcCount: 7 });
-    const fetchChanges = t.mock.method(services.schools, 'fetchSchoolChanges');
+    const fetchMethod = t.mock.method(services.schools, 'fetchSchoolChanges');
     await cache.refreshSchools();
-    assert.deepEqual(await listDownloadedIds(fetchChanges), [school.id]);
+    assert.deepEqual(await listDownloadedIds(fetchMethod), [school.id]);
     assert.equal((await cache.findByEiin(school.eiin)).mmcCount, 7);
   });
 
@@ -85,10 +85,10 @@ describe('school cache', () => {
     const services = createServices();
     const cache = await openCache(services);
     await sendClassReport({ teacher, school });
-    const fetchChanges = t.mock.method(services.schools, 'fetchActivityChanges');
+    const fetchMethod = t.mock.method(services.schools, 'fetchActivityChanges');
     await cache.refreshSchools();
     assert.equal(cache.getState().error, null);
-    assert.deepEqual(await listDownloadedIds(fetchChanges), []);
+    assert.deepEqual(await listDownloadedIds(fetchMethod), []);
   });
 
   it('has a new visit’s suggestions offline after a restart', async () => {
@@ -103,7 +103,7 @@ describe('school cache', () => {
     assert.equal(findings.suggestions, 'Ask more questions');
   });
 
-  it('drops a school that moved out of the officer’s district', async () => {
+  it('removes a school that moved out of the officer’s district', async () => {
     const school = await createSchool(areas.upazila);
     const cache = await openCache();
     const expectedCount = cache.getState().schools.length - 1;
@@ -113,7 +113,7 @@ describe('school cache', () => {
     assert.equal(cache.getState().schools.length, expectedCount);
   });
 
-  it('learns that a school closed', async () => {
+  it('stores the closing time of a school that closed', async () => {
     const school = await createSchool(areas.upazila);
     const cache = await openCache();
     await setSchoolClosed(serverContext, null, { schoolId: school.id, isClosed: true });
@@ -121,7 +121,7 @@ describe('school cache', () => {
     assert.ok((await cache.findByEiin(school.eiin)).closedAtMs > 0);
   });
 
-  it('does not take an offline result for an area without schools', async () => {
+  it('reports an offline refresh as an error, not as an area without schools', async () => {
     const cache = await openCache(createServices(await createOfflineClient()));
     const { refreshedAtMs, error } = cache.getState();
     assert.deepEqual([refreshedAtMs, error.code], [null, 'network_unavailable']);

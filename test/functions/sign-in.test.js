@@ -12,6 +12,7 @@ import { endFirebaseSession } from '../support/firebase-session.js';
 import { replyWithOperatorPage, startLoopbackServer } from '../support/loopback-server.js';
 import { serverContext, waitUntil } from '../support/server.js';
 import { createEmulatorSessionServices, signInOnNewPhone } from '../support/session-services.js';
+import { waitForFirstValue } from '../support/wait.js';
 
 const INVALID_CREDENTIALS = { code: 'invalid_credentials' };
 
@@ -76,19 +77,19 @@ describe('after ten wrong passwords for a phone number', () => {
     }
   });
 
-  it('refuses the right password', async () => {
+  it('rejects the correct password', async () => {
     await assert.rejects(verifyPhonePassword(serverContext, credentials), {
       code: 'too_many_attempts',
     });
   });
 
-  it('accepts the right password 15 minutes later', async () => {
+  it('accepts the correct password 15 minutes later', async () => {
     const context = { ...serverContext, clock: { now: () => Date.now() + 15 * MINUTE_MS } };
     assert.ok((await verifyPhonePassword(context, credentials)).customToken);
   });
 });
 
-describe('when a spent data pack answers 200 with HTML', () => {
+describe('when a captive portal replies 200 with HTML', () => {
   for (const field of ['username', 'phone']) {
     it(`reports no network, not a wrong password, for a sign-in by ${field}`, async (t) => {
       const port = await startLoopbackServer(t, replyWithOperatorPage);
@@ -104,11 +105,11 @@ describe('an open session', () => {
   it('can read the new school as soon as it publishes a transfer', async () => {
     const [user, newSchool] = await Promise.all([createTeacher(), createSchool(upazila)]);
     const { session, firebase } = await signInOnNewPhone(user);
-    const schoolRead = new Promise((resolve) => {
-      session.subscribe((state) => resolve(fetchSchool(firebase, state.user.schoolId)));
-    });
+    const schoolPromise = waitForFirstValue((resolve) =>
+      session.subscribe((state) => resolve(fetchSchool(firebase, state.user.schoolId))),
+    );
     await updateUserAccount(serverContext, null, { userId: user.id, schoolId: newSchool.id });
-    assert.equal((await schoolRead).id, newSchool.id);
+    assert.equal((await schoolPromise).id, newSchool.id);
   });
 
   it('recovers from a deactivation without a new sign-in', async () => {
@@ -142,7 +143,7 @@ describe('an open session', () => {
     });
   });
 
-  it('stores diagnostics without any field that it was not meant to send', async () => {
+  it('stores diagnostics with only the allowed fields', async () => {
     const { diagnostics } = await signInOnNewPhone(teacher);
     const permissions = { camera: 'granted', location: 'approximate' };
     const queueCounts = { draft: 1, queued: 2, needsAttention: 0 };

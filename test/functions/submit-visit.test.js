@@ -13,7 +13,7 @@ import {
   createUser,
   fetchStoredRecord,
 } from '../support/factories.js';
-import { fetchStatValues } from '../support/reporting-school.js';
+import { fetchStatValues, RECEIVED_AT_MS } from '../support/reporting-school.js';
 import {
   buildEvaluation,
   buildReport,
@@ -33,10 +33,10 @@ async function createSchoolWithOfficer() {
   };
 }
 
-function sendOn(setup, dateKey, options) {
+function sendVisitOnDate(setup, dateKey, options) {
   const times = {
     capturedAtMs: parseLocalTime(`${dateKey} 10:00`),
-    receivedAtMs: parseLocalTime('2027-01-14 12:00'),
+    receivedAtMs: RECEIVED_AT_MS,
   };
   return sendVisitReport({ ...setup, ...times, ...options });
 }
@@ -84,19 +84,22 @@ describe('rejecting a visit', () => {
       'invalid_report',
     ],
   ]) {
-    it(`answers ${description} with ${code}`, async () => {
+    it(`rejects ${description} with ${code}`, async () => {
       await assert.rejects(sendVisitReport({ ...setup, fields }), { code });
     });
   }
 
-  it('answers a school outside the officer’s areas with school_outside_areas', async () => {
+  it('rejects a school outside the officer’s areas with school_outside_areas', async () => {
     const school = await createSchool((await createAreaTree()).upazila);
     await assert.rejects(sendVisitReport({ ...setup, school }), { code: 'school_outside_areas' });
   });
 
   it('receives neither the visit nor its valid evaluation', async () => {
     const reportId = randomUUID();
-    await assert.rejects(sendOn(setup, '2027-01-10', { reportId, fields: { activeMmcCount: 3 } }));
+    await assert.rejects(
+      sendVisitOnDate(setup, '2027-01-10', { reportId, fields: { activeMmcCount: 3 } }),
+      { code: 'active_count_too_high' },
+    );
 
     assert.equal((await fetchStoredRecord('visitReports', reportId)).areaPath, undefined);
     assert.equal((await fetchStoredRecord('evaluations', reportId)).areaPath, undefined);
@@ -109,7 +112,7 @@ describe('receiving a visit', () => {
   let visit;
   before(async () => {
     setup = await createSchoolWithOfficer();
-    visit = await sendOn(setup, '2027-01-12', { fields: { activeMmcCount: 2 } });
+    visit = await sendVisitOnDate(setup, '2027-01-12', { fields: { activeMmcCount: 2 } });
   });
 
   it('receives its evaluation with the average and the area', async () => {
@@ -125,7 +128,7 @@ describe('receiving a visit', () => {
     assert.deepEqual([visits, activeMmc, scoreSum, evaluationCount], [1, 2, 32, 1]);
   });
 
-  it('keeps its findings for the next officer', async () => {
+  it('stores its findings as the school’s lastVisit', async () => {
     const { lastVisit } = await fetchStoredRecord('schoolActivity', setup.school.id);
     assert.deepEqual(
       [lastVisit.visitId, lastVisit.average, lastVisit.suggestions],
@@ -134,7 +137,7 @@ describe('receiving a visit', () => {
   });
 
   it('keeps lastVisitAt when an older visit arrives', async () => {
-    await sendOn(setup, '2027-01-10');
+    await sendVisitOnDate(setup, '2027-01-10');
     assert.equal(
       (await fetchStoredRecord('schools', setup.school.id)).lastVisitAtMs,
       visit.capturedAtMs,
@@ -145,7 +148,7 @@ describe('receiving a visit', () => {
     const report = buildReport({ kind: 'visit', author: setup.officer, school: setup.school });
     await writeDocuments(buildReportDocuments(report));
 
-    await sendOn(setup, '2027-01-11', {
+    await sendVisitOnDate(setup, '2027-01-11', {
       reportId: report.reportId,
       fields: { classInProgress: false },
     });
@@ -156,11 +159,11 @@ describe('receiving a visit', () => {
 });
 
 describe('a queued visit that was valid at capture', () => {
-  it('is received after the school lost a classroom', async () => {
+  it('is received after the school’s mmcCount was reduced', async () => {
     const setup = await createSchoolWithOfficer();
     await updateSchool(CHANGE_CONTEXT, null, { schoolId: setup.school.id, mmcCount: 1 });
 
-    const visit = await sendOn(setup, '2027-01-10', { fields: { activeMmcCount: 2 } });
+    const visit = await sendVisitOnDate(setup, '2027-01-10', { fields: { activeMmcCount: 2 } });
 
     assert.deepEqual([visit.status, visit.schoolSnapshot.mmcCount], ['sent', 2]);
   });
@@ -173,6 +176,6 @@ describe('a queued visit that was valid at capture', () => {
       areaIds,
     });
 
-    assert.equal((await sendOn({ ...setup, officer }, '2027-01-10')).status, 'sent');
+    assert.equal((await sendVisitOnDate({ ...setup, officer }, '2027-01-10')).status, 'sent');
   });
 });

@@ -27,7 +27,7 @@ import { createSchoolWithTeacher } from '../support/reporting-school.js';
 import { buildReport, getTestPhoto } from '../support/reports.js';
 import { serverContext } from '../support/server.js';
 
-// Before the uploads of every other test file, which the clean-up must leave alone.
+// Before the uploads of every other test file, which the clean-up must not delete.
 const UPLOADED_AT_MS = Date.parse('1960-01-01');
 const EXPIRED_AT_MS = UPLOADED_AT_MS + UPLOAD_RETENTION_MS + 1;
 
@@ -63,7 +63,7 @@ function prepareReport({ kind = 'class', author = teacher, reportId = randomUUID
     upload,
     uploadPhoto,
     uploadAndWrite: () => uploadPhoto().then(() => writeDocuments(documents)),
-    submit: () =>
+    submitReport: () =>
       submitReport(serverContext, author, { kind, reportId, deviceSentAtMs: Date.now() }),
     hasPhoto: async () =>
       Boolean(await readPhoto({ db, photoStorage }, { ...upload, size: 'full' })),
@@ -97,31 +97,32 @@ describe('the clean-up of uploads', () => {
   it('keeps an upload for the whole retention period', async () => {
     const report = await createUnreceivedReport();
     await removeAbandonedUploads(createContext(EXPIRED_AT_MS - 1));
-    assert.equal((await report.submit()).status, 'sent');
+    assert.equal((await report.submitReport()).status, 'sent');
   });
 
   it('does not read the uploads of received reports', async () => {
-    await (await createUnreceivedReport()).submit();
+    await (await createUnreceivedReport()).submitReport();
     await createUnreceivedReport();
     assert.equal(await removeAbandonedUploads(createContext(EXPIRED_AT_MS)), 1);
   });
 
   it('keeps a report that is received while it runs', async () => {
     const report = await createUnreceivedReport();
-    const submitAndPut = (...args) => report.submit().then(() => photoStorage.putObject(...args));
+    const submitAndPut = (...args) =>
+      report.submitReport().then(() => photoStorage.putObject(...args));
     await removeAbandonedUploads(createContext(EXPIRED_AT_MS, { putObject: submitAndPut }));
     await removeOrphanedPhotos(createContext(Date.now()));
     assert.deepEqual(await report.listStoredCollections(), ['photoUploads', 'classReports']);
     assert.ok(await report.hasPhoto());
   });
 
-  it('lets a phone that returns afterwards send its report', async () => {
+  it('receives a report that is sent again after its upload was deleted', async () => {
     const report = await createUnreceivedReport({ kind: 'visit', author: officer });
     await removeAbandonedUploads(createContext(EXPIRED_AT_MS));
-    await assert.rejects(report.submit(), { code: 'report_missing' });
+    await assert.rejects(report.submitReport(), { code: 'report_missing' });
 
     await report.uploadAndWrite();
-    assert.equal((await report.submit()).status, 'sent');
+    assert.equal((await report.submitReport()).status, 'sent');
     assert.ok(await report.hasPhoto());
   });
 

@@ -41,7 +41,7 @@ const queries = [
   ...(await fetchRecordedQueries()),
   ...singleFieldQueries.map((query) => ({ ...query, fields: appendDocumentId(query.fields) })),
 ];
-// An argument that is not a literal keeps its name here, and so fails the test of known fields.
+// An argument that is not a literal keeps its name here, and so fails the test of queried fields.
 const rangeFields = listSourceMatches(/where\('?([\w.]+)'?, '(?:[<>]=?|!=|not-in)'/g);
 const configuration = JSON.parse(
   await readFile(new URL('../../firestore.indexes.json', import.meta.url)),
@@ -79,7 +79,7 @@ describe('firestore.indexes.json', () => {
 });
 
 describe('the coverage check', () => {
-  it('knows a query for every field that the code filters or sorts by', () => {
+  it('has a query for every field that the code filters or sorts by', () => {
     const queriedFields = queries.flatMap(({ fields }) => fields.map(getFieldPath));
     const sourceFields = [...listSourceMatches(/(?:where|orderBy)\('([\w.]+)'/g), ...rangeFields];
     assert.deepEqual(
@@ -91,8 +91,8 @@ describe('the coverage check', () => {
   // Merging would serve the review queue too, but by scanning an area's reviewed reports.
   it("fails without any one index, except the review queue's", () => {
     const removableIndexes = indexes.filter(
-      (_, position) =>
-        listUncoveredQueries({ indexes: indexes.toSpliced(position, 1) }).length === 0,
+      (_, arrayIndex) =>
+        listUncoveredQueries({ indexes: indexes.toSpliced(arrayIndex, 1) }).length === 0,
     );
     const fields = ['areaPath[]', 'status', '-capturedAt', '-__name__'];
     assert.deepEqual(removableIndexes.map(parseIndex), [

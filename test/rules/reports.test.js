@@ -33,14 +33,19 @@ const filterByAreas = (...areaIds) => where('areaPath', 'array-contains-any', ar
 const createReassignedClient = (uid, changes) =>
   createClient(uid, { ...CLAIMS_BY_UID[uid], ...changes });
 
-const VISIT_OWNERSHIP = { kind: 'visit', owner: 'officer', colleague: 'areaOfficer' };
+const VISIT_OWNERSHIP = { kind: 'visit', owner: 'officer', otherUser: 'areaOfficer' };
 const REPORT_COLLECTIONS = {
-  classReports: { kind: 'class', owner: 'teacher', colleague: 'colleague', edit: { topic: 'New' } },
+  classReports: {
+    kind: 'class',
+    owner: 'teacher',
+    otherUser: 'otherTeacher',
+    edit: { topic: 'New' },
+  },
   visitReports: { ...VISIT_OWNERSHIP, edit: { activeMmcCount: 1 } },
   evaluations: { ...VISIT_OWNERSHIP, edit: { 'scores.timeUse': 5 } },
 };
 
-for (const [name, { kind, owner, colleague, edit }] of Object.entries(REPORT_COLLECTIONS)) {
+for (const [name, { kind, owner, otherUser, edit }] of Object.entries(REPORT_COLLECTIONS)) {
   describe(`a document of ${name}`, () => {
     const db = clients[owner];
     const ownerField = `${owner}Id`;
@@ -54,15 +59,15 @@ for (const [name, { kind, owner, colleague, edit }] of Object.entries(REPORT_COL
       return mergeDocuments(db, documents);
     }
 
-    it("is created in its author's name, not in a colleague's", async () => {
+    it("is created with its author's id, not with another user's", async () => {
       await assertSucceeds(createDocument());
-      await assertFails(createDocument((data) => ({ ...data, [ownerField]: colleague })));
+      await assertFails(createDocument((data) => ({ ...data, [ownerField]: otherUser })));
     });
 
     it(`is created by any ${owner}, and by no other role`, async () => {
       const createOwnDocuments = (authorId) =>
         mergeDocuments(clients[authorId], buildClientDocuments(kind, randomUUID(), { authorId }));
-      await assertSucceeds(createOwnDocuments(colleague));
+      await assertSucceeds(createOwnDocuments(otherUser));
       for (const uid of ROLES.filter((role) => role !== owner)) {
         await assertFails(createOwnDocuments(uid));
       }
@@ -80,7 +85,7 @@ for (const [name, { kind, owner, colleague, edit }] of Object.entries(REPORT_COL
       }
     });
 
-    it('takes an empty update, but none that adds a server field', async () => {
+    it('accepts an empty update, but none that adds a server field', async () => {
       await assertSucceeds(updateDoc(doc(db, name, 'unreceived'), {}));
       for (const [field, value] of Object.entries(serverFields)) {
         await assertFails(updateDoc(doc(db, name, 'unreceived'), { [field]: value }));
@@ -100,22 +105,22 @@ for (const [name, { kind, owner, colleague, edit }] of Object.entries(REPORT_COL
       await assertFails(setDoc(doc(db, path), data));
     });
 
-    it('is sent again by its author, not by a colleague', async () => {
+    it('is sent again by its author, not by another user', async () => {
       const documents = buildClientDocuments(kind, 'unreceived').filter(isInCollection);
       await assertSucceeds(mergeDocuments(db, documents));
-      await assertFails(mergeDocuments(clients[colleague], documents));
+      await assertFails(mergeDocuments(clients[otherUser], documents));
     });
 
-    it('cannot be taken over by a colleague', async () => {
-      const claimDocument = (uid) =>
+    it('cannot have its author replaced by another user', async () => {
+      const setAuthor = (uid) =>
         updateDoc(doc(clients[uid], name, 'unreceived'), { [ownerField]: uid });
-      await assertSucceeds(claimDocument(owner));
-      await assertFails(claimDocument(colleague));
+      await assertSucceeds(setAuthor(owner));
+      await assertFails(setAuthor(otherUser));
     });
 
     it("is listed by its author's id for the author only", async () => {
       await assertSucceeds(fetchList(db, name, where(ownerField, '==', owner)));
-      await assertFails(fetchList(clients[colleague], name, where(ownerField, '==', owner)));
+      await assertFails(fetchList(clients[otherUser], name, where(ownerField, '==', owner)));
     });
 
     it("is hidden from the area's reviewer until it is received", async () => {
@@ -144,7 +149,7 @@ describe('an evaluation', () => {
     return setDoc(doc(clients[authorId], path), { ...data, ...changes });
   }
 
-  it("is added to the officer's own visit, not to a colleague's", async () => {
+  it("is added to the officer's own visit, not to another officer's", async () => {
     await assertSucceeds(addEvaluation('officer', await storeVisit()));
     await assertFails(addEvaluation('areaOfficer', await storeVisit()));
   });

@@ -1,6 +1,4 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
+import { runAdminCommand } from './admin-command.js';
 import { fetchMatchingRecords } from './factories.js';
 
 /** Returns the audit entries about one user, school or area, oldest first. */
@@ -17,7 +15,7 @@ export async function collectOutcomes(requests) {
 
 /** Runs `create-admin` against the emulators, with `password` on standard input. */
 export function runCreateAdmin(args, password) {
-  const command = promisify(execFile)('node', ['dev/admin.js', 'create-admin', ...args]);
+  const command = runAdminCommand(['create-admin', ...args]);
   command.child.stdin.end(`${password}\n`);
   return command;
 }

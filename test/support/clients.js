@@ -1,8 +1,15 @@
 // Firebase clients for Node. Tests import client.js, which also closes them after the test file.
 import { randomUUID } from 'node:crypto';
 
+import { buildLoginEmail } from '@pathchitra/functions/domain';
 import { deleteApp, getApps } from 'firebase/app';
-import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import {
+  getAuth,
+  inMemoryPersistence,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
 
 import { createEmulatorClient } from '../../dev/emulator-client.js';
 import { HOST, PORTS } from '../../dev/environment.js';
@@ -25,7 +32,20 @@ export async function signInAs(user, options) {
   return firebase;
 }
 
+/** Signs in to Firebase Auth on a new client, and returns the claims of the ID token. */
+export async function fetchClaimsByPassword({ username, phone, password }) {
+  const email = buildLoginEmail({ username, phone });
+  const { user } = await signInWithEmailAndPassword(createClient().auth, email, password);
+  return (await user.getIdTokenResult()).claims;
+}
+
+// Signing out stops a session's profile listener, which would resubscribe on the deleted client.
+async function closeClient(app) {
+  await signOut(getAuth(app));
+  await deleteApp(app);
+}
+
 /** Closes the connections of every client, so that the process can exit. */
 export async function closeClients() {
-  await Promise.all(getApps().map(deleteApp));
+  await Promise.all(getApps().map(closeClient));
 }

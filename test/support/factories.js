@@ -5,6 +5,7 @@ import path from 'node:path';
 import { toRecord } from '@pathchitra/functions/domain';
 
 import { DATA_DIRECTORY } from '../../dev/environment.js';
+import { createContextAt } from '../../dev/seed/send-report.js';
 import { createUserAccount, setUserActive } from '../../functions/src/accounts/user-accounts.js';
 import { buildAreaDocument } from '../../functions/src/schools/area-documents.js';
 import { createRandomId } from '../../functions/src/schools/random-id.js';
@@ -92,7 +93,7 @@ export async function createUser({ active = true, createdAtMs = Date.now(), ...o
     password: TEST_PASSWORD,
     ...overrides,
   };
-  const context = { ...serverContext, clock: { now: () => createdAtMs } };
+  const context = createContextAt(createdAtMs);
   const { id } = await createUserAccount(context, null, fields);
   if (!active) await setUserActive(context, null, { userId: id, active });
   return { ...(await fetchStoredRecord('users', id)), password: fields.password };

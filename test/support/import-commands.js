@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
+import { runAdminCommand } from './admin-command.js';
 import { runInTemporaryDirectory } from './temporary-directory.js';
 
 /** Runs an operator command on a file of `bytes`, and returns `{ stdout, stderr, exitCode }`. */
@@ -11,8 +10,7 @@ export function runListCommand(name, bytes, args = [], environment = {}) {
     const filePath = path.join(directory, 'list');
     await writeFile(filePath, bytes);
 
-    const options = { env: { ...process.env, ...environment }, maxBuffer: Infinity };
-    const command = promisify(execFile)('node', ['dev/admin.js', name, filePath, ...args], options);
+    const command = runAdminCommand([name, filePath, ...args], environment);
     const { stdout, stderr, code = 0 } = await command.catch((error) => error);
     return { stdout, stderr, exitCode: code };
   });

@@ -9,7 +9,7 @@ export async function startLoopbackServer(t, handleRequest) {
   return server.address().port;
 }
 
-/** Replies as a mobile operator does when the data pack is spent. */
+/** Replies 200 with HTML, as a mobile operator's captive portal does when the data quota is used up. */
 export function replyWithOperatorPage(request, response) {
   response.writeHead(200, { 'Content-Type': 'text/html' }).end('<html>Buy a data pack</html>');
 }

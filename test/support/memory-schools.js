@@ -4,7 +4,7 @@ const PAGE_SIZE = 100;
 
 /**
  * Returns an in-memory `schools` service. `writeSchool` changes a school or its `lastVisit`;
- * `usage.readCount` counts the records sent, and requests fail once `usage.requestLimit` is spent.
+ * `usage.readCount` counts the records sent, and requests fail once `usage.requestLimit` reaches 0.
  */
 export function createMemorySchools(initialSchools = []) {
   const recordsById = new Map();

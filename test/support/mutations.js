@@ -11,10 +11,10 @@ const VALUES_BY_TYPE = {
   object: fc.record({ toString: fc.nat(), toMillis: fc.nat() }, { noNullPrototype: true }),
 };
 
-const hugeString = fc
+const oversizedString = fc
   .tuple(fc.constantFrom('a', 'ক', '7', 'a.'), fc.integer({ min: 2000, max: 100_000 }))
   .map(([unit, count]) => unit.repeat(count));
-const hugeNumber = fc.double({ min: 1e16, max: Number.MAX_VALUE, noNaN: true });
+const oversizedNumber = fc.double({ min: 1e16, max: Number.MAX_VALUE, noNaN: true });
 const loneSurrogate = fc.integer({ min: 0xd800, max: 0xdfff }).map(String.fromCharCode);
 
 function getType(value) {
@@ -37,8 +37,8 @@ function createArbitraries(field, value) {
   };
   if (typeof value === 'number') {
     arbitraries.infinite = fc.constantFrom(Infinity, -Infinity);
-    arbitraries.tooLarge = hugeNumber;
-    arbitraries.tooSmall = hugeNumber.map((number) => -number);
+    arbitraries.tooLarge = oversizedNumber;
+    arbitraries.tooSmall = oversizedNumber.map((number) => -number);
   }
   if (value instanceof Date) {
     const years = { tooLarge: { min: 3001, max: 9998 }, tooSmall: { min: 100, max: 1899 } };
@@ -48,7 +48,7 @@ function createArbitraries(field, value) {
   }
   if (typeof value === 'string') {
     arbitraries.blank = fc.constantFrom('', '   ');
-    arbitraries.tooLarge = hugeString;
+    arbitraries.tooLarge = oversizedString;
     arbitraries.loneSurrogate = insertInto(value, loneSurrogate);
     arbitraries.controlCharacter = insertInto(value, fc.constantFrom('\0', '\x1b', '\x7f'));
   }

@@ -13,16 +13,16 @@ function getDate({ capturedAt, receivedAt }) {
   return DHAKA_DATE_FORMAT.format((isCredible ? capturedAt : receivedAt).toDate());
 }
 
-function getSunday(date) {
+function getWeekStartDate(date) {
   const midnight = new Date(date);
   return new Date(midnight - midnight.getUTCDay() * DAY_MS).toISOString().slice(0, 10);
 }
 
-const PERIOD_KEY_GETTERS = {
-  dailyStats: ({ date }) => date,
-  weeklyStats: ({ date }) => `W${getSunday(date)}`,
-  monthlyStats: ({ date }) => date.slice(0, 7),
-};
+const PERIODS = [
+  { collection: 'dailyStats', getPeriodKey: ({ date }) => date },
+  { collection: 'weeklyStats', getPeriodKey: ({ date }) => `W${getWeekStartDate(date)}` },
+  { collection: 'monthlyStats', getPeriodKey: ({ date }) => date.slice(0, 7) },
+];
 
 function listGroups(items, getKey) {
   const groups = {};
@@ -31,27 +31,30 @@ function listGroups(items, getKey) {
 }
 
 const sumNumbers = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
-const isClass = (report) => 'teacherId' in report;
+const isClassReport = (report) => 'teacherId' in report;
 const isVisit = (report) => 'officerId' in report;
 
 function countSchoolPeriod(reports, mmcCount) {
-  const flagged = reports.filter(({ status }) => status === 'flagged');
-  const counted = reports.filter(({ status }) => status !== 'flagged');
-  const evaluated = counted.filter(({ scores }) => scores);
-  const activeCounts = listGroups(counted, ({ date }) => date).map((dayReports) => {
-    const slots = listGroups(dayReports.filter(isClass), ({ grade, subject }) => grade + subject);
+  const flaggedReports = reports.filter(({ status }) => status === 'flagged');
+  const countedReports = reports.filter(({ status }) => status !== 'flagged');
+  const evaluatedVisits = countedReports.filter(({ scores }) => scores);
+  const activeCounts = listGroups(countedReports, ({ date }) => date).map((dayReports) => {
+    const slots = listGroups(
+      dayReports.filter(isClassReport),
+      ({ grade, subject }) => grade + subject,
+    );
     const visitCounts = dayReports.filter(isVisit).map((visit) => visit.activeMmcCount);
     return Math.max(Math.min(slots.length, mmcCount), ...visitCounts);
   });
   return {
     activeMmc: Math.max(0, ...activeCounts),
     activeMmcDaySum: sumNumbers(activeCounts),
-    classReports: reports.filter(isClass).length,
-    flaggedClassReports: flagged.filter(isClass).length,
+    classReports: reports.filter(isClassReport).length,
+    flaggedClassReports: flaggedReports.filter(isClassReport).length,
     visits: reports.filter(isVisit).length,
-    flaggedVisits: flagged.filter(isVisit).length,
-    scoreSum: sumNumbers(evaluated.flatMap(({ scores }) => Object.values(scores))),
-    evaluationCount: evaluated.length,
+    flaggedVisits: flaggedReports.filter(isVisit).length,
+    scoreSum: sumNumbers(evaluatedVisits.flatMap(({ scores }) => Object.values(scores))),
+    evaluationCount: evaluatedVisits.length,
   };
 }
 
@@ -93,16 +96,14 @@ export async function recountStats(divisionId) {
   );
 
   const totals = {};
-  for (const [collection, getPeriodKey] of Object.entries(PERIOD_KEY_GETTERS)) {
-    for (const group of listGroups(
-      reports,
-      (report) => `${report.schoolId}/${getPeriodKey(report)}`,
-    )) {
-      const latest = group.at(-1);
-      const { level, mmcCount } = latest.schoolSnapshot;
+  for (const { collection, getPeriodKey } of PERIODS) {
+    const getGroupKey = (report) => `${report.schoolId}/${getPeriodKey(report)}`;
+    for (const group of listGroups(reports, getGroupKey)) {
+      const latestReport = group.at(-1);
+      const { level, mmcCount } = latestReport.schoolSnapshot;
       const values = countSchoolPeriod(group, mmcCount);
-      for (const areaId of latest.areaPath) {
-        addValues(totals, `${collection}/${areaId}/${getPeriodKey(latest)}/${level}`, values);
+      for (const areaId of latestReport.areaPath) {
+        addValues(totals, `${collection}/${areaId}/${getPeriodKey(latestReport)}/${level}`, values);
       }
     }
   }
@@ -112,11 +113,9 @@ export async function recountStats(divisionId) {
 /** Returns a division's stored statistics in the form of `recountStats`. */
 export async function fetchStoredStats(divisionId) {
   const totals = {};
-  for (const collection of Object.keys(PERIOD_KEY_GETTERS)) {
-    for (const { areaId, periodKey, levels } of await fetchDivisionDocuments(
-      collection,
-      divisionId,
-    )) {
+  for (const { collection } of PERIODS) {
+    const documents = await fetchDivisionDocuments(collection, divisionId);
+    for (const { areaId, periodKey, levels } of documents) {
       for (const [level, values] of Object.entries(levels)) {
         addValues(totals, `${collection}/${areaId}/${periodKey}/${level}`, values);
       }

@@ -27,7 +27,7 @@ export function createTestS3Storage({ timeoutMs, ...settings }) {
   return createS3PhotoStorage({ getSettings, timeoutMs });
 }
 
-/** Tells whether SeaweedFS's `weed` is on PATH. */
+/** Returns whether SeaweedFS's `weed` is on PATH. */
 export function hasStorageServer() {
   return !spawnSync('weed', ['version']).error;
 }
@@ -63,12 +63,12 @@ function spawnServer(dataDirectory) {
     },
     stdio: 'ignore',
   });
-  const exit = once(child, 'exit');
+  const exitPromise = once(child, 'exit');
   process.once('exit', () => child.kill('SIGKILL'));
 
   return async () => {
     child.kill('SIGKILL');
-    await exit;
+    await exitPromise;
   };
 }
 

@@ -13,7 +13,7 @@ import {
   createUsername,
 } from './factories.js';
 import { buildCsv } from './import-lists.js';
-import { OPTIONS as IMPORT_OPTIONS } from './import-runs.js';
+import { IMPORT_OPTIONS } from './import-runs.js';
 import { createSchoolWithTeacher } from './reporting-school.js';
 import { buildReport, getTestPhoto, sendClassReport, sendVisitReport } from './reports.js';
 import { serverContext } from './server.js';
@@ -23,8 +23,8 @@ import { serverContext } from './server.js';
  * report of each kind, and an `editedSchool` and `editedUser` for the admin to change.
  */
 export async function createScenario() {
-  const setting = await createSchoolWithTeacher({ lat: null, lng: null });
-  const { district, upazila, school, teacher } = setting;
+  const setup = await createSchoolWithTeacher({ lat: null, lng: null });
+  const { district, upazila, school, teacher } = setup;
   const areaIds = [district.id];
   const [officer, reviewer, admin, editedUser, editedSchool] = await Promise.all([
     createUser({ role: 'officer', areaIds }),
@@ -35,12 +35,12 @@ export async function createScenario() {
   ]);
   const classReport = await sendClassReport({ teacher, school, capturedAtMs: Date.now() - DAY_MS });
   const visit = await sendVisitReport({ officer, school });
-  return { ...setting, officer, reviewer, admin, editedUser, editedSchool, classReport, visit };
+  return { ...setup, officer, reviewer, admin, editedUser, editedSchool, classReport, visit };
 }
 
 /** Stores a report's photo and documents, and returns the input of `submitReport` for it. */
-export async function prepareSubmission({ kind, author, school }) {
-  const report = buildReport({ kind, author, school });
+export async function prepareSubmission({ kind, author, school, capturedAtMs }) {
+  const report = buildReport({ kind, author, school, capturedAtMs });
   const { reportId } = report;
   await storePhoto(serverContext, { uid: author.id, reportId, bytes: await getTestPhoto() });
   await writeDocuments(buildReportDocuments(report));

@@ -17,3 +17,11 @@ export async function waitUntil(check, { timeoutMs = 60_000, intervalMs = 100 } 
     await sleep(intervalMs);
   }
 }
+
+/** Resolves to the first value of `subscribe(onValue, onError)`, and then unsubscribes. */
+export function waitForFirstValue(subscribe) {
+  let unsubscribe;
+  return new Promise((resolve, reject) => {
+    unsubscribe = subscribe(resolve, reject);
+  }).finally(() => unsubscribe());
+}

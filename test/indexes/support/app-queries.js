@@ -13,6 +13,7 @@ import { resolvePeriod } from '../../../app/utils/dashboard/periods.js';
 import { buildLatestReportsFilter } from '../../../app/utils/dashboard/report-filter.js';
 import { signInAs } from '../../support/client.js';
 import { createUser } from '../../support/factories.js';
+import { waitForFirstValue } from '../../support/wait.js';
 
 const TODAY_KEY = formatDateKey(Date.now());
 const LEVELS = [null, 'secondary'];
@@ -81,11 +82,7 @@ async function queryDashboard({ division, district, upazila }) {
   await runCombinations(
     { scope: scopes, period: PERIODS },
     async ({ scope: { filter }, period }) => {
-      let unsubscribe;
-      await new Promise((resolve, reject) => {
-        unsubscribe = stats.subscribeToStats(filter, period, resolve, reject);
-      });
-      unsubscribe();
+      await waitForFirstValue((...handlers) => stats.subscribeToStats(filter, period, ...handlers));
       await stats.fetchSubAreaStats(filter, period);
     },
   );

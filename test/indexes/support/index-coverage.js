@@ -60,7 +60,7 @@ function listIndexedFieldLists(configuration, { collection, fields }) {
 }
 
 /**
- * Tells whether `configuration` serves `query`. Firestore uses an index that has exactly the
+ * Returns whether `configuration` serves `query`. Firestore uses an index that has exactly the
  * query's equality fields followed by its sort order. It also merges indexes that share the sort
  * order and together have the equality fields, but documents that only for queries without a range
  * filter, so a query that sorts by one of `rangeFields` needs the exact index.

@@ -13,7 +13,7 @@ export const AREA_PATH = ['dhaka-division', 'dhaka', 'savar'];
 /** The claims of each user by uid. `teacher` owns the class reports, and `officer` the visits. */
 export const CLAIMS_BY_UID = {
   teacher: buildClaims('teacher', { schoolId: SAMPLE_SCHOOL.id }),
-  colleague: buildClaims('teacher', { schoolId: SAMPLE_SCHOOL.id }),
+  otherTeacher: buildClaims('teacher', { schoolId: SAMPLE_SCHOOL.id }),
   outsideTeacher: buildClaims('teacher', { schoolId: 'school-2' }),
   officer: buildClaims('officer', { areaIds: ['dhaka'] }),
   areaOfficer: buildClaims('officer', { areaIds: ['dhaka'] }),
