@@ -18,6 +18,7 @@ import {
   submitClassDetails,
   takePhoto,
 } from './pages/capture.js';
+import { openTab, pressButton } from './pages/controls.js';
 
 const SCHOOL_POSITION = { latitude: 23.8583, longitude: 90.2667, accuracy: 8 };
 
@@ -25,7 +26,7 @@ const school = await createSchool((await createAreaTree()).upazila);
 const { page, context, setOffline, restart } = await openApp();
 let teacher;
 
-async function grantOnly(permissions) {
+async function setPermissions(permissions) {
   await context.clearPermissions();
   await context.grantPermissions([...permissions, 'local-network-access']);
 }
@@ -49,7 +50,7 @@ async function measureRegion(jpeg, region) {
 // Each test has a teacher of its own, on one shared phone.
 async function signInNewTeacher() {
   teacher = await createUser({ role: 'teacher', schoolId: school.id });
-  await grantOnly(['camera', 'geolocation']);
+  await setPermissions(['camera', 'geolocation']);
   await context.setGeolocation(SCHOOL_POSITION);
   await page.evaluate(() => globalThis.devServices.session.signOut());
   await page.getByRole('tablist').waitFor({ state: 'detached' });
@@ -73,7 +74,7 @@ describe('the camera', () => {
   });
 
   it('is replaced by the explainer when its permission is denied', async () => {
-    await grantOnly(['geolocation']);
+    await setPermissions(['geolocation']);
     await openCamera(page);
     await page.getByRole('button', { name: 'Open settings' }).waitFor();
     assert.equal(await page.getByRole('button', { name: 'Take photo' }).count(), 0);
@@ -82,8 +83,8 @@ describe('the camera', () => {
   it('asks before Back discards a photo', async () => {
     await openCamera(page);
     await pressShutter(page);
-    await page.getByRole('button', { name: 'Back' }).click();
-    await page.getByRole('button', { name: 'Keep photo' }).click();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Keep photo');
     assert.ok(await page.getByRole('button', { name: 'Retake' }).isEnabled());
   });
 });
@@ -108,9 +109,9 @@ describe('a teacher’s sent reports', () => {
     });
     await openCamera(page);
     await takePhoto(page);
-    await page.getByRole('button', { name: '6 · English', exact: true }).click();
+    await pressButton(page, '6 · English');
     await page.getByRole('textbox', { name: 'Topic' }).fill('Articles');
-    await page.getByRole('button', { name: 'Submit' }).click();
+    await pressButton(page, 'Submit');
     await page
       .getByRole('button', { name: /Class 6 · English.*Sent/ })
       .nth(1)
@@ -119,13 +120,13 @@ describe('a teacher’s sent reports', () => {
   });
 
   it('show a flag’s reason on return to the archive', async () => {
-    await page.getByRole('tab', { name: 'Archive' }).click();
+    await openTab(page, 'Archive');
     await page.getByRole('button', { name: 'Dates: Any date' }).waitFor();
     await page.getByRole('button', { name: /^Class 6 · English.*Sent/ }).waitFor();
     const reviewer = await createUser({ role: 'reviewer', areaIds: [school.areaId] });
     await reviewReport({ reviewer, report, status: 'flagged', reason: 'The room is empty' });
-    await page.getByRole('tab', { name: 'Home' }).click();
-    await page.getByRole('tab', { name: 'Archive' }).click();
+    await openTab(page, 'Home');
+    await openTab(page, 'Archive');
     await page.getByRole('heading', { name: 'My reports' }).waitFor({ state: 'detached' });
     const row = page.getByRole('button', { name: /^Class 6 · English.*Flagged/ });
     assert.match(await row.innerText(), /Reason: The room is empty/);
@@ -140,7 +141,7 @@ describe('a teacher’s sent reports', () => {
     await setOffline(true);
     await restart();
     await page.getByText(`EIIN ${school.eiin}`).waitFor();
-    await page.getByRole('tab', { name: 'Archive' }).click();
+    await openTab(page, 'Archive');
     const thumbnail = page.getByRole('button', { name: 'Class 6 · English' }).locator('img');
     assert.ok(
       await thumbnail.evaluate(async (image) => image.decode().then(() => image.naturalWidth > 0)),
@@ -197,7 +198,7 @@ describe('a new class report', () => {
     await openCamera(page);
     await pressShutter(page);
     await page.clock.fastForward(30_000);
-    await page.getByRole('button', { name: 'Save with weak GPS' }).click();
+    await pressButton(page, 'Save with weak GPS');
     await submitClassDetails(page);
     assert.match(await readSentRow(), /Weak GPS · ± 250 m/);
   });

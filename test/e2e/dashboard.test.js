@@ -6,6 +6,7 @@ import { createUser } from '../support/factories.js';
 import { parseReportCsv } from '../support/report-documents.js';
 import { createSchoolWithTeacher } from '../support/reporting-school.js';
 import { reportClass } from './pages/capture.js';
+import { pressButton } from './pages/controls.js';
 import { downloadCsv, getStatTile, openRankingRow } from './pages/dashboard.js';
 
 describe("after a teacher reports a class, the reviewer's open dashboard", () => {
@@ -42,17 +43,17 @@ describe("after a teacher reports a class, the reviewer's open dashboard", () =>
   });
 
   it('exports the school with its report', async () => {
-    await page.getByRole('button', { name: 'Monthly report' }).click();
+    await pressButton(page, 'Monthly report');
     const [row] = parseReportCsv(String(await downloadCsv(page)));
-    await page.getByRole('button', { name: 'Back' }).click();
+    await pressButton(page, 'Back');
     assert.deepEqual([row.School, row['Teacher reports']], [fixture.school.name, 1]);
   });
 
   it("leads through the ranking to the report in the school's archive", async () => {
-    await page.getByRole('button', { name: 'Ranking' }).click();
+    await pressButton(page, 'Ranking');
     await openRankingRow(page, fixture.upazila.name);
     await openRankingRow(page, fixture.school.name);
-    await page.getByRole('button', { name: 'Archive' }).click();
+    await pressButton(page, 'Archive');
     assert.match(await getReportRow().innerText(), new RegExp(fixture.teacher.name));
   });
 

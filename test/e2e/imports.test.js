@@ -5,8 +5,8 @@ import { fetchSchoolsByEiin } from '../../functions/src/schools/school-store.js'
 import { openApp } from '../support/browser.js';
 import { createAreaTree, createEiin, createUser, fetchStoredRecord } from '../support/factories.js';
 import { serverContext } from '../support/server.js';
-import { pressButton } from './pages/admin.js';
-import { chooseList, giveDefaults } from './pages/imports.js';
+import { pressButton } from './pages/controls.js';
+import { chooseList, submitDefaults } from './pages/imports.js';
 
 test('an admin imports a list that needs defaults and a new upazila', async () => {
   const { district } = await createAreaTree();
@@ -19,7 +19,7 @@ test('an admin imports a list that needs defaults and a new upazila', async () =
     `${eiin};Padma High School;${district.name};DOHAR`,
     `12345;Short Number School;${district.name};DOHAR`,
   ]);
-  await giveDefaults(page, { mmcCount: '2', level: 'Secondary' });
+  await submitDefaults(page, { mmcCount: '2', level: 'Secondary' });
   await pressButton(page, /^Create all/);
   await pressButton(page, 'Continue');
   await page.getByText('EIIN "12345" is not valid.').waitFor();

@@ -5,6 +5,7 @@ import { openApp } from '../support/browser.js';
 import { createAreaTree, createSchool, createUser } from '../support/factories.js';
 import { serverContext } from '../support/server.js';
 import { takePhoto } from './pages/capture.js';
+import { pressButton } from './pages/controls.js';
 import {
   continueToEvaluation,
   rateCriteria,
@@ -48,12 +49,12 @@ describe('an officer’s day', () => {
     await rateCriteria(page, [5, 4, 4, 3, 5, 4]);
     await restart();
     await page.getByRole('button', { name: /Draft/ }).click();
-    await page.getByRole('button', { name: 'Continue to evaluation' }).click();
+    await pressButton(page, 'Continue to evaluation');
     await page.getByText('6 of 8 rated').waitFor();
   });
 
   it('is taken to the first missing score by Submit', async () => {
-    await page.getByRole('button', { name: 'Submit' }).click();
+    await pressButton(page, 'Submit');
     const heading = await page.getByRole('heading', { name: 'Equipment handling' }).elementHandle();
     await page.waitForFunction((element) => {
       const { top } = element.getBoundingClientRect();
@@ -63,8 +64,8 @@ describe('an officer’s day', () => {
 
   it('still has the submitted visit queued after another restart', async () => {
     await rateCriteria(page, [4, 3], 6);
-    await page.getByRole('button', { name: 'Submit' }).click();
-    await page.getByRole('button', { name: 'Save for later' }).click();
+    await pressButton(page, 'Submit');
+    await pressButton(page, 'Save for later');
     await restart();
     await page.getByRole('button', { name: 'Waiting to send: 1' }).waitFor();
   });

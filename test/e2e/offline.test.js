@@ -7,7 +7,7 @@ import { openApp } from '../support/browser.js';
 import { createAreaTree, createSchool, createUser } from '../support/factories.js';
 import { serverContext } from '../support/server.js';
 import { openCamera, submitClassDetails, takePhoto } from './pages/capture.js';
-import { openOutboxTab } from './pages/outbox.js';
+import { openTab, pressButton } from './pages/controls.js';
 
 const school = await createSchool((await createAreaTree()).upazila);
 const teacher = await createUser({ role: 'teacher', schoolId: school.id });
@@ -31,16 +31,16 @@ describe('a class report in airplane mode', () => {
 
   it('is resumed with its typed topic after the app is killed', async () => {
     await restart();
-    await openOutboxTab(page);
-    await page.getByRole('button', { name: 'Details not added yet' }).click();
+    await openTab(page, 'Outbox');
+    await pressButton(page, 'Details not added yet');
     assert.equal(await page.getByRole('textbox', { name: 'Topic' }).inputValue(), 'Fractions');
   });
 
   it('appears in the Outbox as queued after Submit and another restart', async () => {
     await submitClassDetails(page);
-    await page.getByRole('button', { name: 'Save for later' }).click();
+    await pressButton(page, 'Save for later');
     await restart();
-    await openOutboxTab(page);
+    await openTab(page, 'Outbox');
     await page.getByRole('heading', { name: 'Queued' }).waitFor();
     assert.deepEqual(await fetchReportStatuses(), []);
   });
@@ -57,7 +57,7 @@ describe('a class report in airplane mode', () => {
     const thumbnail = page
       .getByRole('button', { name: /Class 8 · Mathematics.*Sent/ })
       .locator('img');
-    await page.getByRole('tab', { name: 'Home' }).click();
+    await openTab(page, 'Home');
     await thumbnail.waitFor({ state: 'attached' });
     await page.waitForFunction(() =>
       Object.entries(localStorage).some(

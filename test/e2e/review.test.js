@@ -7,6 +7,7 @@ import { openApp } from '../support/browser.js';
 import { createUser } from '../support/factories.js';
 import { createSchoolWithTeacher } from '../support/reporting-school.js';
 import { fetchReport, sendClassReport } from '../support/reports.js';
+import { openTab, pressButton, selectRadio } from './pages/controls.js';
 import { flagReport, openReport } from './pages/review.js';
 
 const REASON = 'The screen is switched off';
@@ -36,7 +37,7 @@ describe('a reviewer works through three reports', () => {
   test('a flag with an empty reason is refused', async () => {
     await flagReport(page, '');
     await page.getByText('Give a reason for the flag.').waitFor();
-    await page.getByRole('button', { name: 'Close' }).click();
+    await pressButton(page, 'Close');
 
     assert.deepEqual(await fetchStatuses(), ['sent', 'sent', 'sent']);
   });
@@ -49,10 +50,10 @@ describe('a reviewer works through three reports', () => {
   });
 
   test('the other two are accepted together in the photo grid', async () => {
-    await page.getByRole('button', { name: 'Back' }).click();
-    await page.getByRole('radio', { name: 'Photo grid' }).click();
-    await page.getByRole('button', { name: 'Select without warnings' }).click();
-    await page.getByRole('button', { name: 'Accept 2 reports' }).click();
+    await pressButton(page, 'Back');
+    await selectRadio(page, 'Photo grid');
+    await pressButton(page, 'Select without warnings');
+    await pressButton(page, 'Accept 2 reports');
     await page.getByText('All caught up').waitFor();
 
     assert.deepEqual(await fetchStatuses(), ['flagged', 'accepted', 'accepted']);
@@ -60,7 +61,7 @@ describe('a reviewer works through three reports', () => {
 
   test("the teacher's archive shows the reason", async () => {
     const { page: teacherPage } = await openApp({ user: teacher });
-    await teacherPage.getByRole('tab', { name: 'Archive' }).click();
+    await openTab(teacherPage, 'Archive');
 
     const rowText = await teacherPage.getByRole('button', { name: /English.*Flagged/ }).innerText();
 

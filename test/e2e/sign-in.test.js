@@ -15,6 +15,7 @@ import {
   submitPassword,
 } from './pages/accounts.js';
 import { reportClass } from './pages/capture.js';
+import { pressButton } from './pages/controls.js';
 
 const school = await createSchool((await createAreaTree()).upazila);
 
@@ -53,13 +54,13 @@ describe('signing in', () => {
     await page.getByRole('heading', { name: 'No internet connection' }).waitFor();
 
     await setOffline(false);
-    await page.getByRole('button', { name: 'Retry' }).click();
+    await pressButton(page, 'Retry');
     await waitForTeacherHome(page);
   });
 
   it('lets an imported user sign in by code and set a first password', async (testContext) => {
     const { page, teacher } = await openTeacherPhone(testContext, { password: null });
-    await page.getByRole('button', { name: 'Get a code by SMS' }).click();
+    await pressButton(page, 'Get a code by SMS');
     await enterLoginCode(page, await requestLoginCode(page, teacher.phone));
     await submitNewPassword(page, 'first-password');
     await waitForTeacherHome(page);
@@ -87,11 +88,11 @@ describe('a signed-in phone that restarts offline', () => {
   it('warns of a queued report at sign-out, and sends it when its owner returns', async (testContext) => {
     const { page, teacher, setOffline } = await restartOffline(testContext);
     await reportClass(page);
-    await page.getByRole('button', { name: 'Save for later' }).click();
-    await page.getByRole('button', { name: 'Back to Home' }).click();
+    await pressButton(page, 'Save for later');
+    await pressButton(page, 'Back to Home');
     await openSignOutDialog(page);
     assert.match(await page.getByRole('dialog').innerText(), /1 report is not sent yet/);
-    await page.getByRole('button', { name: 'Sign out anyway' }).click();
+    await pressButton(page, 'Sign out anyway');
     await page.getByRole('heading', { name: 'Sign in' }).waitFor();
 
     await setOffline(false);

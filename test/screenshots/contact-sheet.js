@@ -3,7 +3,9 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { ROOT_DIRECTORY } from '../../dev/environment.js';
+import { getVisibleText } from '../e2e/pages/controls.js';
 import { PHONE_VIEWPORT } from '../support/chromium.js';
+import { setSafeAreaInsets } from './phone.js';
 import { setTextScale } from './text-scale.js';
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -30,9 +32,9 @@ const VARIANTS = [
   { ...DEFAULT_VARIANT, textScale: 2 },
 ];
 
-async function applyVariant(page, devTools, { viewport, insets, textScale, ...choices }) {
+async function applyVariant(page, { viewport, insets, textScale, ...choices }) {
   await page.setViewportSize(viewport);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await setSafeAreaInsets(page, insets);
   await page.evaluate(async ({ language, themeMode }) => {
     const { preferences } = globalThis.devServices;
     await Promise.all([preferences.setLanguage(language), preferences.setThemeMode(themeMode)]);
@@ -41,18 +43,21 @@ async function applyVariant(page, devTools, { viewport, insets, textScale, ...ch
   await page.evaluate(setTextScale, textScale);
 }
 
-/** Writes the current screen to `<name>.png`: English, Bangla dark, 320 × 568 and 200% text. */
-export async function captureContactSheet(page, name) {
-  const devTools = await page.context().newCDPSession(page);
+/**
+ * Writes the current screen to `<name>.png`: English, Bangla dark, 320 × 568 and 200% text.
+ * With `expectedText`, it first waits until that text is visible.
+ */
+export async function captureSheet(page, name, expectedText) {
+  if (expectedText) await getVisibleText(page, expectedText).waitFor();
   const panels = [];
   let left = GAP;
   for (const variant of VARIANTS) {
-    await applyVariant(page, devTools, variant);
+    await applyVariant(page, variant);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     panels.push({ input: await page.screenshot(), left, top: GAP });
     left += variant.viewport.width + GAP;
   }
-  await applyVariant(page, devTools, DEFAULT_VARIANT);
+  await applyVariant(page, DEFAULT_VARIANT);
 
   const height = PHONE_VIEWPORT.height + 2 * GAP;
   await sharp({ create: { width: left, height, channels: 3, background: '#BDBDBD' } })

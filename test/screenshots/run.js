@@ -2,11 +2,10 @@
 import { mkdir } from 'node:fs/promises';
 
 import '../support/default-port.js';
-import { closeBrowser, consoleProblems, getBrowser, openApp, signIn } from '../support/chromium.js';
+import { closeBrowser, consoleProblems, getBrowser } from '../support/chromium.js';
 import { listRequestedModules } from '../support/modules.js';
 import { ensureEmulators, ensureWebBundle, runWithServers } from '../support/servers.js';
-import { captureContactSheet, OUTPUT_DIRECTORY } from './contact-sheet.js';
-import { failService, stallService } from './service-faults.js';
+import { OUTPUT_DIRECTORY } from './contact-sheet.js';
 
 async function captureFailure(sceneName) {
   const [page] = (await getBrowser()).contexts().at(-1)?.pages() ?? [];
@@ -25,7 +24,7 @@ await runWithServers(async () => {
   for (const { name, url } of scenes) {
     const { default: playScene } = await import(url);
     try {
-      await playScene({ openApp, signIn, capture: captureContactSheet, failService, stallService });
+      await playScene();
     } catch (error) {
       await captureFailure(name);
       throw error;

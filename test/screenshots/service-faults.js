@@ -3,17 +3,17 @@ function replaceMethod({ methodPath, errorCode }) {
   const [serviceName, methodName] = methodPath.split('.');
   const error = { code: errorCode, details: {} };
 
-  function subscribe(...parameters) {
+  function subscribeWithFault(...parameters) {
     if (errorCode) parameters.at(-1)(error);
     return () => {};
   }
-  const request = () => (errorCode ? Promise.reject(error) : new Promise(() => {}));
+  const requestWithFault = () => (errorCode ? Promise.reject(error) : new Promise(() => {}));
 
   const service = globalThis.devServices[serviceName];
   const originalMethod = service[methodName];
-  service[methodName] = methodName.startsWith('subscribe') ? subscribe : request;
+  service[methodName] = methodName.startsWith('subscribe') ? subscribeWithFault : requestWithFault;
   return {
-    restore() {
+    restoreMethod() {
       service[methodName] = originalMethod;
     },
   };
@@ -21,7 +21,7 @@ function replaceMethod({ methodPath, errorCode }) {
 
 async function injectFault(page, methodPath, errorCode) {
   const handle = await page.evaluateHandle(replaceMethod, { methodPath, errorCode });
-  return () => handle.evaluate((fault) => fault.restore());
+  return () => handle.evaluate((fault) => fault.restoreMethod());
 }
 
 /** Makes a method such as 'reports.fetchPage' never answer. Returns the function that undoes it. */

@@ -29,7 +29,7 @@ export function setTextScale(scale) {
   if (scale === 1) return;
 
   const styleSheet = new CSSStyleSheet();
-  const elements = document.querySelectorAll('[dir="auto"], input, textarea');
+  const elements = document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea');
   styleSheet.replaceSync([...elements].map(createRule).join('\n'));
   document.adoptedStyleSheets = [styleSheet];
 }

@@ -1,14 +1,4 @@
-/** Presses the visible button that has exactly this name, or matches this pattern. */
-export async function pressButton(page, name) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Types into the text fields that the keys of `textByLabel` label. */
-export async function fillFields(page, textByLabel) {
-  for (const [name, text] of Object.entries(textByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
+import { fillFields, pressButton, selectRadio } from './controls.js';
 
 /** Opens the sheet of a picker field, searches it and picks the result that shows the text. */
 export async function pickFromSheet(page, fieldLabel, text) {
@@ -22,7 +12,7 @@ export async function pickFromSheet(page, fieldLabel, text) {
 export async function addSchool(page, { eiin, name, upazilaName }) {
   await pressButton(page, 'Add school');
   await fillFields(page, { EIIN: eiin, 'Name in English': name });
-  await page.getByRole('radio', { name: 'Secondary', exact: true }).click();
+  await selectRadio(page, 'Secondary');
   await pressButton(page, 'Upazila or thana');
   await pressButton(page, 'Dhaka division');
   await pressButton(page, 'Dhaka district');

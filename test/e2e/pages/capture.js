@@ -1,18 +1,20 @@
+import { pressButton, selectRadio } from './controls.js';
+
 /** Opens the camera from the teacher's Home. */
 export async function openCamera(page) {
-  await page.getByRole('button', { name: 'Report ongoing class' }).click();
+  await pressButton(page, 'Report ongoing class');
 }
 
 /** Presses the shutter and waits until the preview has its stamped photo. */
 export async function pressShutter(page) {
-  await page.getByRole('button', { name: 'Take photo' }).click();
+  await pressButton(page, 'Take photo');
   await page.getByRole('button', { name: 'Retake', disabled: false }).waitFor();
 }
 
 /** On the open camera, takes a photo and continues to the report's form. */
 export async function takePhoto(page) {
   await pressShutter(page);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
 }
 
 /** Fills in Class details and presses Submit. `grade` and `subject` are the options' labels. */
@@ -23,8 +25,8 @@ export async function submitClassDetails(
   await page.getByRole('combobox', { name: 'Class' }).selectOption({ label: grade });
   await page.getByRole('combobox', { name: 'Subject' }).selectOption({ label: subject });
   await page.getByRole('textbox', { name: 'Topic' }).fill(topic);
-  await page.getByRole('radio', { name: 'Slides' }).click();
-  await page.getByRole('button', { name: 'Submit' }).click();
+  await selectRadio(page, 'Slides');
+  await pressButton(page, 'Submit');
 }
 
 /** From the teacher's Home, photographs and submits a class. It ends on pressing Submit. */

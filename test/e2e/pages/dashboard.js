@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { formatDateKey, getPeriodKey } from '@pathchitra/functions/domain';
 
 import { resolvePeriod } from '../../../app/utils/dashboard/periods.js';
+import { pressButton } from './controls.js';
 
 /** Returns the dashboard's tile whose label and value start with `text`. */
 export function getStatTile(page, text) {
@@ -18,7 +19,7 @@ export async function waitUntilLive(page, periodName = '') {
 export async function selectPreviousMonth(page) {
   const options = { month: 'long', year: 'numeric', timeZone: 'Asia/Dhaka' };
   const periodName = new Date(getPreviousMonth().fromMs).toLocaleDateString('en-US', options);
-  await page.getByRole('button', { name: 'Earlier month' }).click();
+  await pressButton(page, 'Earlier month');
   await page.getByRole('radio', { name: periodName.split(' ')[0] }).click();
   return periodName;
 }
@@ -39,6 +40,6 @@ export async function openRankingRow(page, name) {
 /** On the Monthly report screen, shares the CSV and returns its bytes. */
 export async function downloadCsv(page) {
   const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share CSV' }).click();
+  await pressButton(page, 'Share CSV');
   return readFile(await (await downloadPromise).path());
 }

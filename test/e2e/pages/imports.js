@@ -1,5 +1,5 @@
 import { buildCsv } from '../../support/import-lists.js';
-import { pressButton } from './admin.js';
+import { pressButton } from './controls.js';
 
 /** Chooses a CSV file that has `lines` in the Import screen's file picker. */
 export async function chooseList(page, lines, name = 'list.csv') {
@@ -11,7 +11,7 @@ export async function chooseList(page, lines, name = 'list.csv') {
 }
 
 /** Answers the questions about defaults. */
-export async function giveDefaults(page, { mmcCount, level }) {
+export async function submitDefaults(page, { mmcCount, level }) {
   await page.getByRole('textbox', { name: 'Multimedia classrooms' }).fill(mmcCount);
   await pressButton(page, level);
   await pressButton(page, 'Continue');

@@ -1,7 +1,9 @@
+import { pressButton, selectRadio } from './controls.js';
+
 /** Searches for a school by its institution number. */
 export async function searchEiin(page, text) {
   await page.getByRole('searchbox', { name: 'Find a school by EIIN' }).fill(text);
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await pressButton(page, 'Search');
 }
 
 /** Waits on the officer's Home until the schools are saved on the phone. */
@@ -11,15 +13,15 @@ export async function waitForSavedSchools(page) {
 
 /** Opens the camera from School detail. */
 export async function startVisit(page) {
-  await page.getByRole('button', { name: 'Record visit' }).click();
+  await pressButton(page, 'Record visit');
 }
 
 /** Fills in the Visit report for a class in progress, and presses its button. */
 export async function continueToEvaluation(page, { activeCount }) {
   await page.getByRole('textbox', { name: 'Classrooms found active' }).fill(String(activeCount));
-  await page.getByRole('radio', { name: 'Partly working' }).click();
-  await page.getByRole('radio', { name: 'Yes' }).click();
-  await page.getByRole('button', { name: 'Continue to evaluation' }).click();
+  await selectRadio(page, 'Partly working');
+  await selectRadio(page, 'Yes');
+  await pressButton(page, 'Continue to evaluation');
 }
 
 /** Gives `scoreList` to the criteria in order, from the criterion at `startIndex`. */

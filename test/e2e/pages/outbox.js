@@ -1,8 +1,3 @@
-/** Opens the Outbox tab. */
-export async function openOutboxTab(page) {
-  await page.getByRole('tab', { name: 'Outbox' }).click();
-}
-
 /** Creates a draft without the camera, and submits it if it has `submittedFields`. */
 export function addOutboxItem(page, { photoBytes, ...item }) {
   return page.evaluate(

@@ -1,11 +1,15 @@
+import { deactivateUser, pickFromSheet, transferTeacher } from '../../e2e/pages/admin.js';
 import {
-  deactivateUser,
   fillFields,
-  pickFromSheet,
+  openTab,
   pressButton,
-  transferTeacher,
-} from '../../e2e/pages/admin.js';
+  scrollToText,
+  selectRadio,
+} from '../../e2e/pages/controls.js';
+import { signIn } from '../../support/chromium.js';
 import { createPhone } from '../../support/factories.js';
+import { captureSheet } from '../contact-sheet.js';
+import { openApp } from '../phone.js';
 
 const ADMIN = { username: 'admin' };
 const LONG_NAME = 'Mosammat Jannatul Ferdous Chowdhury Mousumi';
@@ -19,98 +23,86 @@ const NATIONAL_OVERVIEW = {
   diagnosticsCount: 37,
 };
 
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
-
-function findText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
-
-function scrollToText(page, text) {
-  return findText(page, text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
-async function playSchools(page, captureAt) {
+async function playSchools(page) {
   await openTab(page, 'Schools');
-  await captureAt(/EIIN \d/, 'schools');
+  await captureSheet(page, 'admin-schools', /EIIN \d/);
   await pressButton(page, /^Area:/);
   await pressButton(page, 'Dhaka division');
-  await captureAt('All of Dhaka', 'area-sheet');
+  await captureSheet(page, 'admin-area-sheet', 'All of Dhaka');
   await pressButton(page, 'All of Dhaka division');
   await page.getByRole('searchbox').fill('nowhere');
-  await captureAt('Nothing matches', 'schools-no-matches');
+  await captureSheet(page, 'admin-schools-no-matches', 'Nothing matches');
   await page.getByRole('searchbox').fill('শাপলা');
   await pressButton(page, /^Shapla Model/);
-  await captureAt('Rahima Khatun', 'school');
+  await captureSheet(page, 'admin-school', 'Rahima Khatun');
   await pressButton(page, 'Close this school');
-  await captureAt('Close this school?', 'school-close');
+  await captureSheet(page, 'admin-school-close', 'Close this school?');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit school');
-  await captureAt('Name in English', 'school-form');
+  await captureSheet(page, 'admin-school-form', 'Name in English');
   await fillFields(page, { 'Multimedia classrooms': '0', Latitude: '90.2' });
   await pressButton(page, 'Save');
-  await captureAt('Enter a latitude', 'school-form-errors');
+  await captureSheet(page, 'admin-school-form-errors', 'Enter a latitude');
   await pressButton(page, 'Back');
-  await captureAt('Discard your changes?', 'discard');
+  await captureSheet(page, 'admin-discard', 'Discard your changes?');
   await pressButton(page, 'Discard');
   await pressButton(page, 'Back');
 }
 
-async function playUsers(page, captureAt) {
+async function playUsers(page) {
   await openTab(page, 'Users');
-  await captureAt(/Teacher ·/, 'users');
+  await captureSheet(page, 'admin-users', /Teacher ·/);
   await page.getByRole('searchbox').fill('sha');
-  await captureAt('Show the teachers of', 'users-search');
+  await captureSheet(page, 'admin-users-search', 'Show the teachers of');
   await pressButton(page, 'Add user');
   await fillFields(page, { Name: LONG_NAME, 'Mobile number': '01712345678' });
   await pressButton(page, 'School');
-  await captureAt(/EIIN \d/, 'school-sheet');
+  await captureSheet(page, 'admin-school-sheet', /EIIN \d/);
   await pressButton(page, 'Close');
   await pickFromSheet(page, 'School', 'Doel');
   await pressButton(page, 'Save');
-  await captureAt('already belongs to', 'user-form-error');
+  await captureSheet(page, 'admin-user-form-error', 'already belongs to');
   await fillFields(page, { 'Mobile number': createPhone() });
   await pressButton(page, 'Save');
-  await captureAt('Edit details', 'user');
+  await captureSheet(page, 'admin-user', 'Edit details');
   await pressButton(page, 'Edit details');
-  await captureAt('Sign-in codes', 'user-details');
+  await captureSheet(page, 'admin-user-details', 'Sign-in codes');
   await pressButton(page, 'Back');
   await pressButton(page, 'Reset password');
-  await captureAt('New password', 'password-reset');
+  await captureSheet(page, 'admin-password-reset', 'New password');
   await pressButton(page, 'Back');
   await transferTeacher(page, 'Shiuli');
   await pressButton(page, 'Transfer or change role');
-  await page.getByRole('radio', { name: 'Field officer' }).click();
+  await selectRadio(page, 'Field officer');
   await pickFromSheet(page, 'Add an area', 'Savar');
   await pickFromSheet(page, 'Add an area', 'Gazipur');
-  await captureAt('Gazipur', 'transfer');
+  await captureSheet(page, 'admin-transfer', 'Gazipur');
   await pressButton(page, 'Confirm change');
   await deactivateUser(page);
   await scrollToText(page, 'Earlier postings');
-  await captureAt('Earlier postings', 'user-deactivated');
+  await captureSheet(page, 'admin-user-deactivated', 'Earlier postings');
   await pressButton(page, 'Back');
 }
 
-async function playAreas(page, captureAt) {
+async function playAreas(page) {
   await pressButton(page, 'Areas');
-  await captureAt('Barishal', 'areas');
+  await captureSheet(page, 'admin-areas', 'Barishal');
   await page.getByRole('searchbox').fill('Bhola');
   await pressButton(page, /^Bhola district/);
-  await captureAt('No upazilas yet', 'areas-empty');
+  await captureSheet(page, 'admin-areas-empty', 'No upazilas yet');
   await pressButton(page, 'Back');
   await page.getByRole('searchbox').fill('Savar');
   await pressButton(page, /^Savar/);
-  await captureAt('See its schools', 'upazila');
+  await captureSheet(page, 'admin-upazila', 'See its schools');
   await pressButton(page, 'Rename upazila');
   await fillFields(page, { 'Name in English': 'Dhamrai' });
   await pressButton(page, 'Save');
-  await captureAt('already has that upazila', 'upazila-form');
+  await captureSheet(page, 'admin-upazila-form', 'already has that upazila');
 }
 
-async function playLogs(page, captureAt) {
+async function playLogs(page) {
   await pressButton(page, 'Audit log');
-  await captureAt('Account deactivated', 'audit-log');
+  await captureSheet(page, 'admin-audit-log', 'Account deactivated');
   await pressButton(page, 'Back');
   await page.evaluate(() => {
     const { diagnostics, session } = globalThis.devServices;
@@ -122,13 +114,11 @@ async function playLogs(page, captureAt) {
     });
   });
   await pressButton(page, /Received in the last/);
-  await captureAt('App version', 'diagnostics');
+  await captureSheet(page, 'admin-diagnostics', 'App version');
   await pressButton(page, 'Back');
 }
 
-async function playStates(page, captureAt, { failService, signIn, stallService }) {
-  await stallService(page, 'admin.fetchSchoolPage');
-  await failService(page, 'admin.fetchUserPage');
+async function playEmptyProject(page) {
   await page.evaluate(() => {
     const { admin } = globalThis.devServices;
     const fetchEmptyPage = async () => ({ items: [], nextCursor: null });
@@ -142,56 +132,44 @@ async function playStates(page, captureAt, { failService, signIn, stallService }
     });
   });
   await signIn(page, ADMIN);
-  await captureAt('No schools yet', 'home-empty');
+  await captureSheet(page, 'admin-home-empty', 'No schools yet');
   await pressButton(page, /Received in the last/);
-  await captureAt('No diagnostics received', 'diagnostics-empty');
+  await captureSheet(page, 'admin-diagnostics-empty', 'No diagnostics received');
   await pressButton(page, 'Back');
   await pressButton(page, 'Audit log');
-  await captureAt('No changes yet', 'audit-log-empty');
-  await pressButton(page, 'Back');
-  await openTab(page, 'Schools');
-  await captureAt('All levels', 'schools-loading');
-  await openTab(page, 'Users');
-  await captureAt('could not be loaded', 'users-error');
+  await captureSheet(page, 'admin-audit-log-empty', 'No changes yet');
 }
 
-async function playNationalHome(page, captureAt, { signIn }) {
+async function playNationalHome(page) {
   await page.evaluate((overview) => {
     globalThis.devServices.admin.fetchOverview = async () => overview;
   }, NATIONAL_OVERVIEW);
   await signIn(page, ADMIN);
-  await captureAt('To follow up', 'home-national');
+  await captureSheet(page, 'admin-home-national', 'To follow up');
   await pressButton(page, /without a position/);
-  await captureAt(/EIIN \d/, 'schools-filtered');
+  await captureSheet(page, 'admin-schools-filtered', /EIIN \d/);
   await pressButton(page, /^Baluchar/);
-  await captureAt('No teacher is assigned', 'school-incomplete');
+  await captureSheet(page, 'admin-school-incomplete', 'No teacher is assigned');
 }
 
-export default async function playAdminScenes(tools) {
-  const { capture, openApp } = tools;
-  const createCapturer = (page) => async (expectedText, name) => {
-    await findText(page, expectedText).waitFor();
-    await capture(page, `admin-${name}`);
-  };
-
+export default async function playAdminScenes() {
   const { page, restart, setOffline, close } = await openApp({ user: ADMIN });
-  const captureAt = createCapturer(page);
-  await captureAt('To follow up', 'home');
+  await captureSheet(page, 'admin-home', 'To follow up');
   await scrollToText(page, 'To follow up');
-  await captureAt('Recent changes', 'home-scrolled');
-  await playSchools(page, captureAt);
-  await playUsers(page, captureAt);
+  await captureSheet(page, 'admin-home-scrolled', 'Recent changes');
+  await playSchools(page);
+  await playUsers(page);
   await openTab(page, 'Home');
-  await playLogs(page, captureAt);
-  await playAreas(page, captureAt);
+  await playLogs(page);
+  await playAreas(page);
   await setOffline(true);
   await restart();
-  await captureAt('Showing data saved', 'home-offline');
+  await captureSheet(page, 'admin-home-offline', 'Showing data saved');
   await close();
 
-  for (const playScene of [playStates, playNationalHome]) {
+  for (const playScene of [playEmptyProject, playNationalHome]) {
     const app = await openApp();
-    await playScene(app.page, createCapturer(app.page), tools);
+    await playScene(app.page);
     await app.close();
   }
 }

@@ -1,14 +1,15 @@
+import { openTab, pressButton, selectRadio } from '../../e2e/pages/controls.js';
 import { searchEiin } from '../../e2e/pages/officer.js';
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
+import { signIn } from '../../support/chromium.js';
+import { captureSheet } from '../contact-sheet.js';
+import { openApp } from '../phone.js';
+import { failService, stallService } from '../service-faults.js';
 
 function waitForThumbnails(page) {
   return page.getByRole('button').locator('img').nth(2).waitFor({ state: 'attached' });
 }
 
-function returnNoReports(page) {
+function stubEmptyReports(page) {
   return page.evaluate(() => {
     Object.assign(globalThis.devServices.reports, {
       countReports: async () => 0,
@@ -21,7 +22,7 @@ function returnNoReports(page) {
   });
 }
 
-function changeSchool(page, changes) {
+function stubSchool(page, changes) {
   return page.evaluate((fields) => {
     const { schools } = globalThis.devServices;
     const { fetchSchool } = schools;
@@ -29,7 +30,7 @@ function changeSchool(page, changes) {
   }, changes);
 }
 
-async function playTeacherStates({ openApp, signIn, capture, stallService, failService }) {
+async function playTeacherStates() {
   const methodPaths = [
     'schools.fetchSchool',
     'reports.subscribeToLatest',
@@ -40,42 +41,42 @@ async function playTeacherStates({ openApp, signIn, capture, stallService, failS
     {
       name: 'loading',
       hasArchive: true,
-      prepare: (page) => Promise.all(methodPaths.map((path) => stallService(page, path))),
+      preparePage: (page) => Promise.all(methodPaths.map((path) => stallService(page, path))),
     },
     {
       name: 'error',
       hasArchive: true,
-      prepare: (page) =>
+      preparePage: (page) =>
         Promise.all(methodPaths.map((path) => failService(page, path, 'network_unavailable'))),
     },
-    { name: 'empty', hasArchive: true, prepare: returnNoReports },
-    { name: 'closed-school', prepare: (page) => changeSchool(page, { closedAtMs: Date.now() }) },
-    { name: 'missing-school', prepare: (page) => changeSchool(page, null) },
+    { name: 'empty', hasArchive: true, preparePage: stubEmptyReports },
+    { name: 'closed-school', preparePage: (page) => stubSchool(page, { closedAtMs: Date.now() }) },
+    { name: 'missing-school', preparePage: (page) => stubSchool(page, null) },
   ];
-  for (const { name, hasArchive, prepare } of states) {
+  for (const { name, hasArchive, preparePage } of states) {
     const { page, close } = await openApp();
-    await prepare(page);
+    await preparePage(page);
     await signIn(page, { username: 'teacher' });
     await page.waitForTimeout(1000);
-    await capture(page, `teacher-home-${name}`);
+    await captureSheet(page, `teacher-home-${name}`);
     if (hasArchive) {
       await openTab(page, 'Archive');
-      await capture(page, `archive-${name}`);
+      await captureSheet(page, `archive-${name}`);
     }
     await close();
   }
 }
 
-async function playTeacherArchive({ openApp, capture }) {
+async function playTeacherArchive() {
   const { page, setOffline, restart, close } = await openApp({ user: { username: 'teacher' } });
   await page.getByRole('button', { name: /^Sent this month: \d/ }).waitFor();
   await waitForThumbnails(page);
-  await capture(page, 'teacher-home');
+  await captureSheet(page, 'teacher-home');
   await openTab(page, 'Archive');
   await waitForThumbnails(page);
-  await capture(page, 'archive-teacher');
-  await page.getByRole('button', { name: 'Dates: Any date' }).click();
-  await capture(page, 'archive-dates');
+  await captureSheet(page, 'archive-teacher');
+  await pressButton(page, 'Dates: Any date');
+  await captureSheet(page, 'archive-dates');
 
   await setOffline(true);
   await restart();
@@ -84,34 +85,34 @@ async function playTeacherArchive({ openApp, capture }) {
     .getByText(/Showing data saved/)
     .last()
     .waitFor();
-  await capture(page, 'archive-offline');
+  await captureSheet(page, 'archive-offline');
   await close();
 }
 
-async function playOfficerArchive({ openApp, capture }) {
+async function playOfficerArchive() {
   const { page, close } = await openApp({ user: { username: 'officer' } });
   await searchEiin(page, '108472');
-  await page.getByRole('button', { name: 'Archive' }).click();
+  await pressButton(page, 'Archive');
   await waitForThumbnails(page);
-  await capture(page, 'archive-school');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await captureSheet(page, 'archive-school');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await openTab(page, 'Archive');
   await waitForThumbnails(page);
-  await capture(page, 'archive-officer');
-  await page.getByRole('radio', { name: 'My area' }).click();
-  await page.getByRole('button', { name: 'Status: Any status' }).click();
-  await page.getByRole('radio', { name: 'Flagged' }).click();
+  await captureSheet(page, 'archive-officer');
+  await selectRadio(page, 'My area');
+  await pressButton(page, 'Status: Any status');
+  await selectRadio(page, 'Flagged');
   await waitForThumbnails(page);
-  await capture(page, 'archive-area-flagged');
-  await returnNoReports(page);
-  await page.getByRole('radio', { name: 'My visits' }).click();
-  await capture(page, 'archive-no-match');
+  await captureSheet(page, 'archive-area-flagged');
+  await stubEmptyReports(page);
+  await selectRadio(page, 'My visits');
+  await captureSheet(page, 'archive-no-match');
   await close();
 }
 
-export default async function playArchiveScenes(tools) {
-  await playTeacherArchive(tools);
-  await playOfficerArchive(tools);
-  await playTeacherStates(tools);
+export default async function playArchiveScenes() {
+  await playTeacherArchive();
+  await playOfficerArchive();
+  await playTeacherStates();
 }

@@ -1,4 +1,9 @@
+import { pressButton, scrollToText, selectRadio } from '../../e2e/pages/controls.js';
 import { openRankingRow, selectPreviousMonth, waitUntilLive } from '../../e2e/pages/dashboard.js';
+import { signIn } from '../../support/chromium.js';
+import { captureSheet } from '../contact-sheet.js';
+import { openApp } from '../phone.js';
+import { failService, stallService } from '../service-faults.js';
 
 const METHOD_PATHS = [
   'reports.subscribeToLatest',
@@ -8,115 +13,100 @@ const METHOD_PATHS = [
   'stats.subscribeToStats',
 ];
 
-function createActions(page, capture) {
-  return {
-    pressButton: (name) => page.getByRole('button', { name }).last().click(),
-    selectOption: (name) => page.getByRole('radio', { name, exact: true }).click(),
-    scrollToText: (text) => page.getByText(text).evaluate((element) => element.scrollIntoView()),
-    async captureWithText(text, name) {
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
-      await capture(page, name);
-    },
-  };
-}
-
-async function playDashboard({ openApp, capture }) {
+async function playDashboard() {
   const { page, setOffline, restart, close } = await openApp({ user: { username: 'reviewer' } });
-  const { pressButton, selectOption, scrollToText, captureWithText } = createActions(page, capture);
   await waitUntilLive(page);
-  await captureWithText('not reported in 7 days', 'dashboard-today');
+  await captureSheet(page, 'dashboard-today', 'not reported in 7 days');
   await page.locator('img').nth(4).waitFor({ state: 'attached' });
-  await scrollToText('not reported in 7 days');
-  await capture(page, 'dashboard-latest');
-  await scrollToText('On the map');
-  await capture(page, 'dashboard-map');
-  await pressButton('See all');
-  await captureWithText(/^Class \d/, 'dashboard-all-reports');
-  await pressButton('Back');
+  await scrollToText(page, 'not reported in 7 days');
+  await captureSheet(page, 'dashboard-latest');
+  await scrollToText(page, 'On the map');
+  await captureSheet(page, 'dashboard-map');
+  await pressButton(page, 'See all');
+  await captureSheet(page, 'dashboard-all-reports', /^Class \d/);
+  await pressButton(page, 'Back');
 
   await selectPreviousMonth(page);
   await page.getByText('registered today').waitFor();
   await page.getByRole('img', { name: 'Active classrooms by day' }).click();
-  await capture(page, 'dashboard-earlier-month');
-  await pressButton('Earlier month');
-  await capture(page, 'dashboard-month-sheet');
-  await pressButton('Close');
-  await pressButton('Show as a table');
-  await capture(page, 'dashboard-trend-table');
-  await pressButton('Close');
-  await pressButton('How the figures are counted');
-  await capture(page, 'dashboard-definitions');
-  await pressButton('Close');
+  await captureSheet(page, 'dashboard-earlier-month');
+  await pressButton(page, 'Earlier month');
+  await captureSheet(page, 'dashboard-month-sheet');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Show as a table');
+  await captureSheet(page, 'dashboard-trend-table');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'How the figures are counted');
+  await captureSheet(page, 'dashboard-definitions');
+  await pressButton(page, 'Close');
 
-  await selectOption('Today');
-  await pressButton('Area: All upazilas');
-  await selectOption('Dohar upazila');
-  await captureWithText('No reports today', 'dashboard-empty');
+  await selectRadio(page, 'Today');
+  await pressButton(page, 'Area: All upazilas');
+  await selectRadio(page, 'Dohar upazila');
+  await captureSheet(page, 'dashboard-empty', 'No reports today');
   await setOffline(true);
   await restart();
-  await captureWithText('Showing data saved', 'dashboard-offline');
+  await captureSheet(page, 'dashboard-offline', 'Showing data saved');
   await close();
 }
 
-async function playNationalScreens({ openApp, capture }) {
+async function playNationalScreens() {
   const { page, close } = await openApp({ user: { username: 'national' } });
-  const { pressButton, selectOption, captureWithText } = createActions(page, capture);
-  await selectOption('This week');
-  await captureWithText('Daily average', 'dashboard-national');
-  await selectOption('This month');
+  await selectRadio(page, 'This week');
+  await captureSheet(page, 'dashboard-national', 'Daily average');
+  await selectRadio(page, 'This month');
 
-  await pressButton('not reported in 7 days');
-  await captureWithText('Never reported', 'follow-up');
-  await selectOption('Equipment');
-  await captureWithText('Not working on', 'follow-up-equipment');
-  await pressButton('Area: All divisions');
-  await selectOption('Sylhet division');
-  await captureWithText('No schools to follow up', 'follow-up-empty');
-  await pressButton('Find a school');
-  await captureWithText('Look up any school', 'find-school');
-  await pressButton('Back');
-  await pressButton('Back');
+  await pressButton(page, /not reported in 7 days/);
+  await captureSheet(page, 'follow-up', 'Never reported');
+  await selectRadio(page, 'Equipment');
+  await captureSheet(page, 'follow-up-equipment', 'Not working on');
+  await pressButton(page, 'Area: All divisions');
+  await selectRadio(page, 'Sylhet division');
+  await captureSheet(page, 'follow-up-empty', 'No schools to follow up');
+  await pressButton(page, 'Find a school');
+  await captureSheet(page, 'find-school', 'Look up any school');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
 
-  await pressButton('Monthly report');
-  await captureWithText('Daily average', 'monthly-report');
-  await pressButton('Back');
+  await pressButton(page, 'Monthly report');
+  await captureSheet(page, 'monthly-report', 'Daily average');
+  await pressButton(page, 'Back');
 
-  await pressButton('Ranking');
-  await captureWithText('classrooms active', 'ranking-divisions');
+  await pressButton(page, 'Ranking');
+  await captureSheet(page, 'ranking-divisions', 'classrooms active');
   await openRankingRow(page, 'Dhaka');
   await openRankingRow(page, 'Dhaka');
-  await captureWithText('Savar', 'ranking-upazilas');
+  await captureSheet(page, 'ranking-upazilas', 'Savar');
   await openRankingRow(page, 'Savar');
-  await captureWithText('Shapla Model High School', 'ranking-schools');
-  await pressButton('Back');
+  await captureSheet(page, 'ranking-schools', 'Shapla Model High School');
+  await pressButton(page, 'Back');
   await openRankingRow(page, 'Dohar');
-  await pressButton('Level: All levels');
-  await selectOption('Higher secondary');
-  await captureWithText('No schools here', 'ranking-empty');
+  await pressButton(page, 'Level: All levels');
+  await selectRadio(page, 'Higher secondary');
+  await captureSheet(page, 'ranking-empty', 'No schools here');
   await close();
 }
 
-async function playFault({ openApp, signIn, capture }, stateName, injectFault) {
+async function playFault(stateName, injectFault) {
   const { page, close } = await openApp();
-  const { pressButton, captureWithText } = createActions(page, capture);
   await Promise.all(METHOD_PATHS.map((methodPath) => injectFault(page, methodPath)));
   await signIn(page, { username: 'reviewer' });
-  await captureWithText('Dhaka district', `dashboard-${stateName}`);
-  await pressButton('Ranking');
-  await capture(page, `ranking-${stateName}`);
-  await pressButton('Back');
-  await pressButton('Non-reporting schools');
-  await capture(page, `follow-up-${stateName}`);
-  await pressButton('Back');
-  await pressButton('Monthly report');
-  await pressButton('Share PDF');
-  await capture(page, `monthly-report-${stateName}`);
+  await captureSheet(page, `dashboard-${stateName}`, 'Dhaka district');
+  await pressButton(page, 'Ranking');
+  await captureSheet(page, `ranking-${stateName}`);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Non-reporting schools');
+  await captureSheet(page, `follow-up-${stateName}`);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Monthly report');
+  await pressButton(page, 'Share PDF');
+  await captureSheet(page, `monthly-report-${stateName}`);
   await close();
 }
 
-export default async function playDashboardScenes(tools) {
-  await playDashboard(tools);
-  await playNationalScreens(tools);
-  await playFault(tools, 'loading', tools.stallService);
-  await playFault(tools, 'error', tools.failService);
+export default async function playDashboardScenes() {
+  await playDashboard();
+  await playNationalScreens();
+  await playFault('loading', stallService);
+  await playFault('error', failService);
 }

@@ -1,6 +1,9 @@
-import { pressButton } from '../../e2e/pages/admin.js';
-import { chooseList, giveDefaults } from '../../e2e/pages/imports.js';
+import { pressButton, scrollToText, selectRadio } from '../../e2e/pages/controls.js';
+import { chooseList, submitDefaults } from '../../e2e/pages/imports.js';
 import { createEiin, createPhone } from '../../support/factories.js';
+import { captureSheet } from '../contact-sheet.js';
+import { openApp } from '../phone.js';
+import { failService, stallService } from '../service-faults.js';
 
 const FILE_NAME = 'Secondary schools of Dhaka district 2027.csv';
 
@@ -18,86 +21,74 @@ function buildSchoolLines() {
   ];
 }
 
-async function scrollToText(page, text) {
-  await page
-    .getByText(text)
-    .first()
-    .evaluate((element) => element.scrollIntoView());
-}
-
-async function captureFileStates(page, { capture, stallService, failService }) {
-  await capture(page, 'import-file');
+async function playFileStates(page) {
+  await captureSheet(page, 'import-file');
 
   const resumeService = await stallService(page, 'imports.previewImport');
   await chooseList(page, buildSchoolLines(), FILE_NAME);
-  await capture(page, 'import-file-loading');
+  await captureSheet(page, 'import-file-loading');
   await resumeService();
   await pressButton(page, 'Back');
   await pressButton(page, 'Import schools');
 
   const restoreService = await failService(page, 'imports.previewImport', 'network_unavailable');
   await chooseList(page, buildSchoolLines(), FILE_NAME);
-  await capture(page, 'import-file-offline');
+  await captureSheet(page, 'import-file-offline');
   await restoreService();
 
   await chooseList(page, ['EIIN,Name,Thana', '900101,Padma High School,Savar'], FILE_NAME);
-  await page.getByText('Accepted headers').waitFor();
-  await capture(page, 'import-file-error');
+  await captureSheet(page, 'import-file-error', 'Accepted headers');
 }
 
-async function captureQuestions(page, { capture }) {
+async function playQuestions(page) {
   await chooseList(page, buildSchoolLines(), FILE_NAME);
-  await page.getByText('Fill in missing details').waitFor();
-  await capture(page, 'import-defaults');
-  await giveDefaults(page, { mmcCount: '2', level: 'Secondary' });
+  await captureSheet(page, 'import-defaults', 'Fill in missing details');
+  await submitDefaults(page, { mmcCount: '2', level: 'Secondary' });
 
-  await page.getByText('Match area names').waitFor();
-  await capture(page, 'import-areas');
+  await captureSheet(page, 'import-areas', 'Match area names');
   await pressButton(page, /^Create all/);
   await pressButton(page, 'Keranigang, Dhaka');
-  await capture(page, 'import-area-options');
-  await page.getByRole('radio', { name: 'Keraniganj' }).click();
+  await captureSheet(page, 'import-area-options');
+  await selectRadio(page, 'Keraniganj');
   await pressButton(page, 'Continue');
 }
 
-async function captureRun(page, { capture, stallService, failService }) {
-  await page.getByText('Check before importing').waitFor();
-  await capture(page, 'import-preview');
+async function playRun(page) {
+  await captureSheet(page, 'import-preview', 'Check before importing');
   await scrollToText(page, 'Schools already registered');
-  await capture(page, 'import-preview-rejected');
+  await captureSheet(page, 'import-preview-rejected');
   await pressButton(page, 'Skipped');
-  await capture(page, 'import-preview-skipped');
+  await captureSheet(page, 'import-preview-skipped');
 
   await failService(page, 'imports.importEntries', 'network_unavailable');
   await pressButton(page, /^Import \d+ rows$/);
-  await capture(page, 'import-interrupted');
+  await captureSheet(page, 'import-interrupted');
   await stallService(page, 'imports.importEntries');
   await pressButton(page, 'Continue import');
-  await capture(page, 'import-progress');
+  await captureSheet(page, 'import-progress');
   await pressButton(page, 'Back');
-  await capture(page, 'import-leave');
+  await captureSheet(page, 'import-leave');
   await pressButton(page, 'Leave');
 }
 
-async function captureUserImport(page, { capture }) {
+async function playUserImport(page) {
   await pressButton(page, 'Import users');
-  await capture(page, 'import-users-file');
+  await captureSheet(page, 'import-users-file');
   await chooseList(page, [
     'Name,Mobile,EIIN',
     `Sumaiya Akter,${createPhone()},108472`,
     'Abdul Karim,1.71235E+09,108472',
   ]);
   await pressButton(page, 'Import 1 row');
-  await page.getByText('Import finished').waitFor();
-  await capture(page, 'import-users-result');
+  await captureSheet(page, 'import-users-result', 'Import finished');
 }
 
-export default async function captureImportScenes(tools) {
-  const { page, restart } = await tools.openApp({ user: { username: 'admin' } });
+export default async function playImportScenes() {
+  const { page, restart } = await openApp({ user: { username: 'admin' } });
   await pressButton(page, 'Import schools');
-  await captureFileStates(page, tools);
-  await captureQuestions(page, tools);
-  await captureRun(page, tools);
+  await playFileStates(page);
+  await playQuestions(page);
+  await playRun(page);
   await restart();
-  await captureUserImport(page, tools);
+  await playUserImport(page);
 }

@@ -1,13 +1,18 @@
 import { DAY_MS, HOUR_MS, toRecord } from '@pathchitra/functions/domain';
 
 import { drawClassroomPicture } from '../../../dev/seed/classroom-picture.js';
-import { addOutboxItem, openOutboxTab } from '../../e2e/pages/outbox.js';
+import { openTab, pressButton, pressFirstButton } from '../../e2e/pages/controls.js';
+import { addOutboxItem } from '../../e2e/pages/outbox.js';
+import { signIn } from '../../support/chromium.js';
 import { createUser } from '../../support/factories.js';
 import {
   SAMPLE_CLASS_FIELDS,
   SAMPLE_VISIT_FIELDS,
 } from '../../support/outbox-fakes/sample-report.js';
 import { serverContext } from '../../support/server.js';
+import { captureSheet } from '../contact-sheet.js';
+import { openApp } from '../phone.js';
+import { failService, stallService } from '../service-faults.js';
 
 const LONG_SCHOOL_NAMES = {
   name: 'Bir Shreshtha Munshi Abdur Rouf Government Girls Model School and College',
@@ -15,7 +20,7 @@ const LONG_SCHOOL_NAMES = {
 };
 
 /** Opens the app for a new user, so that no seeded report trips a limit. */
-async function openPhone({ openApp, capture }, role) {
+async function openPhone(role) {
   const { docs } = await serverContext.db.collection('schools').where('eiin', '==', '108472').get();
   const school = toRecord(docs[0]);
   const assignment = role === 'teacher' ? { schoolId: school.id } : { areaIds: [school.areaId] };
@@ -24,16 +29,11 @@ async function openPhone({ openApp, capture }, role) {
   });
   const { page } = app;
   let itemCount = 0;
-  await openOutboxTab(page);
+  await openTab(page, 'Outbox');
 
   return {
     ...app,
     school,
-    pressButton: (name) => page.getByRole('button', { name }).first().click(),
-    async captureOnHeading(heading, name) {
-      await page.getByRole('heading', { name: heading }).waitFor();
-      await capture(page, name);
-    },
     async addItem({ ageMs, ...item }) {
       const { lat, lng } = school;
       await addOutboxItem(page, {
@@ -47,16 +47,12 @@ async function openPhone({ openApp, capture }, role) {
   };
 }
 
-async function playQueue(tools) {
-  const { failService, stallService } = tools;
-  const { page, setOffline, addItem, pressButton, captureOnHeading, close } = await openPhone(
-    tools,
-    'teacher',
-  );
-  await captureOnHeading('Your outbox is empty', 'outbox-empty');
+async function playQueue() {
+  const { page, setOffline, addItem, close } = await openPhone('teacher');
+  await captureSheet(page, 'outbox-empty', 'Your outbox is empty');
   await setOffline(true);
-  await captureOnHeading('No internet connection', 'no-internet-dropped');
-  await pressButton('Close');
+  await captureSheet(page, 'no-internet-dropped', 'No internet connection');
+  await pressButton(page, 'Close');
 
   await addItem({ ageMs: 3 * HOUR_MS, submittedFields: SAMPLE_CLASS_FIELDS });
   await addItem({
@@ -64,7 +60,7 @@ async function playQueue(tools) {
     submittedFields: { ...SAMPLE_CLASS_FIELDS, grade: '7', subject: 'science' },
   });
   await addItem({ ageMs: HOUR_MS });
-  await captureOnHeading('Drafts', 'outbox-offline');
+  await captureSheet(page, 'outbox-offline', 'Drafts');
 
   await failService(page, 'mediaStore.put', 'timeout');
   await setOffline(false);
@@ -72,20 +68,16 @@ async function playQueue(tools) {
     for (let index = 0; index < 9; index += 1)
       await globalThis.devServices.outbox.sendForCurrentUser();
   });
-  await captureOnHeading('Needs attention', 'outbox-needs-attention');
+  await captureSheet(page, 'outbox-needs-attention', 'Needs attention');
 
   await stallService(page, 'mediaStore.put');
-  await pressButton('Retry');
-  await captureOnHeading('Needs attention', 'outbox-uploading');
+  await pressButton(page, 'Retry');
+  await captureSheet(page, 'outbox-uploading', 'Needs attention');
   await close();
 }
 
-async function playDamage(tools) {
-  const { capture, failService, stallService } = tools;
-  const { page, school, restart, addItem, pressButton, captureOnHeading, close } = await openPhone(
-    tools,
-    'officer',
-  );
+async function playFaultyItems() {
+  const { page, school, restart, addItem, close } = await openPhone('officer');
   const visit = { kind: 'visit', school: { ...school, ...LONG_SCHOOL_NAMES } };
   await addItem({
     ...visit,
@@ -98,31 +90,27 @@ async function playDamage(tools) {
     return storage.setItem(`outbox:v1:${session.getState().user.id}:item:corrupt`, '{');
   });
   await restart();
-  await openOutboxTab(page);
-  await captureOnHeading('Drafts', 'outbox-rejected-and-damaged');
-  await pressButton('Delete draft');
-  await captureOnHeading('Delete this draft?', 'outbox-delete');
+  await openTab(page, 'Outbox');
+  await captureSheet(page, 'outbox-rejected-and-damaged', 'Drafts');
+  await pressFirstButton(page, /^Delete draft/);
+  await captureSheet(page, 'outbox-delete', 'Delete this draft?');
   await close();
 
   for (const [name, injectFault] of [
     ['outbox-loading', stallService],
     ['outbox-error', failService],
   ]) {
-    const app = await tools.openApp();
+    const app = await openApp();
     await injectFault(app.page, 'storage.getAllKeys');
-    await tools.signIn(app.page, { username: 'teacher' });
-    await openOutboxTab(app.page);
-    await capture(app.page, name);
+    await signIn(app.page, { username: 'teacher' });
+    await openTab(app.page, 'Outbox');
+    await captureSheet(app.page, name);
     await app.close();
   }
 }
 
-async function playConfirmation(tools) {
-  const { failService, stallService } = tools;
-  const { page, setOffline, addItem, pressButton, captureOnHeading } = await openPhone(
-    tools,
-    'teacher',
-  );
+async function playConfirmation() {
+  const { page, setOffline, addItem } = await openPhone('teacher');
   // A confirmation returns Home by itself, sooner than its four pictures are taken.
   await page.evaluate(() => {
     const setTimer = globalThis.setTimeout;
@@ -131,35 +119,35 @@ async function playConfirmation(tools) {
   });
 
   async function submitNewDraft(ageMs) {
-    await openOutboxTab(page);
+    await openTab(page, 'Outbox');
     await addItem({ ageMs, fields: { ...SAMPLE_CLASS_FIELDS, note: '' } });
-    await pressButton('Class 8 · Mathematics');
-    await pressButton('Submit');
+    await pressFirstButton(page, /^Class 8 · Mathematics/);
+    await pressButton(page, 'Submit');
   }
 
   await setOffline(true);
-  await pressButton('Close');
+  await pressButton(page, 'Close');
   await submitNewDraft(2 * HOUR_MS);
-  await captureOnHeading('No internet connection', 'confirmation-no-internet');
-  await pressButton('Save for later');
-  await captureOnHeading('Saved to the outbox', 'confirmation-queued');
+  await captureSheet(page, 'confirmation-no-internet', 'No internet connection');
+  await pressButton(page, 'Save for later');
+  await captureSheet(page, 'confirmation-queued', 'Saved to the outbox');
   await setOffline(false);
-  await captureOnHeading('Report sent', 'confirmation-sent');
-  await pressButton('Back to Home');
+  await captureSheet(page, 'confirmation-sent', 'Report sent');
+  await pressButton(page, 'Back to Home');
 
   await failService(page, 'mediaStore.put', 'duplicate_report');
   await submitNewDraft(HOUR_MS);
-  await captureOnHeading('Report not sent', 'confirmation-rejected');
+  await captureSheet(page, 'confirmation-rejected', 'Report not sent');
 
   await stallService(page, 'mediaStore.put');
-  await pressButton('Open the draft');
-  await captureOnHeading('Class details', 'class-details-rejected');
-  await pressButton('Submit');
-  await captureOnHeading('Sending your report', 'confirmation-sending');
+  await pressButton(page, 'Open the draft');
+  await captureSheet(page, 'class-details-rejected', 'Class details');
+  await pressButton(page, 'Submit');
+  await captureSheet(page, 'confirmation-sending', 'Sending your report');
 }
 
-export default async function playOutboxScenes(tools) {
-  await playQueue(tools);
-  await playDamage(tools);
-  await playConfirmation(tools);
+export default async function playOutboxScenes() {
+  await playQueue();
+  await playFaultyItems();
+  await playConfirmation();
 }

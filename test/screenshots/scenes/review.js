@@ -1,6 +1,7 @@
-function tapButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
+import { openTab, pressButton, pressFirstButton, selectRadio } from '../../e2e/pages/controls.js';
+import { captureSheet } from '../contact-sheet.js';
+import { openApp } from '../phone.js';
+import { failService, stallService } from '../service-faults.js';
 
 async function scrollToHeading(page, name) {
   await page
@@ -13,96 +14,98 @@ async function waitForPhotos(page) {
   await page.waitForTimeout(2000);
 }
 
-async function captureQueue(page, { capture, failService, stallService }) {
+async function playQueue(page) {
   const restoreService = await stallService(page, 'reports.fetchPage');
-  await page.getByRole('tab', { name: 'Review' }).click();
-  await capture(page, 'review-loading');
+  await openTab(page, 'Review');
+  await captureSheet(page, 'review-loading');
 
-  await tapButton(page, /^Show:/);
-  await capture(page, 'review-filter');
+  await pressButton(page, /^Show:/);
+  await captureSheet(page, 'review-filter');
   await failService(page, 'reports.fetchPage');
-  await page.getByRole('radio', { name: 'Weak GPS' }).click();
-  await capture(page, 'review-error');
+  await selectRadio(page, 'Weak GPS');
+  await captureSheet(page, 'review-error');
 
   await page.evaluate(() => {
     globalThis.devServices.reports.fetchPage = async () => ({ items: [], nextCursor: null });
   });
-  await tapButton(page, /^Show:/);
-  await page.getByRole('radio', { name: 'No location' }).click();
-  await capture(page, 'review-empty');
+  await pressButton(page, /^Show:/);
+  await selectRadio(page, 'No location');
+  await captureSheet(page, 'review-no-match');
+  await pressButton(page, 'Show all reports');
+  await captureSheet(page, 'review-empty');
 
   await restoreService();
-  await tapButton(page, /^Show:/);
-  await page.getByRole('radio', { name: 'Any warning' }).click();
+  await pressButton(page, /^Show:/);
+  await selectRadio(page, 'Any warning');
   await waitForPhotos(page);
-  await capture(page, 'review-list');
+  await captureSheet(page, 'review-list');
 
-  await page.getByRole('radio', { name: 'Photo grid' }).click();
+  await selectRadio(page, 'Photo grid');
   await page.getByRole('checkbox').first().click();
-  await capture(page, 'review-grid');
-  await page.getByRole('radio', { name: 'One by one' }).click();
+  await captureSheet(page, 'review-grid');
+  await selectRadio(page, 'One by one');
 }
 
-async function captureDecision(page, { capture }) {
-  await tapButton(page, /Class \d.*Weak GPS/);
+async function playDecision(page) {
+  await pressFirstButton(page, /Class \d.*Weak GPS/);
   await waitForPhotos(page);
-  await capture(page, 'report-detail');
+  await captureSheet(page, 'report-detail');
 
-  await tapButton(page, 'Enlarge the photo');
-  await tapButton(page, 'Zoom in');
-  await capture(page, 'photo-viewer');
-  await tapButton(page, 'Back');
+  await pressButton(page, 'Enlarge the photo');
+  await pressButton(page, 'Zoom in');
+  await captureSheet(page, 'photo-viewer');
+  await pressButton(page, 'Back');
 
-  await tapButton(page, /^Flag$/);
-  await tapButton(page, 'Flag report');
-  await capture(page, 'report-flag');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Back');
+  await pressButton(page, 'Flag');
+  await pressButton(page, 'Flag report');
+  await captureSheet(page, 'report-flag');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
 }
 
-async function captureFlaggedReport(page, { capture }) {
-  await page.getByRole('tab', { name: 'Archive' }).click();
-  await tapButton(page, /^Status:/);
-  await page.getByRole('radio', { name: 'Flagged' }).click();
-  await tapButton(page, /Class \d.*Away from school/);
+async function playFlaggedReport(page) {
+  await openTab(page, 'Archive');
+  await pressButton(page, /^Status:/);
+  await selectRadio(page, 'Flagged');
+  await pressFirstButton(page, /Class \d.*Away from school/);
   await waitForPhotos(page);
-  await capture(page, 'report-detail-flagged');
+  await captureSheet(page, 'report-detail-flagged');
   await scrollToHeading(page, 'Warnings');
-  await capture(page, 'report-detail-evidence');
-  await tapButton(page, 'Back');
+  await captureSheet(page, 'report-detail-evidence');
+  await pressButton(page, 'Back');
 }
 
-async function captureVisitReport(page, { capture }) {
-  await tapButton(page, /^Status:/);
-  await page.getByRole('radio', { name: 'Accepted' }).click();
-  await tapButton(page, /All types/);
-  await page.getByRole('radio', { name: /Visit/ }).click();
-  await tapButton(page, /Visit report.*Accepted/);
+async function playVisitReport(page) {
+  await pressButton(page, /^Status:/);
+  await selectRadio(page, 'Accepted');
+  await pressButton(page, /All types/);
+  await selectRadio(page, /Visit/);
+  await pressFirstButton(page, /Visit report.*Accepted/);
   await waitForPhotos(page);
-  await capture(page, 'report-detail-visit');
+  await captureSheet(page, 'report-detail-visit');
   await scrollToHeading(page, 'Evaluation');
-  await capture(page, 'report-detail-evaluation');
+  await captureSheet(page, 'report-detail-evaluation');
   await scrollToHeading(page, 'Review history');
-  await capture(page, 'report-detail-history');
-  await tapButton(page, 'Back');
+  await captureSheet(page, 'report-detail-history');
+  await pressButton(page, 'Back');
 }
 
-async function captureCalendar(page, { capture }) {
-  await tapButton(page, /^Dates:/);
-  await tapButton(page, /^From$/);
-  await capture(page, 'calendar');
+async function playCalendar(page) {
+  await pressButton(page, /^Dates:/);
+  await pressButton(page, 'From');
+  await captureSheet(page, 'calendar');
   await page.getByRole('button', { name: 'Close' }).last().click();
-  await tapButton(page, 'Close');
+  await pressButton(page, 'Close');
 }
 
-async function captureFailures(page, { capture, failService }) {
+async function playFailures(page) {
   const restoreService = await failService(page, 'reports.subscribeToReport', 'forbidden');
   await page
     .getByRole('button', { name: /Visit report.*Accepted/ })
     .nth(1)
     .click();
-  await capture(page, 'report-detail-error');
-  await tapButton(page, 'Back');
+  await captureSheet(page, 'report-detail-error');
+  await pressButton(page, 'Back');
   await restoreService();
 
   await page.evaluate(() => {
@@ -112,16 +115,16 @@ async function captureFailures(page, { capture, failService }) {
       throw new Error('MapView failed to render.');
     };
   });
-  await tapButton(page, /Visit report.*Accepted/);
-  await capture(page, 'crash');
+  await pressFirstButton(page, /Visit report.*Accepted/);
+  await captureSheet(page, 'crash');
 }
 
-export default async function playReviewScenes(tools) {
-  const { page } = await tools.openApp({ user: { username: 'reviewer' } });
-  await captureQueue(page, tools);
-  await captureDecision(page, tools);
-  await captureFlaggedReport(page, tools);
-  await captureVisitReport(page, tools);
-  await captureCalendar(page, tools);
-  await captureFailures(page, tools);
+export default async function playReviewScenes() {
+  const { page } = await openApp({ user: { username: 'reviewer' } });
+  await playQueue(page);
+  await playDecision(page);
+  await playFlaggedReport(page);
+  await playVisitReport(page);
+  await playCalendar(page);
+  await playFailures(page);
 }
