@@ -17,8 +17,8 @@ export const START_MS = Date.parse('2027-01-10T10:00:00+06:00');
 
 /** A fault replaces a step. It receives `runStep`, which performs the step's effect. */
 export const FAULTS = {
-  hang: () => new Promise(() => {}),
-  hangAfterEffect: (runStep) => runStep().then(FAULTS.hang, FAULTS.hang),
+  stallStep: () => new Promise(() => {}),
+  stallAfterEffect: (runStep) => runStep().then(FAULTS.stallStep, FAULTS.stallStep),
   failStorage: () => Promise.reject(new Error('database or disk is full (code 13 SQLITE_FULL)')),
   failWith: (code) => () => Promise.reject(new CodedError(code, `Injected ${code}.`)),
   loseReply: (runStep) => runStep().finally(FAULTS.failWith('network_unavailable')),
@@ -48,7 +48,7 @@ export function createSimulatedPhone() {
 
     // A killed process performs no further step.
     function runStep(name, effect) {
-      if (appProcess.isKilled) return FAULTS.hang();
+      if (appProcess.isKilled) return FAULTS.stallStep();
       stepLog.push(name);
       const runEffect = async () => effect();
       const entry = faults.get(name);

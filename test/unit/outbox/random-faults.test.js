@@ -21,7 +21,7 @@ const buildActionArbitrary = (type, parameters = {}) =>
   fc.record({ type: fc.constant(type), ...parameters });
 
 // A storage step that hangs until the next restart is a kill at that step.
-const storageFaultArbitrary = fc.constantFrom('failStorage', 'hang', 'hangAfterEffect');
+const storageFaultArbitrary = fc.constantFrom('failStorage', 'stallStep', 'stallAfterEffect');
 
 const actionArbitrary = fc.oneof(
   // Capture times are 4 minutes apart, so that adjacent ones violate the duplicate limit.
@@ -45,7 +45,7 @@ const actionArbitrary = fc.oneof(
     weight: 2,
     arbitrary: buildActionArbitrary('injectFault', {
       stepName: fc.constantFrom(...REQUEST_STEPS),
-      faultName: fc.constantFrom('hang', 'hangAfterEffect', 'loseReply'),
+      faultName: fc.constantFrom('stallStep', 'stallAfterEffect', 'loseReply'),
     }),
   },
   {

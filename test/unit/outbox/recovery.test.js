@@ -35,8 +35,8 @@ describe('when the first storage read', () => {
 describe('a report is stored once and leaves the outbox', () => {
   for (const stepName of ['putPhoto', 'writeDocuments', 'submitReport', 'setItem', 'removeItem']) {
     for (const [timing, fault] of [
-      ['before', FAULTS.hang],
-      ['after', FAULTS.hangAfterEffect],
+      ['before', FAULTS.stallStep],
+      ['after', FAULTS.stallAfterEffect],
     ]) {
       it(`when the app is killed ${timing} ${stepName}`, async (t) => {
         const phone = await openSimulatedPhone(t);

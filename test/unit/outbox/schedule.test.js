@@ -75,7 +75,7 @@ describe('the retry schedule', () => {
   for (const stepName of ['putPhoto', 'writeDocuments', 'submitReport']) {
     it(`schedules a retry when ${stepName} never responds`, async (t) => {
       const phone = await openSimulatedPhone(t);
-      phone.injectFault(stepName, FAULTS.hang);
+      phone.injectFault(stepName, FAULTS.stallStep);
       await phone.submitReport();
       await phone.advanceTime(REQUEST_TIMEOUT_MS);
       const [{ status, lastError, nextTryAtMs }] = phone.getItems();
@@ -191,7 +191,7 @@ describe('the order of sending', () => {
 
   it('has one upload in flight, however often sending is requested', async (t) => {
     const phone = await openSimulatedPhone(t);
-    phone.injectFault('putPhoto', FAULTS.hang);
+    phone.injectFault('putPhoto', FAULTS.stallStep);
     await phone.submitReport();
     await phone.submitReport();
     phone.getApp().outbox.sendForCurrentUser();
