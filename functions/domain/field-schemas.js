@@ -28,11 +28,16 @@ function parseTypedInteger(value) {
 }
 
 /** An integer from `min` to `max`, given as a number or as digits of either script. */
-export function createIntegerSchema({ min, max, maxMessage = 'validation.tooLarge' }) {
+export function createIntegerSchema({
+  min,
+  max,
+  minMessage = 'validation.tooSmall',
+  maxMessage = 'validation.tooLarge',
+}) {
   const getTypeMessage = (issue) =>
     issue.input === undefined ? 'validation.required' : 'validation.wholeNumber';
   return z.preprocess(
     parseTypedInteger,
-    z.int({ error: getTypeMessage }).min(min, 'validation.tooSmall').max(max, maxMessage),
+    z.int({ error: getTypeMessage }).min(min, minMessage).max(max, maxMessage),
   );
 }

@@ -167,6 +167,13 @@ describe('taking a school’s position from a visit', () => {
     });
   });
 
+  it('rejects a visit outside Bangladesh', async () => {
+    const visit = await visitSchoolWithoutPosition({ lat: 37.422, lng: -122.084 });
+    await assert.rejects(adoptVisitLocation(serverContext, reviewer, visit), {
+      code: 'visit_position_abroad',
+    });
+  });
+
   it('never replaces a position', async () => {
     const visit = await sendVisitReport({ ...setup, capture: { lat: setup.school.lat + 0.001 } });
     await assert.rejects(adoptVisitLocation(serverContext, reviewer, visit), {

@@ -240,6 +240,7 @@ export default {
     identifier: 'Enter a mobile number or a username.',
     latitude: 'Enter a latitude in Bangladesh, such as 23.8583.',
     longitude: 'Enter a longitude in Bangladesh, such as 90.2667.',
+    mmcCount: 'Enter a number from 1 to 200.',
     passwordOrPhone: 'Without a mobile number, the user needs a password to sign in.',
     position: 'Enter both numbers, or leave both empty.',
     school: 'Choose the teacher’s school.',

@@ -36,6 +36,7 @@ export default {
     photo_missing: 'The photo did not reach the server. It will be sent again.',
     invalid_flag_reason: 'Give a reason of up to 300 characters.',
     school_position_exists: 'This school already has a location.',
+    visit_position_abroad: 'This visit’s location is outside Bangladesh, so it cannot be used.',
     visit_position_unreliable: 'This visit has a location warning, so its location cannot be used.',
   },
 };

@@ -29,6 +29,12 @@ function createCoordinateSchema({ min, max, message }) {
   return z.preprocess(parseTypedDecimal, degreesSchema.nullable()).default(null);
 }
 
+/** Tells whether a position is one that a school may have. */
+export function isInBangladesh({ lat, lng }) {
+  const isInRange = (degrees, { min, max }) => degrees >= min && degrees <= max;
+  return isInRange(lat, LATITUDE_RANGE) && isInRange(lng, LONGITUDE_RANGE);
+}
+
 function checkPositionIsComplete({ lat, lng }, refinement) {
   if ((lat === null) === (lng === null)) return;
   const path = [lat === null ? 'lat' : 'lng'];
@@ -40,7 +46,12 @@ const schoolShape = {
   name: createRequiredTextSchema(NAME_LIMITS.school),
   nameBn: createOptionalTextSchema(NAME_LIMITS.school),
   level: z.enum(SCHOOL_LEVELS, 'validation.required'),
-  mmcCount: createIntegerSchema({ min: 1, max: MAX_MMC_COUNT }),
+  mmcCount: createIntegerSchema({
+    min: 1,
+    max: MAX_MMC_COUNT,
+    minMessage: 'admin.validation.mmcCount',
+    maxMessage: 'admin.validation.mmcCount',
+  }),
   lat: createCoordinateSchema(LATITUDE_RANGE),
   lng: createCoordinateSchema(LONGITUDE_RANGE),
 };

@@ -22,5 +22,6 @@ export const REPORT_ERROR_STATUSES = {
   photo_missing: 'failed-precondition',
   invalid_flag_reason: 'invalid-argument',
   school_position_exists: 'failed-precondition',
+  visit_position_abroad: 'failed-precondition',
   visit_position_unreliable: 'failed-precondition',
 };

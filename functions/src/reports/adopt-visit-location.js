@@ -1,4 +1,4 @@
-import { CodedError, LOCATION_BADGES } from '../../domain/index.js';
+import { CodedError, isInBangladesh, LOCATION_BADGES } from '../../domain/index.js';
 import { writeAuditEntry } from '../audit/audit-log.js';
 import { fetchRequiredRecord } from '../required-record.js';
 import { buildSchoolUpdate } from '../schools/school-documents.js';
@@ -18,6 +18,9 @@ export function adoptVisitLocation(context, reviewer, { reportId }) {
     const { schoolId, lat, lng, badges } = toReviewableReport(visitSnapshot, 'visit', reviewer);
     if (badges.some((badge) => LOCATION_BADGES.includes(badge))) {
       throw new CodedError('visit_position_unreliable', `Visit ${reportId} has a location badge.`);
+    }
+    if (!isInBangladesh({ lat, lng })) {
+      throw new CodedError('visit_position_abroad', `Visit ${reportId} is outside Bangladesh.`);
     }
 
     const school = await fetchRequiredRecord(transaction, db.collection('schools').doc(schoolId));
