@@ -35,7 +35,7 @@ export default function Button({
   const { colors } = useTheme();
   const { textColor, borderColor } = VARIANTS[variant];
   const { minHeight, textVariant, iconSize } = SIZES[size];
-  const borderStyle = borderColor && { borderWidth: 1, borderColor: colors[borderColor] };
+  const borderStyle = borderColor && [styles.outlined, { borderColor: colors[borderColor] }];
 
   return (
     <Touchable
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     overflow: 'hidden',
   },
+  outlined: { borderWidth: 1, paddingVertical: SPACING.xs - 1 },
   disabled: { opacity: 0.45 },
 });

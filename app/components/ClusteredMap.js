@@ -50,6 +50,7 @@ export default function ClusteredMap({ pins }) {
         region={region}
         markers={markers}
         circles={pins.filter(({ accuracyM }) => accuracyM > 0)}
+        line={schoolPins.length === 1 && reportPins.length === 1 ? pins : null}
         theme={theme}
         onRegionChange={(nextRegion) => setVisibleRegion(nextRegion)}
       />

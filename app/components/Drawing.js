@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { DRAWING_COLORS } from '../constants/colors.js';
@@ -6,10 +6,9 @@ import { BACKDROP_PATH, DRAWINGS, SPARKLES_PATH } from '../constants/drawings.js
 import { useTheme } from '../hooks/useTheme.js';
 
 /** One of the app's illustrations; see constants/drawings.js for the names. */
-export default function Drawing({ name }) {
+export default function Drawing({ name, isSmall }) {
   const { colors } = useTheme();
-  const isShortScreen = useWindowDimensions().height < 700;
-  const width = isShortScreen ? 120 : 200;
+  const width = isSmall ? 104 : 200;
 
   return (
     <View aria-hidden>

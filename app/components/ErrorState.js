@@ -6,7 +6,7 @@ import { useErrorMessage } from '../hooks/useErrorMessage.js';
 import EmptyState from './EmptyState.js';
 
 /** Replaces content that could not be loaded, with the cause and Retry. */
-export default function ErrorState({ error, isRetrying, onRetry }) {
+export default function ErrorState({ error, isCompact, isRetrying, onRetry }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = isConnectionError(error.code);
@@ -19,6 +19,7 @@ export default function ErrorState({ error, isRetrying, onRetry }) {
       message={getErrorMessage(error)}
       actionLabel={t('common.retry')}
       actionIcon="refresh"
+      isCompact={isCompact}
       isActionLoading={isRetrying}
       onAction={onRetry}
     />

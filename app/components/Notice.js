@@ -25,7 +25,7 @@ export default function Notice({ tone = 'warning', icon, title, message, actionL
         {Boolean(title) && <AppText variant="label">{title}</AppText>}
         {Boolean(message) && <AppText variant="small">{message}</AppText>}
         {actionLabel && (
-          <AppText variant="label" style={{ color: text }}>
+          <AppText variant="label" style={[styles.action, { color: text }]}>
             {actionLabel}
           </AppText>
         )}
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   text: { flex: 1 },
+  action: { textDecorationLine: 'underline' },
 });

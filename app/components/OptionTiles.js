@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ITEM_GAP, RADIUS, SPACING } from '../constants/theme.js';
+import { useIsTextLarge } from '../hooks/useIsTextLarge.js';
 import { useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -9,7 +10,10 @@ import RadioGroup from './RadioGroup.js';
 /** One choice among a few `options`, each a tile with an icon. */
 export default function OptionTiles({ columnCount, ...props }) {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const minWidth = `${Math.floor(88 / (columnCount ?? props.options.length))}%`;
+  // Columns line up only if the widths ignore the labels, which large text does not allow.
+  const flexBasis = columnCount && !isTextLarge ? minWidth : 'auto';
 
   function renderOption({ label, icon }, isSelected) {
     const surfaceStyle = isSelected
@@ -29,7 +33,7 @@ export default function OptionTiles({ columnCount, ...props }) {
     <RadioGroup
       {...props}
       style={styles.tiles}
-      optionStyle={[styles.option, { minWidth }]}
+      optionStyle={[styles.option, { minWidth, flexBasis }]}
       renderOption={renderOption}
     />
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ITEM_GAP, SPACING } from '../constants/theme.js';
+import { useIsTextLarge } from '../hooks/useIsTextLarge.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import IconDisc from './IconDisc.js';
@@ -21,9 +22,10 @@ export default function RowContent({
   children,
 }) {
   const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.topAligned]}>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
       <View style={styles.body}>
         <View style={styles.summary}>
@@ -44,13 +46,14 @@ export default function RowContent({
         )}
         {children}
       </View>
-      {showsChevron && <Icon name="chevron-right" color="textSecondary" />}
+      {showsChevron && <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: ITEM_GAP },
+  topAligned: { alignItems: 'flex-start' },
   body: { flex: 1, gap: SPACING.xs },
   summary: {
     flexDirection: 'row',
@@ -61,4 +64,5 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1 },
   trailing: { maxWidth: '100%' },
+  chevron: { alignSelf: 'center' },
 });

@@ -1,6 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useImperativeHandle, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../constants/theme.js';
 import { BottomInsetContext } from '../contexts/BottomInsetContext.js';
 import { useScrollProps } from '../hooks/useScrollProps.js';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput.js';
@@ -25,6 +27,7 @@ export default function ScreenFrame({
   header,
   footer,
   bottomInset,
+  fadesUnderHeader = false,
   isScrollable = true,
   ...content
 }) {
@@ -41,6 +44,9 @@ export default function ScreenFrame({
       <BottomInsetContext value={bottomInset}>
         <View style={styles.fill}>
           {isScrollable ? <ScrollingContent {...content} /> : content.children}
+          {fadesUnderHeader && (
+            <LinearGradient colors={[colors.page, `${colors.page}00`]} style={styles.fade} />
+          )}
         </View>
       </BottomInsetContext>
       {footer}
@@ -50,4 +56,12 @@ export default function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: SPACING.md,
+    pointerEvents: 'none',
+  },
 });

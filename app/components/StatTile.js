@@ -14,7 +14,7 @@ export default function StatTile({ gradient, value, suffix, label, caption, icon
   const tile = useTheme().colors.tiles[gradient];
   const Container = onPress ? Touchable : View;
   const textStyle = { color: tile.text };
-  const hasRoomForIcon = String(value).length <= 6;
+  const isValueLong = String(value).length > 6;
   const accessibleValue = [value, suffix, caption].filter(Boolean).join(' ');
 
   return (
@@ -25,7 +25,7 @@ export default function StatTile({ gradient, value, suffix, label, caption, icon
       style={styles.tile}
     >
       <LinearGradient colors={tile.gradient} {...DIAGONAL} style={StyleSheet.absoluteFill} />
-      <View style={styles.top}>
+      <View style={styles.line}>
         <View style={styles.figure}>
           <AppText variant="title" style={textStyle}>
             {value}
@@ -36,11 +36,14 @@ export default function StatTile({ gradient, value, suffix, label, caption, icon
             </AppText>
           )}
         </View>
-        {hasRoomForIcon && <Icon name={icon} color={tile.text} style={styles.icon} />}
+        {!isValueLong && <Icon name={icon} color={tile.text} style={styles.icon} />}
       </View>
-      <AppText variant="label" maxFontSizeMultiplier={1.6} style={textStyle}>
-        {label}
-      </AppText>
+      <View style={styles.line}>
+        <AppText variant="label" maxFontSizeMultiplier={1.6} style={[styles.label, textStyle]}>
+          {label}
+        </AppText>
+        {isValueLong && <Icon name={icon} size={20} color={tile.text} />}
+      </View>
       {Boolean(caption) && (
         <AppText variant="caption" maxFontSizeMultiplier={1.6} style={textStyle}>
           {caption}
@@ -60,7 +63,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     overflow: 'hidden',
   },
-  top: { flexDirection: 'row', gap: SPACING.xs },
+  label: { flex: 1 },
+  line: { flexDirection: 'row', gap: SPACING.xs },
   figure: {
     flex: 1,
     flexDirection: 'row',

@@ -48,7 +48,7 @@ export default function TabBarItem({ name, icon, badgeCount = 0, isSelected, onP
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.xs + 2 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ITEM_GAP, MAX_FIXED_TEXT_SCALE, SPACING } from '../constants/theme.js';
+import { useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import ProfileButton from './ProfileButton.js';
 import ScreenFrame from './ScreenFrame.js';
@@ -33,6 +34,7 @@ export default function TabScreen({
 }) {
   const paddingTop = useSafeAreaInsets().top + ITEM_GAP;
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const footerStyle = { marginBottom: tabBarHeight, borderTopColor: useTheme().colors.divider };
 
   const header = (
     <>
@@ -53,10 +55,9 @@ export default function TabScreen({
 
   return (
     <ScreenFrame
+      fadesUnderHeader
       header={header}
-      footer={
-        footer && <View style={[styles.footer, { marginBottom: tabBarHeight }]}>{footer}</View>
-      }
+      footer={footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
       bottomInset={footer ? 0 : tabBarHeight}
       {...frameProps}
     />
@@ -72,5 +73,10 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   text: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: ITEM_GAP },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: ITEM_GAP,
+    borderTopWidth: 1,
+  },
 });

@@ -17,6 +17,7 @@ export default function TextField({
   label,
   hint,
   error,
+  hasError = Boolean(error),
   icon,
   action,
   value,
@@ -39,7 +40,7 @@ export default function TextField({
 
   return (
     <Field label={label} hint={hint} error={error} style={style}>
-      <FieldBox icon={icon} hasError={Boolean(error)} isFocused={isFocused}>
+      <FieldBox icon={icon} hasError={hasError} isFocused={isFocused}>
         <TextInput
           aria-label={label}
           value={text}

@@ -20,25 +20,25 @@ const SETTINGS_TAB = { name: 'Settings', component: Settings, icon: 'cog-outline
 
 const TABS_BY_ROLE = {
   teacher: [
-    { name: 'Home', component: TeacherHome, icon: 'home' },
+    { name: 'Home', component: TeacherHome, icon: 'home-outline' },
     ARCHIVE_TAB,
     OUTBOX_TAB,
     SETTINGS_TAB,
   ],
   officer: [
-    { name: 'Home', component: OfficerHome, icon: 'home' },
+    { name: 'Home', component: OfficerHome, icon: 'home-outline' },
     ARCHIVE_TAB,
     OUTBOX_TAB,
     SETTINGS_TAB,
   ],
   reviewer: [
-    { name: 'Dashboard', component: Dashboard, icon: 'view-dashboard' },
+    { name: 'Dashboard', component: Dashboard, icon: 'view-dashboard-outline' },
     { name: 'Review', component: ReviewQueue, icon: 'check-decagram-outline' },
     ARCHIVE_TAB,
     SETTINGS_TAB,
   ],
   admin: [
-    { name: 'Home', component: AdminHome, icon: 'home' },
+    { name: 'Home', component: AdminHome, icon: 'home-outline' },
     { name: 'Schools', component: Schools, icon: 'school-outline' },
     { name: 'Users', component: Users, icon: 'account-group-outline' },
     SETTINGS_TAB,

@@ -13,14 +13,7 @@ import { RADIUS } from '../../app/constants/theme.js';
 import { useFormatter } from '../../app/hooks/useFormatter.js';
 
 /** A calendar in place of the phone's, which has no browser build. */
-export default function BrowserDatePicker({
-  dateKey,
-  minDateKey,
-  maxDateKey,
-  language,
-  theme,
-  onSelect,
-}) {
+export default function BrowserDatePicker({ dateKey, language, theme, onSelect }) {
   const { formatDate, formatMonth, formatNumber } = useFormatter();
   const [visibleDateKey, setVisibleDateKey] = useState(dateKey);
   const monthKeys = listPeriodDateKeys('month', visibleDateKey);
@@ -34,18 +27,12 @@ export default function BrowserDatePicker({
 
   function renderDay(dayKey, index) {
     const isSelected = dayKey === dateKey;
-    const isDisabled = dayKey < (minDateKey ?? dayKey) || dayKey > (maxDateKey ?? dayKey);
     return (
       <Touchable
         key={dayKey}
         aria-label={formatDate(getDateKeyStartMs(dayKey))}
-        disabled={isDisabled}
         onPress={() => onSelect(dayKey)}
-        style={[
-          styles.cell,
-          isSelected && { backgroundColor: theme.colors.brand },
-          isDisabled && styles.disabled,
-        ]}
+        style={[styles.cell, isSelected && { backgroundColor: theme.colors.brand }]}
       >
         <AppText color={isSelected ? 'onBrand' : 'text'} maxFontSizeMultiplier={1.3}>
           {formatNumber(index + 1)}
@@ -92,5 +79,4 @@ const styles = StyleSheet.create({
     minWidth: 0,
     borderRadius: RADIUS.full,
   },
-  disabled: { opacity: 0.3 },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path, Polyline, Rect } from 'react-native-svg';
 
 import { MIN_TOUCH_SIZE } from '../../app/constants/theme.js';
 import { METERS_PER_DEGREE } from '../../app/utils/map-geometry.js';
@@ -35,7 +35,7 @@ function Terrain({ colors }) {
 }
 
 /** react-native-maps has no browser build. This draws positions to scale over invented terrain. */
-export default function BrowserMapView({ region, markers, circles, theme }) {
+export default function BrowserMapView({ region, markers, circles, line, theme }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const longitudeScale = Math.cos((region.latitude * Math.PI) / 180);
   const pixelsPerDegree = Math.min(
@@ -52,6 +52,14 @@ export default function BrowserMapView({ region, markers, circles, theme }) {
     >
       <Terrain colors={theme.isDark ? DARK_TERRAIN : LIGHT_TERRAIN} />
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        {line && (
+          <Polyline
+            points={line.map((position) => [getX(position), getY(position)]).join(' ')}
+            stroke={theme.colors.textSecondary}
+            strokeDasharray="6 6"
+            strokeWidth={2}
+          />
+        )}
         {circles.map((circle) => (
           <Circle
             key={circle.id}

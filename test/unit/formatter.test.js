@@ -42,7 +42,7 @@ test('writes a number inside a Bangla sentence in Bangla digits', () => {
 });
 
 test('changes from metres to kilometres at 1,000 m', () => {
-  assert.deepEqual([999, 999.6].map(english.formatDistance), ['999 m', '1.0 km']);
+  assert.deepEqual([999, 999.6].map(english.formatDistance), ['999\u00a0m', '1.0\u00a0km']);
 });
 
 test('shows the English name where there is no Bangla one', () => {

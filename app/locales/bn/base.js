@@ -58,7 +58,7 @@ export default {
     action: 'হোমে ফিরে যান',
   },
   map: { cluster: 'এখানে {{pinCount}}টি প্রতিবেদন', showAll: 'সব পিন দেখুন' },
-  role: { teacher: 'শিক্ষক', officer: 'মাঠ কর্মকর্তা', reviewer: 'পর্যালোচক', admin: 'প্রশাসক' },
+  role: { teacher: 'শিক্ষক', officer: 'মাঠ কর্মকর্তা', reviewer: 'পর্যালোচক', admin: 'অ্যাডমিন' },
   level: {
     primary: 'প্রাথমিক',
     secondary: 'মাধ্যমিক',
@@ -111,8 +111,8 @@ export default {
     hours_other: '{{count}} ঘণ্টা',
     days_one: '{{count}} দিন',
     days_other: '{{count}} দিন',
-    meters: '{{value}} মিটার',
-    kilometers: '{{value}} কিমি',
+    meters: '{{value}}\u00a0মিটার',
+    kilometers: '{{value}}\u00a0কিমি',
   },
   errors: {
     invalid_input: 'কিছু তথ্য সঠিক নয়। দেখে নিয়ে আবার চেষ্টা করুন।',

@@ -116,8 +116,8 @@ export default {
     hours_other: '{{count}} hours',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    meters: '{{value}} m',
-    kilometers: '{{value}} km',
+    meters: '{{value}}\u00a0m',
+    kilometers: '{{value}}\u00a0km',
   },
   errors: {
     invalid_input: 'Some of the details are not valid. Check them and try again.',

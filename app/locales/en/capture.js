@@ -82,10 +82,9 @@ export default {
     flagged: 'Flagged: {{title}}',
     closedTitle: 'This school is marked closed',
     closedMessage:
-      'It takes no new reports. If it is open, or you have moved, tell your upazila education office.',
+      'It takes no new reports. If it is open, or you have moved, tell your education office.',
     missingTitle: 'No school is linked to your account',
-    missingMessage:
-      'Ask your upazila education office to link your school. Then you can report classes.',
+    missingMessage: 'Ask your education office to link your school. Then you can report classes.',
     unloadedTitle: 'Your school is not on this phone yet',
   },
   details: {

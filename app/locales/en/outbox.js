@@ -34,7 +34,7 @@ export default {
     network_unavailable: 'The server could not be reached. Check your data pack.',
     timeout: 'The connection was too slow.',
     unauthenticated: 'Sign in again to send it.',
-    forbidden: 'Your account may not send this report. Contact your administrator.',
+    forbidden: 'Your account is not allowed to send this report. Contact your administrator.',
     rate_limited: 'The server is busy.',
     stale_claims: 'Your account has just changed.',
     storage_failed: 'The photo could not be read from this phone.',

@@ -69,11 +69,9 @@ export default {
     late_delivery:
       'The report arrived {{duration}} after the photo was taken. The phone may have been offline.',
     weak_gps: 'The location is accurate only to {{distance}}. It should be {{limit}} or better.',
-    no_location:
-      'The phone found no location, so the photo could not be compared with the school’s.',
+    no_location: 'The phone found no location, so its distance from the school is unknown.',
     mock_location: 'The phone reported that another app supplied this location, not its GPS.',
-    away_from_school:
-      'The photo was taken {{distance}} from the school. Up to {{limit}} is expected.',
+    away_from_school: 'The photo was taken {{distance}} from the school. The limit is {{limit}}.',
   },
   evaluation: {
     title: 'Evaluation',

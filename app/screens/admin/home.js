@@ -32,7 +32,7 @@ export default function AdminHomeScreen({ navigation }) {
 
   return (
     <HomeScreen onRefresh={refreshScreen} isRefreshing={overview.isRefreshing}>
-      <QueryView query={overview} skeleton={<Skeleton count={2} />}>
+      <QueryView query={overview} skeleton={<Skeleton variant="tiles" />}>
         {(counts) =>
           counts.schoolCount > 0 ? (
             <OverviewTiles overview={counts} />

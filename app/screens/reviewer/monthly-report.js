@@ -30,6 +30,7 @@ export default function MonthlyReport({ route }) {
   const title = t('dashboard.report.title');
   const { shareReport, runningFormat, error } = useShareMonthlyReport(filters, { language, title });
   const hasTooManySchools = Boolean(scope) && !canListSchools(scope);
+  const canShare = Boolean(scope && statsQuery.data);
 
   const footer = (
     <>
@@ -39,13 +40,13 @@ export default function MonthlyReport({ route }) {
           variant="secondary"
           label={t('dashboard.report.shareCsv')}
           isLoading={runningFormat === 'csv'}
-          disabled={!scope || hasTooManySchools || runningFormat === 'pdf'}
+          disabled={!canShare || hasTooManySchools || runningFormat === 'pdf'}
           onPress={() => shareReport('csv')}
         />
         <Button
           label={t('dashboard.report.sharePdf')}
           isLoading={runningFormat === 'pdf'}
-          disabled={!scope || runningFormat === 'csv'}
+          disabled={!canShare || runningFormat === 'csv'}
           onPress={() => shareReport('pdf')}
         />
       </ButtonRow>

@@ -57,7 +57,7 @@ export default function ReviewQueue({ navigation }) {
         value={isGrid}
         onChange={setIsGrid}
       />
-      <ChipRow>
+      <ChipRow isScrollable>
         <FilterChip
           icon="filter-variant"
           title={t('review.queue.filter')}

@@ -5,15 +5,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 /** The platform's calendar: a dialog on Android, inline on iOS. Dates are `YYYY-MM-DD`. */
-export default function DatePicker({
-  dateKey,
-  minDateKey,
-  maxDateKey,
-  language,
-  theme,
-  onSelect,
-  onCancel,
-}) {
+export default function DatePicker({ dateKey, language, theme, onSelect, onCancel }) {
   // Android opens its dialog again, at the first date, whenever one of these handlers changes.
   const [handlers] = useState({
     onValueChange: (event, date) => onSelect(format(date, 'yyyy-MM-dd')),
@@ -25,8 +17,6 @@ export default function DatePicker({
       mode="date"
       display={Platform.select({ ios: 'inline', android: 'default' })}
       value={parseISO(dateKey)}
-      minimumDate={minDateKey ? parseISO(minDateKey) : undefined}
-      maximumDate={maxDateKey ? parseISO(maxDateKey) : undefined}
       locale={language}
       accentColor={theme.colors.brandText}
       themeVariant={theme.isDark ? 'dark' : 'light'}

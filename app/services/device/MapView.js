@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
 import { Platform, StyleSheet } from 'react-native';
-import NativeMapView, { Circle, Marker } from 'react-native-maps';
+import NativeMapView, { Circle, Marker, Polyline } from 'react-native-maps';
 
 const CENTER = { x: 0.5, y: 0.5 };
+const DASH_PATTERN = [6, 6];
 
 /** iOS uses Apple Maps. On Android, Google Maps crashes a build that has no API key. */
 export function isMapAvailable() {
@@ -13,8 +14,8 @@ function toCoordinate({ lat, lng }) {
   return { latitude: lat, longitude: lng };
 }
 
-/** A display-only map of `region`. Each marker's `view` is centred on its position. */
-export default function MapView({ region, markers, circles, theme, onRegionChange }) {
+/** A display-only map of `region`, with each marker's `view` centred on it and a dashed `line`. */
+export default function MapView({ region, markers, circles, line, theme, onRegionChange }) {
   return (
     <NativeMapView
       region={region}
@@ -26,6 +27,14 @@ export default function MapView({ region, markers, circles, theme, onRegionChang
       userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
       style={StyleSheet.absoluteFill}
     >
+      {line && (
+        <Polyline
+          coordinates={line.map(toCoordinate)}
+          lineDashPattern={DASH_PATTERN}
+          strokeColor={theme.colors.textSecondary}
+          strokeWidth={2}
+        />
+      )}
       {circles.map((circle) => (
         <Circle
           key={circle.id}

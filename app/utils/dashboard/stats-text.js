@@ -6,6 +6,7 @@ import { toPercentage } from './ranking.js';
 /** The placeholder for a share or an average whose denominator is zero. */
 export const NO_VALUE = '–';
 
+const DIVISION_COUNT = 8;
 const DEFINITION_KEYS = ['activeMmc', 'period', 'dailyAverage', 'flagged', 'registered'];
 
 /** Returns the wording of areas, periods and statistics that the screens and the PDF share. */
@@ -17,7 +18,9 @@ export function createStatsText(
 
   function formatScopeName({ area, areas }) {
     if (area) return formatAreaName(area);
-    return t(`dashboard.areaCount.${getCommonAreaType(areas)}`, { areaCount: areas.length });
+    const type = getCommonAreaType(areas);
+    if (type === 'division' && areas.length === DIVISION_COUNT) return t('dashboard.wholeCountry');
+    return t(`dashboard.areaCount.${type}`, { areaCount: areas.length });
   }
 
   function formatPeriod({ type, fromMs, toMs }) {
@@ -38,6 +41,7 @@ export function createStatsText(
   /** Lists the four statistics as the props of StatTile. `dailyAverage` is null for a single day. */
   function listStatistics({ values, mmcCount, dailyAverage }) {
     const { activeMmc, classReports, visits, evaluationCount } = values;
+    const isEmpty = classReports + visits + evaluationCount === 0;
     const showsDetails = dailyAverage !== null;
     return [
       {
@@ -68,7 +72,7 @@ export function createStatsText(
         gradient: 'pink',
         icon: 'star-outline',
         label: t('dashboard.stat.averageScore'),
-        value: formatScore(values),
+        value: isEmpty ? formatNumber(0) : formatScore(values),
         suffix: evaluationCount > 0 && t('dashboard.stat.outOf', { total: SCORE_RANGE.max }),
         caption: showsDetails && t('dashboard.stat.evaluations', { count: evaluationCount }),
       },

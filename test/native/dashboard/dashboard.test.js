@@ -57,8 +57,18 @@ function expectTile(label) {
 describe('the statistics', () => {
   it('show zeros and "No reports today" on an empty day', async () => {
     await renderDashboard();
-    ['Active classrooms: 0 of 40', 'Teacher reports: 0', 'Officer visits: 0'].forEach(expectTile);
+    [
+      'Active classrooms: 0 of 40',
+      'Teacher reports: 0',
+      'Officer visits: 0',
+      'Average score: 0',
+    ].forEach(expectTile);
     expect(screen.getByText('No reports today')).toBeOnTheScreen();
+  });
+
+  it('have no average score when no report has an evaluation', async () => {
+    await renderDashboard({ totalStats: [buildStats({ classReports: 3 })] });
+    expectTile('Average score: –');
   });
 
   it('count a flagged report in the total, with a caption', async () => {

@@ -13,6 +13,7 @@ jest.mock('react-native-maps', () => ({
   default: 'NativeMapView',
   Circle: 'Circle',
   Marker: 'Marker',
+  Polyline: 'Polyline',
 }));
 jest.mock('../../../app/services/device/capture.js', () => ({ createCaptureDevices: jest.fn() }));
 jest.mock('../../../app/services/device/documents.js', () => ({ createDocuments: jest.fn() }));
@@ -22,8 +23,10 @@ jest.mock('../../../app/services/device/system.js', () => ({ createSystemDevices
 const PIN = { id: 'capture', lat: 23.8583, lng: 90.2667, accuracyM: 40, label: 'Photo' };
 const COORDINATE = { latitude: 23.8583, longitude: 90.2667 };
 
-function renderMap({ markers = [], circles = [] }) {
-  render(<MapView markers={markers} circles={circles} theme={{ colors: LIGHT_COLORS }} />);
+function renderMap({ markers = [], circles = [], line }) {
+  render(
+    <MapView markers={markers} circles={circles} line={line} theme={{ colors: LIGHT_COLORS }} />,
+  );
 }
 
 function createDeviceForBuild({ platform, hasGoogleMapsKey }) {
@@ -58,6 +61,15 @@ test('draws the accuracy as a radius in metres', () => {
   renderMap({ circles: [PIN] });
 
   expect(screen.UNSAFE_getByType('Circle').props).toMatchObject({ center: COORDINATE, radius: 40 });
+});
+
+test('converts the positions of a line', () => {
+  renderMap({ line: [PIN, { lat: 23.9, lng: 90.3 }] });
+
+  expect(screen.UNSAFE_getByType('Polyline').props.coordinates).toEqual([
+    COORDINATE,
+    { latitude: 23.9, longitude: 90.3 },
+  ]);
 });
 
 test('calls onPress of a pressed marker', () => {

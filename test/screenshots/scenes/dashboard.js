@@ -70,6 +70,12 @@ async function playNationalScreens() {
 
   await pressButton(page, 'Monthly report');
   await captureSheet(page, 'monthly-report', 'Daily average');
+  await failService(page, 'documents.shareCsv');
+  await pressButton(page, 'Share CSV');
+  await captureSheet(page, 'monthly-report-share-error', 'Something went wrong');
+  await stallService(page, 'documents.sharePdf');
+  await pressButton(page, 'Share PDF');
+  await captureSheet(page, 'monthly-report-sharing');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Ranking');
@@ -99,7 +105,6 @@ async function playFault(stateName, injectFault) {
   await captureSheet(page, `follow-up-${stateName}`);
   await pressButton(page, 'Back');
   await pressButton(page, 'Monthly report');
-  await pressButton(page, 'Share PDF');
   await captureSheet(page, `monthly-report-${stateName}`);
   await close();
 }

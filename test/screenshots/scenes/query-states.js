@@ -68,8 +68,9 @@ async function playOfflineReviewer() {
   const { page, setOffline, close } = await openApp({ user: { username: 'reviewer' } });
   await page.getByText('not reported in 7 days').waitFor();
   await getButton(page, /Class \d/)
+    .locator('img')
     .first()
-    .waitFor();
+    .waitFor({ state: 'attached' });
   await setOffline(true);
   await pressButton(page, 'Close');
   await pressFirstButton(page, /Class \d/);

@@ -1,4 +1,5 @@
 import { openTab, pressButton, pressFirstButton, selectRadio } from '../../e2e/pages/controls.js';
+import { createUser } from '../../support/factories.js';
 import { captureSheet } from '../contact-sheet.js';
 import { openApp } from '../phone.js';
 import { failService, stallService } from '../service-faults.js';
@@ -31,8 +32,6 @@ async function playQueue(page) {
   await pressButton(page, /^Show:/);
   await selectRadio(page, 'No location');
   await captureSheet(page, 'review-no-match');
-  await pressButton(page, 'Show all reports');
-  await captureSheet(page, 'review-empty');
 
   await restoreService();
   await pressButton(page, /^Show:/);
@@ -59,8 +58,11 @@ async function playDecision(page) {
   await pressButton(page, 'Flag');
   await pressButton(page, 'Flag report');
   await captureSheet(page, 'report-flag');
+  await pressButton(page, 'Photo is unclear');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
+  await captureSheet(page, 'report-flag-discard', 'Discard your changes?');
+  await pressButton(page, 'Discard');
 }
 
 async function playFlaggedReport(page) {
@@ -119,7 +121,16 @@ async function playFailures(page) {
   await captureSheet(page, 'crash');
 }
 
+async function playEmptyQueue() {
+  const user = await createUser({ role: 'reviewer', name: 'Salma Begum', areaIds: ['bhola'] });
+  const { page, close } = await openApp({ user });
+  await openTab(page, 'Review');
+  await captureSheet(page, 'review-empty', 'All caught up');
+  await close();
+}
+
 export default async function playReviewScenes() {
+  await playEmptyQueue();
   const { page } = await openApp({ user: { username: 'reviewer' } });
   await playQueue(page);
   await playDecision(page);

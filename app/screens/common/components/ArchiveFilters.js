@@ -18,7 +18,7 @@ export default function ArchiveFilters({ scope, value, onChange }) {
   const statusOptions = listOptions(RECEIVED_STATUSES, 'status');
 
   return (
-    <ChipRow>
+    <ChipRow isScrollable>
       <DateRangeChip value={value} onChange={updateValue} />
       {scope !== 'ownVisits' && (
         <FilterChip

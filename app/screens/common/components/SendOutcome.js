@@ -8,6 +8,7 @@ import OutboxRow from '../../../components/OutboxRow.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useOutboxNote } from '../../../hooks/outbox/useOutboxNote.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
+import { useIsScreenShort } from '../../../hooks/useIsScreenShort.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 const OUTCOME_STYLES = {
@@ -24,12 +25,13 @@ export default function SendOutcome({ outcome, item }) {
   const color = useTheme().colors.tones[tone].text;
   const title = t(`outbox.confirmation.${outcome}.title`);
   const reason = useOutboxNote(item);
+  const isScreenShort = useIsScreenShort();
   useAnnouncement(title);
 
   return (
     <View style={styles.outcome}>
       <FadeIn key={outcome} style={styles.summary}>
-        <Drawing name={drawing} />
+        <Drawing name={drawing} isSmall={isScreenShort} />
         <View style={styles.title}>
           {outcome === 'sending' && <ActivityIndicator aria-hidden color={color} />}
           <AppText role="heading" variant="title" align="center" style={{ color }}>

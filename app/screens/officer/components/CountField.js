@@ -19,7 +19,7 @@ export default function CountField({ label, hint, error, max, value, onChange, .
     return (
       <IconButton
         fill="tintedCard"
-        disabled={nextCount === count}
+        disabled={step > 0 ? count >= max : count <= 0}
         onPress={() => onChange(formatDigits(String(nextCount)))}
         style={styles.step}
         {...buttonProps}
@@ -32,6 +32,7 @@ export default function CountField({ label, hint, error, max, value, onChange, .
       <View style={styles.row}>
         <TextField
           aria-label={label}
+          hasError={Boolean(error)}
           value={value}
           onChange={onChange}
           inputMode="numeric"

@@ -9,6 +9,7 @@ import RadioGroup from '../../../components/RadioGroup.js';
 import Sheet from '../../../components/Sheet.js';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 function getYear(dateKey) {
@@ -24,6 +25,7 @@ export default function MonthSheet({ monthKey, todayKey, onChange, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDigits, formatMonthName } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const currentMonthKey = getPeriodKey('month', todayKey);
   const previousMonthEndKey = addDaysToDateKey(`${currentMonthKey}-01`, -1);
   const [year, setYear] = useState(getYear(monthKey ?? previousMonthEndKey));
@@ -71,7 +73,7 @@ export default function MonthSheet({ monthKey, todayKey, onChange, onClose }) {
         value={monthKey}
         onChange={selectMonth}
         style={styles.months}
-        optionStyle={styles.option}
+        optionStyle={isTextLarge ? styles.wideOption : styles.option}
         renderOption={renderMonth}
       />
     </Sheet>
@@ -83,5 +85,6 @@ const styles = StyleSheet.create({
   // As tall as a full year, so that the year's buttons keep their position.
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, minHeight: 216 },
   option: { minWidth: '31.4%' },
+  wideOption: { minWidth: '48%' },
   month: { flexGrow: 1, justifyContent: 'center', padding: SPACING.sm, borderRadius: RADIUS.md },
 });

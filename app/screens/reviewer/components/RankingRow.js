@@ -7,6 +7,7 @@ import Icon from '../../../components/Icon.js';
 import ProgressBar from '../../../components/ProgressBar.js';
 import { ITEM_GAP, RADIUS, SPACING } from '../../../constants/theme.js';
 import { useStatsText } from '../../../hooks/dashboard/useStatsText.js';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { useTheme } from '../../../hooks/useTheme.js';
 
 const HIGHLIGHTED_RANK_COUNT = 3;
@@ -17,6 +18,7 @@ export default function RankingRow({ name, row, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatRank, formatShare } = useStatsText();
+  const isTextLarge = useIsTextLarge();
 
   const isHighlighted = activeShare > 0 && rank <= HIGHLIGHTED_RANK_COUNT;
   const activityParts = [
@@ -43,8 +45,8 @@ export default function RankingRow({ name, row, onPress }) {
         </View>
       )}
       <View style={styles.body}>
-        <View style={styles.line}>
-          <AppText variant="heading" style={styles.name}>
+        <View style={!isTextLarge && styles.line}>
+          <AppText variant="heading" style={!isTextLarge && styles.name}>
             {name}
           </AppText>
           <AppText variant={onPress ? 'heading' : 'section'} weight="bold">

@@ -33,9 +33,7 @@ export default function SelectablePhoto({ report, isSelected, onToggle }) {
         {isSelected && <Icon name="check-bold" size={18} color="onBrand" />}
       </View>
       <View>
-        <AppText variant="label" numberOfLines={2}>
-          {getName(report.schoolSnapshot)}
-        </AppText>
+        <AppText variant="label">{getName(report.schoolSnapshot)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {`${getReportTitle(report)}\n${formatRelativeDateTime(report.capturedAtMs)}`}
         </AppText>

@@ -25,6 +25,7 @@ export default function MyReports({ query, outboxItems }) {
     if (reports.length === 0 && unsentItems.length === 0) {
       return (
         <EmptyState
+          isCompact
           drawing="classroom"
           title={t('capture.archive.emptyTitle')}
           message={t('capture.archive.emptyMessage.ownReports')}
@@ -53,7 +54,9 @@ export default function MyReports({ query, outboxItems }) {
           onPress={() => navigation.navigate('Outbox')}
         />
       )}
-      <QueryView query={query}>{renderReports}</QueryView>
+      <QueryView isCompact query={query}>
+        {renderReports}
+      </QueryView>
     </Section>
   );
 }
