@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { EVALUATION_CRITERIA, listGrades, REPORT_KINDS } from '@pathchitra/functions/domain';
+import { listGrades, REPORT_KINDS } from '@pathchitra/functions/domain';
 
 import { drawClassroomPicture } from '../../dev/seed/classroom-picture.js';
 import { sendReport } from '../../dev/seed/send-report.js';
 import { reviewReports } from '../../functions/src/reports/review-reports.js';
 import { fetchStoredRecord } from './factories.js';
+import { buildScores } from './scores.js';
 import { serverContext } from './server.js';
 
 let photoPromise;
@@ -24,9 +25,7 @@ export function parseLocalTime(text) {
 /** Returns evaluation fields whose scores are `scoreList`, in the order of the criteria. */
 export function buildEvaluation(scoreList = [5, 4, 4, 3, 5, 4, 4, 3]) {
   return {
-    scores: Object.fromEntries(
-      scoreList.map((score, index) => [EVALUATION_CRITERIA[index], score]),
-    ),
+    scores: buildScores(scoreList),
     strengths: 'Clear slides',
     suggestions: 'Ask more questions',
     comment: null,

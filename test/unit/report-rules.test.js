@@ -7,7 +7,6 @@ import {
   classFieldsSchema,
   createVisitFieldsSchema,
   DAY_MS,
-  EVALUATION_CRITERIA,
   evaluationFieldsSchema,
   findLimitViolation,
   flagReasonSchema,
@@ -18,10 +17,10 @@ import {
   MINUTE_MS,
 } from '@pathchitra/functions/domain';
 
+import { buildScores } from '../support/scores.js';
+
 const NOW_MS = Date.parse('2027-01-10T10:00+06:00');
 
-const buildScores = (scoreList) =>
-  Object.fromEntries(scoreList.map((score, index) => [EVALUATION_CRITERIA[index], score]));
 const listIssues = (schema, input) =>
   schema.safeParse(input).error?.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
 
