@@ -23,7 +23,7 @@ import { openTab, pressButton } from './pages/controls.js';
 const SCHOOL_POSITION = { latitude: 23.8583, longitude: 90.2667, accuracy: 8 };
 
 const school = await createSchool((await createAreaTree()).upazila);
-const { page, context, setOffline, restart } = await openApp();
+const { page, context, setOffline, restartApp } = await openApp();
 let teacher;
 
 async function setPermissions(permissions) {
@@ -139,7 +139,7 @@ describe('a teacher’s sent reports', () => {
     );
     testContext.after(() => setOffline(false));
     await setOffline(true);
-    await restart();
+    await restartApp();
     await page.getByText(`EIIN ${school.eiin}`).waitFor();
     await openTab(page, 'Archive');
     const thumbnail = page.getByRole('button', { name: 'Class 6 · English' }).locator('img');

@@ -27,7 +27,7 @@ describe("after a teacher reports a class, the reviewer's open dashboard", () =>
     const teacherApp = await openApp({ user: fixture.teacher });
     await reportClass(teacherApp.page);
     await getReportRow().waitFor();
-    await teacherApp.close();
+    await teacherApp.closeApp();
   });
 
   it('lists the report with its photo, without a refresh', async () => {
@@ -59,7 +59,7 @@ describe("after a teacher reports a class, the reviewer's open dashboard", () =>
 
   it('still has the count, with its age, after a restart without a connection', async () => {
     await reviewerApp.setOffline(true);
-    await reviewerApp.restart();
+    await reviewerApp.restartApp();
     await page.getByText('Showing data saved').waitFor();
     assert.equal(await getStatTile(page, 'Teacher reports: 1').count(), 1);
   });

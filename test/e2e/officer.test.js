@@ -18,7 +18,7 @@ const { district, upazila } = await createAreaTree();
 const school = await createSchool(upazila, { eiin: '108472', mmcCount: 2 });
 const officer = await createUser({ role: 'officer', areaIds: [upazila.id] });
 const reviewer = await createUser({ role: 'reviewer', areaIds: [district.id] });
-const { page, setOffline, restart } = await openApp({ user: officer });
+const { page, setOffline, restartApp } = await openApp({ user: officer });
 
 // One visit goes through these steps in order.
 describe('an officer’s day', () => {
@@ -30,7 +30,7 @@ describe('an officer’s day', () => {
   it('opens school 108472 offline, with its name and classroom count', async () => {
     await waitForSavedSchools(page);
     await setOffline(true);
-    await restart();
+    await restartApp();
     await searchEiin(page, '108472');
     await page.getByText(/^Registered classrooms\s*2$/).waitFor();
     await page.getByText(school.name).filter({ visible: true }).waitFor();
@@ -47,7 +47,7 @@ describe('an officer’s day', () => {
   it('keeps the scores when the app is killed during the lesson', async () => {
     await continueToEvaluation(page, { activeCount: 2 });
     await rateCriteria(page, [5, 4, 4, 3, 5, 4]);
-    await restart();
+    await restartApp();
     await page.getByRole('button', { name: /Draft/ }).click();
     await pressButton(page, 'Continue to evaluation');
     await page.getByText('6 of 8 rated').waitFor();
@@ -66,7 +66,7 @@ describe('an officer’s day', () => {
     await rateCriteria(page, [4, 3], 6);
     await pressButton(page, 'Submit');
     await pressButton(page, 'Save for later');
-    await restart();
+    await restartApp();
     await page.getByRole('button', { name: 'Waiting to send: 1' }).waitFor();
   });
 
@@ -94,7 +94,7 @@ describe('an officer’s day', () => {
       return !isRefreshing && schools[0].lastVisitAtMs !== null;
     }, officer.id);
     await setOffline(true);
-    await restart();
+    await restartApp();
     await searchEiin(page, '108472');
     await page.getByText('4.0 out of 5').waitFor();
   });

@@ -11,7 +11,7 @@ import { openTab, pressButton } from './pages/controls.js';
 
 const school = await createSchool((await createAreaTree()).upazila);
 const teacher = await createUser({ role: 'teacher', schoolId: school.id });
-const { page, setOffline, restart } = await openApp({ user: teacher });
+const { page, setOffline, restartApp } = await openApp({ user: teacher });
 
 async function fetchReportStatuses() {
   const reports = serverContext.db.collection('classReports').where('teacherId', '==', teacher.id);
@@ -30,7 +30,7 @@ describe('a class report in airplane mode', () => {
   });
 
   it('is resumed with its typed topic after the app is killed', async () => {
-    await restart();
+    await restartApp();
     await openTab(page, 'Outbox');
     await pressButton(page, 'Details not added yet');
     assert.equal(await page.getByRole('textbox', { name: 'Topic' }).inputValue(), 'Fractions');
@@ -39,7 +39,7 @@ describe('a class report in airplane mode', () => {
   it('appears in the Outbox as queued after Submit and another restart', async () => {
     await submitClassDetails(page);
     await pressButton(page, 'Save for later');
-    await restart();
+    await restartApp();
     await openTab(page, 'Outbox');
     await page.getByRole('heading', { name: 'Queued' }).waitFor();
     assert.deepEqual(await fetchReportStatuses(), []);
@@ -65,7 +65,7 @@ describe('a class report in airplane mode', () => {
       ),
     );
     await setOffline(true);
-    await restart();
+    await restartApp();
     assert.equal(
       await thumbnail.evaluate((image) => image.decode().then(() => image.naturalWidth)),
       320,

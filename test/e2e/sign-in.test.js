@@ -23,7 +23,7 @@ const school = await createSchool((await createAreaTree()).upazila);
 async function openTeacherPhone(testContext, { isSignedIn = false, ...userFields } = {}) {
   const teacher = await createUser({ role: 'teacher', schoolId: school.id, ...userFields });
   const app = await openApp({ user: isSignedIn ? teacher : null });
-  testContext.after(app.close);
+  testContext.after(app.closeApp);
   return { ...app, teacher };
 }
 
@@ -75,7 +75,7 @@ describe('a signed-in phone that restarts offline', () => {
     const app = await openTeacherPhone(testContext, { isSignedIn: true });
     await app.page.getByText(school.name).waitFor();
     await app.setOffline(true);
-    await app.restart();
+    await app.restartApp();
     return app;
   }
 

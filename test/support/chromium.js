@@ -120,7 +120,7 @@ export async function openApp({
     page,
     context,
     setOffline: (isOffline) => context.setOffline(isOffline),
-    restart: () => page.reload(),
-    close: () => context.close(),
+    restartApp: () => page.reload(),
+    closeApp: () => context.close(),
   };
 }

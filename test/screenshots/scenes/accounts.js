@@ -26,7 +26,7 @@ async function createTeacher() {
 }
 
 async function playSignIn(teacher) {
-  const { page, setOffline, close } = await openApp({ permissions: [] });
+  const { page, setOffline, closeApp } = await openApp({ permissions: [] });
   await captureSheet(page, 'sign-in');
   await submitPassword(page, { identifier: teacher.phone, password: 'wrong-password' });
   await page.getByRole('alert').waitFor();
@@ -60,11 +60,11 @@ async function playSignIn(teacher) {
   await stallService(page, 'session.signInWithToken');
   await submitNewPassword(page, 'new-password-2');
   await captureSheet(page, 'sign-in-new-password-saving');
-  await close();
+  await closeApp();
 }
 
 async function playSettings() {
-  const { page, close } = await openApp({ user: { username: 'national' } });
+  const { page, closeApp } = await openApp({ user: { username: 'national' } });
   await openTab(page, 'Settings');
   await page
     .getByText(/Dhaka ·/)
@@ -88,7 +88,7 @@ async function playSettings() {
   await captureSheet(page, 'change-password-error');
   await pressButton(page, 'Back');
   await captureSheet(page, 'change-password-discard', 'Discard');
-  await close();
+  await closeApp();
 }
 
 async function playHelp(page) {
@@ -138,8 +138,8 @@ export default async function playAccountScenes() {
   await playSignIn(teacher);
   await playSettings();
 
-  const { page, close } = await openApp({ user: teacher });
+  const { page, closeApp } = await openApp({ user: teacher });
   await playHelp(page);
   await playQueuedSession(page, teacher);
-  await close();
+  await closeApp();
 }

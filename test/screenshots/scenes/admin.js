@@ -153,7 +153,7 @@ async function playNationalHome(page) {
 }
 
 export default async function playAdminScenes() {
-  const { page, restart, setOffline, close } = await openApp({ user: ADMIN });
+  const { page, restartApp, setOffline, closeApp } = await openApp({ user: ADMIN });
   await captureSheet(page, 'admin-home', 'To follow up');
   await scrollToText(page, 'To follow up');
   await captureSheet(page, 'admin-home-scrolled', 'Recent changes');
@@ -163,13 +163,13 @@ export default async function playAdminScenes() {
   await playLogs(page);
   await playAreas(page);
   await setOffline(true);
-  await restart();
+  await restartApp();
   await captureSheet(page, 'admin-home-offline', 'Showing data saved');
-  await close();
+  await closeApp();
 
   for (const playScene of [playEmptyProject, playNationalHome]) {
     const app = await openApp();
     await playScene(app.page);
-    await app.close();
+    await app.closeApp();
   }
 }

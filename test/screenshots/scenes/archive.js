@@ -54,7 +54,7 @@ async function playTeacherStates() {
     { name: 'missing-school', preparePage: (page) => stubSchool(page, null) },
   ];
   for (const { name, hasArchive, preparePage } of states) {
-    const { page, close } = await openApp();
+    const { page, closeApp } = await openApp();
     await preparePage(page);
     await signIn(page, { username: 'teacher' });
     await page.waitForTimeout(1000);
@@ -63,12 +63,14 @@ async function playTeacherStates() {
       await openTab(page, 'Archive');
       await captureSheet(page, `archive-${name}`);
     }
-    await close();
+    await closeApp();
   }
 }
 
 async function playTeacherArchive() {
-  const { page, setOffline, restart, close } = await openApp({ user: { username: 'teacher' } });
+  const { page, setOffline, restartApp, closeApp } = await openApp({
+    user: { username: 'teacher' },
+  });
   await page.getByRole('button', { name: /^Sent this month: \d/ }).waitFor();
   await waitForThumbnails(page);
   await captureSheet(page, 'teacher-home');
@@ -79,18 +81,18 @@ async function playTeacherArchive() {
   await captureSheet(page, 'archive-dates');
 
   await setOffline(true);
-  await restart();
+  await restartApp();
   await openTab(page, 'Archive');
   await page
     .getByText(/Showing data saved/)
     .last()
     .waitFor();
   await captureSheet(page, 'archive-offline');
-  await close();
+  await closeApp();
 }
 
 async function playOfficerArchive() {
-  const { page, close } = await openApp({ user: { username: 'officer' } });
+  const { page, closeApp } = await openApp({ user: { username: 'officer' } });
   await searchEiin(page, '108472');
   await pressButton(page, 'Archive');
   await waitForThumbnails(page);
@@ -108,7 +110,7 @@ async function playOfficerArchive() {
   await stubEmptyReports(page);
   await selectRadio(page, 'My visits');
   await captureSheet(page, 'archive-no-match');
-  await close();
+  await closeApp();
 }
 
 export default async function playArchiveScenes() {

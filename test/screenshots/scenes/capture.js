@@ -17,7 +17,10 @@ const TEACHER = { username: 'teacher' };
 const SCHOOL_POSITION = { latitude: 23.85831, longitude: 90.26672 };
 
 async function playPermissions() {
-  const { page, context, close } = await openApp({ user: TEACHER, permissions: ['geolocation'] });
+  const { page, context, closeApp } = await openApp({
+    user: TEACHER,
+    permissions: ['geolocation'],
+  });
   await openCamera(page);
   await page.getByRole('button', { name: 'Open settings' }).waitFor();
   await captureSheet(page, 'capture-permission');
@@ -31,18 +34,18 @@ async function playPermissions() {
   await context.grantPermissions(['camera']);
   await pressButton(page, 'Try again');
   await captureSheet(page, 'capture-camera-failed', 'The camera did not start');
-  await close();
+  await closeApp();
 }
 
 async function playLocationPermission() {
-  const { page, close } = await openApp({ user: TEACHER, permissions: ['camera'] });
+  const { page, closeApp } = await openApp({ user: TEACHER, permissions: ['camera'] });
   await openCamera(page);
   await captureSheet(page, 'capture-location-permission', 'Open settings');
-  await close();
+  await closeApp();
 }
 
 async function playGpsStates() {
-  const { page, context, close } = await openApp({ user: TEACHER });
+  const { page, context, closeApp } = await openApp({ user: TEACHER });
   await replaceCameraPicture(page, await drawClassroomPicture({ width: 1600 }));
   await context.setGeolocation(null);
   await page.clock.install();
@@ -58,11 +61,11 @@ async function playGpsStates() {
   await captureSheet(page, 'capture-weak-gps');
   await pressButton(page, 'Back');
   await captureSheet(page, 'capture-discard');
-  await close();
+  await closeApp();
 }
 
 async function playClassReport() {
-  const { page, setOffline, close } = await openApp({ user: TEACHER });
+  const { page, setOffline, closeApp } = await openApp({ user: TEACHER });
   const picture = await drawClassroomPicture({ width: 1600 });
   await replaceCameraPicture(page, await sharp(picture).resize(900, 1200).toBuffer());
   await openCamera(page);
@@ -96,7 +99,7 @@ async function playClassReport() {
   await takePhoto(page);
   await submitClassDetails(page);
   await captureSheet(page, 'class-details-duplicate');
-  await close();
+  await closeApp();
 }
 
 export default async function playCaptureScenes() {

@@ -14,7 +14,9 @@ const METHOD_PATHS = [
 ];
 
 async function playDashboard() {
-  const { page, setOffline, restart, close } = await openApp({ user: { username: 'reviewer' } });
+  const { page, setOffline, restartApp, closeApp } = await openApp({
+    user: { username: 'reviewer' },
+  });
   await waitUntilLive(page);
   await captureSheet(page, 'dashboard-today', 'not reported in 7 days');
   await page.locator('img').nth(4).waitFor({ state: 'attached' });
@@ -45,13 +47,13 @@ async function playDashboard() {
   await selectRadio(page, 'Dohar upazila');
   await captureSheet(page, 'dashboard-empty', 'No reports today');
   await setOffline(true);
-  await restart();
+  await restartApp();
   await captureSheet(page, 'dashboard-offline', 'Showing data saved');
-  await close();
+  await closeApp();
 }
 
 async function playNationalScreens() {
-  const { page, close } = await openApp({ user: { username: 'national' } });
+  const { page, closeApp } = await openApp({ user: { username: 'national' } });
   await selectRadio(page, 'This week');
   await captureSheet(page, 'dashboard-national', 'Daily average');
   await selectRadio(page, 'This month');
@@ -90,11 +92,11 @@ async function playNationalScreens() {
   await pressButton(page, 'Level: All levels');
   await selectRadio(page, 'Higher secondary');
   await captureSheet(page, 'ranking-empty', 'No schools here');
-  await close();
+  await closeApp();
 }
 
 async function playFault(stateName, injectFault) {
-  const { page, close } = await openApp();
+  const { page, closeApp } = await openApp();
   await Promise.all(METHOD_PATHS.map((methodPath) => injectFault(page, methodPath)));
   await signIn(page, { username: 'reviewer' });
   await captureSheet(page, `dashboard-${stateName}`, 'Dhaka district');
@@ -106,7 +108,7 @@ async function playFault(stateName, injectFault) {
   await pressButton(page, 'Back');
   await pressButton(page, 'Monthly report');
   await captureSheet(page, `monthly-report-${stateName}`);
-  await close();
+  await closeApp();
 }
 
 export default async function playDashboardScenes() {

@@ -84,11 +84,11 @@ async function playUserImport(page) {
 }
 
 export default async function playImportScenes() {
-  const { page, restart } = await openApp({ user: { username: 'admin' } });
+  const { page, restartApp } = await openApp({ user: { username: 'admin' } });
   await pressButton(page, 'Import schools');
   await playFileStates(page);
   await playQuestions(page);
   await playRun(page);
-  await restart();
+  await restartApp();
   await playUserImport(page);
 }

@@ -62,7 +62,7 @@ async function playOutsideSchool(page, school) {
   await pressButton(page, 'Back');
 }
 
-async function playVisit({ page, setOffline, restart }) {
+async function playVisit({ page, setOffline, restartApp }) {
   await searchEiin(page, TEST_SCHOOL_EIIN);
   await getButton(page, 'Open the report').waitFor();
   await captureSheet(page, 'officer-school');
@@ -83,7 +83,7 @@ async function playVisit({ page, setOffline, restart }) {
   await setOffline(true);
   await captureSheet(page, 'officer-evaluation-complete');
 
-  await restart();
+  await restartApp();
   await waitForSavedSchools(page);
   await captureSheet(page, 'officer-home-draft');
   await pressButton(page, /Draft/);
@@ -93,7 +93,7 @@ async function playVisit({ page, setOffline, restart }) {
   await pressButton(page, 'Submit');
   await pressButton(page, 'Save for later');
 
-  await restart();
+  await restartApp();
   await waitForSavedSchools(page);
   await captureSheet(page, 'officer-home-offline');
   await searchEiin(page, TEST_SCHOOL_EIIN);
@@ -102,19 +102,19 @@ async function playVisit({ page, setOffline, restart }) {
 }
 
 async function playFirstDownload(user) {
-  const { page, restart, close } = await openApp();
+  const { page, restartApp, closeApp } = await openApp();
   await stallService(page, 'schools.fetchSchoolChanges');
   await signIn(page, user);
   await captureSheet(page, 'officer-home-loading');
-  await restart();
+  await restartApp();
   await captureSheet(page, 'officer-home-empty', 'No schools in your areas');
-  await close();
+  await closeApp();
 
   const failingApp = await openApp();
   await failService(failingApp.page, 'schools.fetchSchoolChanges', 'network_unavailable');
   await signIn(failingApp.page, user);
   await captureSheet(failingApp.page, 'officer-home-error');
-  await failingApp.close();
+  await failingApp.closeApp();
 }
 
 export default async function playOfficerScenes() {
@@ -128,7 +128,7 @@ export default async function playOfficerScenes() {
   await playSchoolList(app.page);
   await playOutsideSchool(app.page, school);
   await playVisit(app);
-  await app.close();
+  await app.closeApp();
   await playFirstDownload(
     await createUser({ role: 'officer', name: 'Anwar Hossain', areaIds: [upazila.id] }),
   );

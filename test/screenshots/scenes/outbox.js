@@ -48,7 +48,7 @@ async function openPhone(role) {
 }
 
 async function playQueue() {
-  const { page, setOffline, addItem, close } = await openPhone('teacher');
+  const { page, setOffline, addItem, closeApp } = await openPhone('teacher');
   await captureSheet(page, 'outbox-empty', 'Your outbox is empty');
   await setOffline(true);
   await captureSheet(page, 'no-internet-dropped', 'No internet connection');
@@ -73,11 +73,11 @@ async function playQueue() {
   await stallService(page, 'mediaStore.put');
   await pressButton(page, 'Retry');
   await captureSheet(page, 'outbox-uploading', 'Needs attention');
-  await close();
+  await closeApp();
 }
 
 async function playFaultyItems() {
-  const { page, school, restart, addItem, close } = await openPhone('officer');
+  const { page, school, restartApp, addItem, closeApp } = await openPhone('officer');
   const visit = { kind: 'visit', school: { ...school, ...LONG_SCHOOL_NAMES } };
   await addItem({
     ...visit,
@@ -89,12 +89,12 @@ async function playFaultyItems() {
     const { session, storage } = globalThis.devServices;
     return storage.setItem(`outbox:v1:${session.getState().user.id}:item:corrupt`, '{');
   });
-  await restart();
+  await restartApp();
   await openTab(page, 'Outbox');
   await captureSheet(page, 'outbox-rejected-and-damaged', 'Drafts');
   await pressFirstButton(page, /^Delete draft/);
   await captureSheet(page, 'outbox-delete', 'Delete this draft?');
-  await close();
+  await closeApp();
 
   for (const [name, injectFault] of [
     ['outbox-loading', stallService],
@@ -105,7 +105,7 @@ async function playFaultyItems() {
     await signIn(app.page, { username: 'teacher' });
     await openTab(app.page, 'Outbox');
     await captureSheet(app.page, name);
-    await app.close();
+    await app.closeApp();
   }
 }
 

@@ -12,7 +12,7 @@ const STATES = [
 ];
 
 async function playAdminLists({ name, injectFault, expectedText }) {
-  const { page, close } = await openApp();
+  const { page, closeApp } = await openApp();
   for (const method of ['fetchOverview', 'fetchSchoolPage', 'fetchUserPage', 'fetchAuditPage']) {
     await injectFault(page, `admin.${method}`);
   }
@@ -29,11 +29,11 @@ async function playAdminLists({ name, injectFault, expectedText }) {
   await captureSheet(page, `admin-schools-${name}`, expectedText);
   await openTab(page, 'Users');
   await captureSheet(page, `admin-users-${name}`, expectedText);
-  await close();
+  await closeApp();
 }
 
 async function playAdminRecords({ name, injectFault, expectedText }) {
-  const { page, close } = await openApp({ user: { username: 'admin' } });
+  const { page, closeApp } = await openApp({ user: { username: 'admin' } });
   for (const method of ['fetchDiagnosticsPage', 'fetchSchool', 'fetchUser']) {
     await injectFault(page, `admin.${method}`);
   }
@@ -47,11 +47,11 @@ async function playAdminRecords({ name, injectFault, expectedText }) {
   await openTab(page, 'Users');
   await pressFirstButton(page, /Teacher ·/);
   await captureSheet(page, `admin-user-${name}`, expectedText);
-  await close();
+  await closeApp();
 }
 
 async function playReports({ name, injectFault, expectedText }) {
-  const { page, close } = await openApp({ user: { username: 'reviewer' } });
+  const { page, closeApp } = await openApp({ user: { username: 'reviewer' } });
   await injectFault(page, 'reports.fetchPage');
   await pressButton(page, 'See all');
   await captureSheet(page, `dashboard-all-reports-${name}`, expectedText);
@@ -61,11 +61,11 @@ async function playReports({ name, injectFault, expectedText }) {
   await pressFirstButton(page, /Class \d/);
   await pressButton(page, 'Enlarge the photo');
   await captureSheet(page, `photo-viewer-${name}`, expectedText);
-  await close();
+  await closeApp();
 }
 
 async function playOfflineReviewer() {
-  const { page, setOffline, close } = await openApp({ user: { username: 'reviewer' } });
+  const { page, setOffline, closeApp } = await openApp({ user: { username: 'reviewer' } });
   await page.getByText('not reported in 7 days').waitFor();
   await getButton(page, /Class \d/)
     .locator('img')
@@ -87,11 +87,11 @@ async function playOfflineReviewer() {
   await pressButton(page, 'Back');
   await openTab(page, 'Review');
   await captureSheet(page, 'review-offline', 'Retry');
-  await close();
+  await closeApp();
 }
 
 async function playOfflineAdmin() {
-  const { page, setOffline, close } = await openApp({ user: { username: 'admin' } });
+  const { page, setOffline, closeApp } = await openApp({ user: { username: 'admin' } });
   await openTab(page, 'Schools');
   await page
     .getByText(/EIIN \d/)
@@ -105,7 +105,7 @@ async function playOfflineAdmin() {
   await pressButton(page, 'Back');
   await openTab(page, 'Users');
   await captureSheet(page, 'admin-users-offline', 'Retry');
-  await close();
+  await closeApp();
 }
 
 export default async function playQueryStateScenes() {

@@ -123,10 +123,10 @@ async function playFailures(page) {
 
 async function playEmptyQueue() {
   const user = await createUser({ role: 'reviewer', name: 'Salma Begum', areaIds: ['bhola'] });
-  const { page, close } = await openApp({ user });
+  const { page, closeApp } = await openApp({ user });
   await openTab(page, 'Review');
   await captureSheet(page, 'review-empty', 'All caught up');
-  await close();
+  await closeApp();
 }
 
 export default async function playReviewScenes() {
