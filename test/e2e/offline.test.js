@@ -32,7 +32,7 @@ describe('a class report in airplane mode', () => {
   it('is resumed with its typed topic after the app is killed', async () => {
     await restartApp();
     await openTab(page, 'Outbox');
-    await pressButton(page, 'Details not added yet');
+    await pressButton(page, /^Details not added yet/);
     assert.equal(await page.getByRole('textbox', { name: 'Topic' }).inputValue(), 'Fractions');
   });
 
