@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants/theme.js';
+import { useIsTextLarge } from '../hooks/useIsTextLarge.js';
 import { useSession } from '../hooks/useSession.js';
 import Notice from './Notice.js';
-
-// The notice does not scroll, so with larger text it keeps only its title.
-const MAX_MESSAGE_FONT_SCALE = 1.3;
 
 /** Offers a new sign-in when the server no longer accepts the session. The app stays usable. */
 export default function SessionNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { needsSignIn } = useSession();
-  const { fontScale } = useWindowDimensions();
+  // The notice does not scroll, so with large text it keeps only its title.
+  const isTextLarge = useIsTextLarge();
   if (!needsSignIn) return null;
 
   return (
@@ -22,7 +21,7 @@ export default function SessionNotice() {
       <Notice
         icon="account-key-outline"
         title={t('accounts.signInAgain.title')}
-        message={fontScale <= MAX_MESSAGE_FONT_SCALE && t('accounts.signInAgain.notice')}
+        message={!isTextLarge && t('accounts.signInAgain.notice')}
         onPress={() => navigation.navigate('SignInAgain')}
       />
     </View>
