@@ -34,9 +34,9 @@ export function createFirebaseClient({ app, persistence, functionsUrl }) {
     return authUser;
   }
 
-  async function getIdToken() {
+  async function readIdToken() {
     const authUser = await requireAuthUser();
-    return runRequest(authUser.getIdToken());
+    return authUser.getIdToken();
   }
 
   async function callFunction(name, data, { timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
@@ -58,7 +58,7 @@ export function createFirebaseClient({ app, persistence, functionsUrl }) {
     functionsUrl,
     findAuthUser,
     requireAuthUser,
-    getIdToken,
+    getIdToken: () => runRequest(readIdToken()),
     callFunction,
     resetConnection,
   };
