@@ -1,3 +1,4 @@
+import { TEST_SCHOOL_EIIN } from '../../../dev/seed/school-data.js';
 import { setUserActive } from '../../../functions/src/accounts/user-accounts.js';
 import {
   enterLoginCode,
@@ -8,7 +9,7 @@ import {
 } from '../../e2e/pages/accounts.js';
 import { reportClass } from '../../e2e/pages/capture.js';
 import { getVisibleText, openTab, pressButton } from '../../e2e/pages/controls.js';
-import { createUser } from '../../support/factories.js';
+import { createUser, fetchMatchingRecords } from '../../support/factories.js';
 import { endFirebaseSession } from '../../support/firebase-session.js';
 import { serverContext } from '../../support/server.js';
 import { captureSheet } from '../contact-sheet.js';
@@ -17,10 +18,10 @@ import { failService, stallService } from '../service-faults.js';
 
 // These scenes reset and deactivate an account, so they leave the seeded ones alone.
 async function createTeacher() {
-  const { docs } = await serverContext.db.collection('schools').where('eiin', '==', '108472').get();
+  const [school] = await fetchMatchingRecords('schools', 'eiin', TEST_SCHOOL_EIIN);
   return createUser({
     role: 'teacher',
-    schoolId: docs[0].id,
+    schoolId: school.id,
     name: 'Mosammat Jannatul Ferdous Chowdhury',
   });
 }

@@ -1,15 +1,15 @@
-import { DAY_MS, HOUR_MS, toRecord } from '@pathchitra/functions/domain';
+import { DAY_MS, HOUR_MS } from '@pathchitra/functions/domain';
 
 import { drawClassroomPicture } from '../../../dev/seed/classroom-picture.js';
+import { TEST_SCHOOL_EIIN } from '../../../dev/seed/school-data.js';
 import { openTab, pressButton, pressFirstButton } from '../../e2e/pages/controls.js';
 import { addOutboxItem } from '../../e2e/pages/outbox.js';
 import { signIn } from '../../support/chromium.js';
-import { createUser } from '../../support/factories.js';
+import { createUser, fetchMatchingRecords } from '../../support/factories.js';
 import {
   SAMPLE_CLASS_FIELDS,
   SAMPLE_VISIT_FIELDS,
 } from '../../support/outbox-fakes/sample-report.js';
-import { serverContext } from '../../support/server.js';
 import { captureSheet } from '../contact-sheet.js';
 import { openApp } from '../phone.js';
 import { failService, stallService } from '../service-faults.js';
@@ -21,8 +21,7 @@ const LONG_SCHOOL_NAMES = {
 
 /** Opens the app for a new user, so that no seeded report trips a limit. */
 async function openPhone(role) {
-  const { docs } = await serverContext.db.collection('schools').where('eiin', '==', '108472').get();
-  const school = toRecord(docs[0]);
+  const [school] = await fetchMatchingRecords('schools', 'eiin', TEST_SCHOOL_EIIN);
   const assignment = role === 'teacher' ? { schoolId: school.id } : { areaIds: [school.areaId] };
   const app = await openApp({
     user: await createUser({ role, name: 'Nasrin Akter', ...assignment }),
